@@ -1,0 +1,24 @@
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|@exodus/bytes))',
+    '/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/',
+  ],
+};
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
+  setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    { ...shared, displayName: 'unit', testMatch: ['<rootDir>/test/unit/**/*.test.ts'] },
+    phone('ios'),
+    phone('android'),
+  ],
+};
