@@ -1,0 +1,3 @@
+export * from './day';
+export * from './repeat';
+export * from './time';

@@ -1,0 +1,41 @@
+import { isRefusal, makeChange, refuse, revised } from '../change';
+import { forkAt, parentAt, type Edit } from '../nodes';
+import { makeRoom } from '../order';
+import type { Id } from '../records';
+import { moveProblem, nudgeSlot, type Nudge, type Slot } from '../slots';
+import { walk } from '../walk';
+import { reopenUpwards } from './complete';
+import { onTask } from './onTask';
+
+export const moveTask = (id: Id, slot: Slot): Edit =>
+  onTask(id, (node, tree, { now }) => {
+    const problem = moveProblem(tree, node, slot);
+    if (problem) return problem;
+
+    const siblings = forkAt(tree, slot)!.children.slice();
+    const from = siblings.indexOf(node);
+    let to = slot.beforeId === null ? siblings.length : siblings.indexOf(tree.tasks.get(slot.beforeId)!);
+    if (to < 0) return refuse('gone');
+    if (from >= 0) {
+      siblings.splice(from, 1);
+      if (to > from) to--;
+      if (to === from) return makeChange('move', id);
+    }
+
+    const updatedAt = now.toISOString();
+    const parent = parentAt(tree, slot);
+    const listId = parent?.task.listId ?? slot.listId;
+    const { first, renumbered } = makeRoom(siblings, (sibling) => sibling.task, to);
+    const moved = [revised(node.task, { listId, parentId: slot.parentId, position: first, updatedAt })];
+    if (listId !== node.task.listId) {
+      walk(node.children, ({ task }) => void moved.push(revised(task, { listId, updatedAt })));
+    }
+    const reopened = node.task.done ? [] : reopenUpwards(parent, updatedAt);
+    return makeChange('move', id, { tasks: moved.concat(renumbered, reopened) });
+  });
+
+export const nudgeTask = (id: Id, nudge: Nudge, topId: Id | null = null): Edit =>
+  onTask(id, (node, tree, context) => {
+    const slot = nudgeSlot(tree, node, nudge, topId);
+    return isRefusal(slot) ? slot : moveTask(id, slot)(tree, context);
+  });

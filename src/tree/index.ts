@@ -1,0 +1,17 @@
+export * from './apply';
+export * from './change';
+export * from './edits/add';
+export { completeTask, reopenTask } from './edits/complete';
+export * from './edits/lists';
+export * from './edits/move';
+export * from './edits/remove';
+export * from './edits/schedule';
+export * from './edits/text';
+export * from './limits';
+export * from './links';
+export * from './nodes';
+export * from './order';
+export * from './records';
+export * from './rows';
+export * from './slots';
+export * from './walk';

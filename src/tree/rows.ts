@@ -1,0 +1,53 @@
+import type { TaskNode } from './nodes';
+import type { Id } from './records';
+
+/** Rows deeper than this are indented no further, and share its column of the line. */
+export const DEEPEST_COLUMN = 6;
+
+/** A task as a tree shows it. */
+export interface Row {
+  readonly node: TaskNode;
+  readonly index: number;
+  /** From 0 at the top of the view. */
+  readonly depth: number;
+  readonly parent: Row | null;
+  /** Bit `c` is set when the line in column `c` runs on past this row's branch to a later row. */
+  readonly rails: number;
+  /** Whether its children follow it. */
+  readonly expanded: boolean;
+}
+
+/** The branches in display order, less whatever is under a collapsed task. */
+export function visibleRows(
+  roots: readonly TaskNode[],
+  collapsed?: ReadonlySet<Id>,
+  limit = Infinity,
+): Row[] {
+  const rows: Row[] = [];
+  const resumeAt: number[] = [];
+  let parent = null as Row | null;
+  let siblings = roots;
+  let at = 0;
+  while (rows.length < limit) {
+    if (at === siblings.length) {
+      if (!parent) break;
+      parent = parent.parent;
+      siblings = parent ? parent.node.children : roots;
+      at = resumeAt.pop()!;
+      continue;
+    }
+    const node = siblings[at++]!;
+    let rails = parent ? parent.rails : 0;
+    if (parent && at < siblings.length) rails |= 1 << Math.min(parent.depth, DEEPEST_COLUMN);
+    const expanded = node.children.length > 0 && !collapsed?.has(node.task.id);
+    const row: Row = { node, index: rows.length, depth: resumeAt.length, parent, rails, expanded };
+    rows.push(row);
+    if (expanded) {
+      resumeAt.push(at);
+      parent = row;
+      siblings = node.children;
+      at = 0;
+    }
+  }
+  return rows;
+}

@@ -1,0 +1,45 @@
+import { forkAt, type ListNode, type TaskNode, type Tree } from './nodes';
+import { comparePositions } from './order';
+import type { Records } from './records';
+
+/** Visits branches in display order, without recursion. Returning false skips a task's descendants. */
+export function walk(roots: readonly TaskNode[], visit: (node: TaskNode) => boolean | void): void {
+  const stack = roots.slice().reverse();
+  for (let node = stack.pop(); node; node = stack.pop()) {
+    if (visit(node) === false) continue;
+    const { children } = node;
+    for (let index = children.length - 1; index >= 0; index--) stack.push(children[index]!);
+  }
+}
+
+export function countDescendants(node: TaskNode): number {
+  let count = 0;
+  walk(node.children, () => void count++);
+  return count;
+}
+
+/** From the top level down to the task's parent. */
+export function ancestorsOf(node: TaskNode): TaskNode[] {
+  const ancestors: TaskNode[] = [];
+  for (let above = node.parent; above; above = above.parent) ancestors.push(above);
+  return ancestors.reverse();
+}
+
+/** True for `root` itself too. */
+export function isInBranch(node: TaskNode | null, root: TaskNode): boolean {
+  let above = node;
+  while (above && above !== root) above = above.parent;
+  return above !== null;
+}
+
+export const siblingsOf = (tree: Tree, node: TaskNode): readonly TaskNode[] =>
+  forkAt(tree, node.task)?.children ?? [];
+
+export const listsInOrder = (tree: Tree): ListNode[] =>
+  Array.from(tree.lists.values()).sort((a, b) => comparePositions(a.list, b.list));
+
+export const recordsOf = (tree: Tree): Records => ({
+  lists: Array.from(tree.lists.values(), (node) => node.list),
+  tasks: Array.from(tree.tasks.values(), (node) => node.task),
+  repeats: Array.from(tree.repeats.values()),
+});
