@@ -1,0 +1,78 @@
+import type { Id, Task, TaskList, Tree } from '@/tree';
+import { createContext, use, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import type { TaskState, TaskStore } from './store';
+
+/** Long enough for the screen in front to finish animating. */
+const CATCH_UP_MS = 700;
+
+type Subscribe = (listener: () => void) => () => void;
+
+const StoreContext = createContext<{ store: TaskStore; subscribe: Subscribe } | null>(null);
+
+function useStoreContext() {
+  const context = use(StoreContext);
+  if (!context) throw new Error('Tasks can only be read inside a StoreProvider.');
+  return context;
+}
+
+interface StoreProviderProps {
+  store: TaskStore;
+  /** For a screen that another covers: it catches up once changes pause, and slows none of them. */
+  covered?: boolean;
+  children: ReactNode;
+}
+
+export function StoreProvider({ store, covered = false, children }: StoreProviderProps) {
+  const [listeners] = useState(() => new Set<() => void>());
+  const [context] = useState(() => {
+    const subscribe: Subscribe = (listener) => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    };
+    return { store, subscribe };
+  });
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const notify = () => listeners.forEach((listener) => listener());
+    const notifyLater = () => {
+      clearTimeout(timer);
+      timer = setTimeout(notify, CATCH_UP_MS);
+    };
+    notify();
+    const unsubscribe = store.subscribe(covered ? notifyLater : notify);
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [store, covered, listeners]);
+
+  return <StoreContext value={context}>{children}</StoreContext>;
+}
+
+export const useTaskStore = (): TaskStore => useStoreContext().store;
+
+/** Renders again only when the selection changes, compared one level deep. Nodes never look changed. */
+export function useTaskState<T>(select: (state: TaskState) => T): T {
+  const { store, subscribe } = useStoreContext();
+  const selectStable = useShallow(select);
+  return useSyncExternalStore(subscribe, () => selectStable(store.getState()));
+}
+
+function useWrapper<Key extends 'tree' | 'shape'>(key: Key): TaskState[Key] {
+  const { store, subscribe } = useStoreContext();
+  return useSyncExternalStore(subscribe, () => store.getState()[key]);
+}
+
+/** A new object after every change, to derive from with `useMemo`. */
+export const useTree = (): Tree => useWrapper('tree');
+
+/** A new object after tasks come, go, move or fold. */
+export const useShape = (): TaskState['shape'] => useWrapper('shape');
+
+export const useTask = (id: Id | null): Task | undefined =>
+  useTaskState(({ tree }) => (id === null ? undefined : tree.tasks.get(id)?.task));
+
+export const useList = (id: Id | null): TaskList | undefined =>
+  useTaskState(({ tree }) => (id === null ? undefined : tree.lists.get(id)?.list));

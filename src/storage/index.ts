@@ -1,0 +1,5 @@
+export * from './documentFile';
+export * from './format';
+export * from './interfaces';
+export * from './mend';
+export * from './smallRecord';

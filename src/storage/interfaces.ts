@@ -1,0 +1,17 @@
+/** The app's own data folder. Every call rejects when it fails. */
+export interface DataFiles {
+  /** Resolves once no other copy of the app can write here; calls `onWait` if one still can. */
+  claim?(onWait: () => void): Promise<void>;
+  /** Null only when there is no such file. */
+  read(name: string): Promise<string | null>;
+  /** Overwrites in place, so an interruption can leave part of the text. */
+  write(name: string, text: string): Promise<void>;
+  /** Deletes `to`, then renames, and can be interrupted in between. */
+  rename(from: string, to: string): Promise<void>;
+}
+
+/** For small records. */
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+}

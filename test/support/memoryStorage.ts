@@ -1,0 +1,41 @@
+/**
+ * Files in memory that fail as a phone's do: a write can stop halfway, and a rename can stop
+ * after deleting its destination. `onStep` runs at each such point, and may throw or wait.
+ */
+export function memoryFiles(initial = {}) {
+  const files = {
+    contents: new Map(Object.entries(initial)),
+    onStep: async (_step, _name) => {},
+
+    async read(name) {
+      await files.onStep('read', name);
+      return files.contents.get(name) ?? null;
+    },
+
+    async write(name, text) {
+      await files.onStep('write', name);
+      files.contents.set(name, text.slice(0, text.length >> 1));
+      await files.onStep('half written', name);
+      files.contents.set(name, text);
+    },
+
+    async rename(from, to) {
+      await files.onStep('rename', from);
+      if (!files.contents.has(from)) throw new Error(`No such file: ${from}`);
+      files.contents.delete(to);
+      await files.onStep('destination deleted', from);
+      files.contents.set(to, files.contents.get(from));
+      files.contents.delete(from);
+    },
+  };
+  return files;
+}
+
+export function memoryKeyValues(initial = {}) {
+  const contents = new Map(Object.entries(initial));
+  return {
+    contents,
+    getItem: async (key) => contents.get(key) ?? null,
+    setItem: async (key, value) => void contents.set(key, value),
+  };
+}

@@ -1,0 +1,33 @@
+import { createTaskStore } from '../../src/state/store';
+import { encodeDocument, FILE_NAMES } from '../../src/storage';
+import { buildTree } from '../../src/tree';
+import { memoryFiles, memoryKeyValues } from './memoryStorage';
+import { NOW } from './plans';
+
+let idsIssued = 0;
+
+/** A device's storage, empty or with these records saved. */
+export const storageWith = (records = null) => ({
+  files: memoryFiles(records ? { [FILE_NAMES.main]: encodeDocument(buildTree(records)) } : {}),
+  keyValues: memoryKeyValues(),
+});
+
+/** Starts the real store on that storage. `restart` saves, then starts another on the same storage. */
+export async function startStore(storage, now = () => NOW) {
+  const notices = [];
+  const store = createTaskStore({
+    ...storage,
+    now,
+    newId: () => `new-${++idsIssued}`,
+    recoveredList: { name: 'Recovered', color: '#a3b1c9' },
+    report: (notice) => notices.push(notice),
+  });
+  await store.load();
+  return {
+    ...store,
+    ...storage,
+    notices,
+    task: (id) => store.getState().tree.tasks.get(id)?.task,
+    restart: () => store.flush().then(() => startStore(storage, now)),
+  };
+}
