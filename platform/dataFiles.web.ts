@@ -1,0 +1,48 @@
+import type { DataFiles } from '@/storage';
+import { createStore, get, promisifyRequest, set } from 'idb-keyval';
+import dataFolder from './dataFolder.json';
+
+// After a reload, the page that is going away can hold the lock a moment longer.
+const RELOAD_GRACE_MS = 1000;
+
+const folder = createStore(dataFolder.name, 'files');
+
+let lock: Promise<void> | undefined;
+
+const lockUntilPageCloses = () =>
+  new Promise<void>((granted, refused) => {
+    navigator.locks
+      .request(dataFolder.name, () => {
+        granted();
+        return new Promise<never>(() => {});
+      })
+      .catch(refused);
+  });
+
+export const dataFiles: DataFiles = {
+  async claim(onWait) {
+    // Browsers offer locks only over HTTPS and on loopback.
+    if (!navigator.locks) return;
+    // Asked for once, or a second claim would wait behind this page's first.
+    lock ??= lockUntilPageCloses();
+    const grace = setTimeout(onWait, RELOAD_GRACE_MS);
+    await lock.finally(() => clearTimeout(grace));
+  },
+
+  async read(name) {
+    const blob = await get<Blob>(name, folder);
+    return blob ? blob.text() : null;
+  },
+
+  // IndexedDB hands a Blob over by reference, so renaming never brings its text into the page.
+  write: async (name, text) => set(name, new Blob([text]), folder),
+
+  rename: async (from, to) =>
+    folder('readwrite', async (files) => {
+      const blob = await promisifyRequest<Blob | undefined>(files.get(from));
+      if (!blob) throw new Error(`No file named ${from}`);
+      files.delete(from);
+      files.put(blob, to);
+      await promisifyRequest(files.transaction);
+    }),
+};

@@ -1,0 +1,52 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" media="(prefers-color-scheme: light)" content="#f1f3f8" />
+    <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#070910" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      /* The app's canvas colours, so that nothing flashes before its scripts load. */
+      html {
+        background: #f1f3f8;
+      }
+      @media (prefers-color-scheme: dark) {
+        html {
+          background: #070910;
+        }
+      }
+
+      /* The app fills the window and does its own scrolling. */
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overscroll-behavior: none;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+        flex: 1;
+      }
+      noscript p {
+        padding: 20px;
+        font:
+          15px system-ui,
+          sans-serif;
+        text-align: center;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript><p>Turn on JavaScript to use Sprigline.</p></noscript>
+    <div id="root"></div>
+  </body>
+</html>
