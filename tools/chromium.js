@@ -1,13 +1,13 @@
 const { spawnSync } = require('node:child_process');
 const { existsSync } = require('node:fs');
 const path = require('node:path');
+const { env } = require('node:process');
 
 const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
 function usualPlaces() {
-  const { PATH = '', PROGRAMFILES, LOCALAPPDATA, 'PROGRAMFILES(X86)': PROGRAMFILES_X86 } = process.env;
-  const pathFolders = PATH.split(path.delimiter).filter(Boolean);
-  const windowsFolders = [PROGRAMFILES, PROGRAMFILES_X86, LOCALAPPDATA].filter(Boolean);
+  const pathFolders = (env.PATH ?? '').split(path.delimiter).filter(Boolean);
+  const windowsFolders = [env.PROGRAMFILES, env['PROGRAMFILES(X86)'], env.LOCALAPPDATA].filter(Boolean);
   return [
     ...COMMANDS.flatMap((command) => pathFolders.map((folder) => path.join(folder, command))),
     ...['Chromium', 'Google Chrome'].map((app) => `/Applications/${app}.app/Contents/MacOS/${app}`),
@@ -19,7 +19,7 @@ function usualPlaces() {
 
 /** The path of a Chromium executable, or undefined when there is none. */
 function findChromium() {
-  const chosen = process.env.CHROMIUM_PATH;
+  const chosen = env.CHROMIUM_PATH;
   if (chosen && !existsSync(chosen)) throw new Error(`CHROMIUM_PATH is ${chosen}, which does not exist.`);
   return (
     chosen ||
@@ -30,7 +30,7 @@ function findChromium() {
 }
 
 function run(command, ...args) {
-  spawnSync(command, args, { stdio: 'inherit', env: { ...process.env, DEBIAN_FRONTEND: 'noninteractive' } });
+  spawnSync(command, args, { stdio: 'inherit', env: { ...env, DEBIAN_FRONTEND: 'noninteractive' } });
 }
 
 function installWithApt() {
