@@ -1,0 +1,79 @@
+import { writeReminder } from '../../../src/calendar';
+import { scheduleTask } from '../../../src/tree';
+import { given, NO_CHANGE, STAMP } from '../../support/checkedEdits';
+
+const march = (date) => `2026-03-${String(date).padStart(2, '0')}`;
+const remind = (date, time) => ({ reminderAt: writeReminder({ day: march(date), time }) });
+
+const TIMED = { dueDate: march(3), dueTime: '15:00', ...remind(3, '14:30') };
+const ALL_DAY = { dueDate: march(3), ...remind(3, '08:00') };
+const MONTH_END = { dueDate: '2026-02-28', dueTime: '09:00', repeat: { freq: 'monthly', anchorDay: 31 } };
+const weekly = (...weekdays) => ({ freq: 'weekly', weekdays });
+
+test.each([
+  ['a time with no date is today', {}, { dueTime: '15:00' }, { dueDate: march(3), dueTime: '15:00' }],
+  ['a repeat with no date starts on its first day', {}, { repeat: weekly(5) }, { dueDate: march(6) }],
+  [
+    'clearing the date clears time and repeat',
+    MONTH_END,
+    { dueDate: null },
+    { dueTime: null, repeatId: null },
+  ],
+  [
+    'clearing the repeat keeps the date',
+    MONTH_END,
+    { repeat: null },
+    { dueDate: '2026-02-28', repeatId: null },
+  ],
+  ['a reminder needs no date', {}, remind(4, '12:00'), { dueDate: null, ...remind(4, '12:00') }],
+  ['a reminder follows the date', TIMED, { dueDate: march(4) }, remind(4, '14:30')],
+  ['a reminder keeps its gap over clock changes', TIMED, { dueDate: march(30) }, remind(30, '14:30')],
+  ['a reminder follows the time over midnight', TIMED, { dueTime: '00:10' }, remind(2, '23:40')],
+  ['a gap counts from 09:00 once the time is cleared', TIMED, { dueTime: null }, remind(3, '08:30')],
+  ['a gap from 09:00 carries to a new time', ALL_DAY, { dueTime: '18:00' }, remind(3, '17:00')],
+  [
+    'a reminder given with a date stands',
+    TIMED,
+    { dueDate: march(9), ...remind(5, '07:00') },
+    remind(5, '07:00'),
+  ],
+  ['a reminder outlives the date', TIMED, { dueDate: null }, remind(3, '14:30')],
+  ['a reminder is cleared alone', TIMED, { reminderAt: null }, { ...TIMED, reminderAt: null }],
+])('%s', (_rule, A, patch, expected) => {
+  const { edit, task } = given('A', { A });
+  edit(scheduleTask('A', patch));
+  expect(task('A')).toMatchObject(expected);
+});
+
+test.each([
+  [
+    { freq: 'monthly', interval: 2 },
+    { anchorDay: 12, interval: 2 },
+  ],
+  [{ freq: 'yearly' }, { anchorDay: 12, anchorMonth: 3 }],
+  [weekly(6), { weekdays: [4] }],
+  [weekly(1, 6), { weekdays: [1, 6] }],
+])('picking Thursday 12 March turns %j into %j', (repeat, expected) => {
+  const { edit, rule } = given('A', { A: { dueDate: '2026-01-31', repeat } });
+  edit(scheduleTask('A', { dueDate: march(12) }));
+  expect(rule('A')).toMatchObject(expected);
+});
+
+test('saving a schedule unchanged, or with a new time, does not re-anchor it', () => {
+  const { edit, rule } = given('A', { A: MONTH_END });
+  expect(edit(scheduleTask('A', MONTH_END))).toMatchObject(NO_CHANGE);
+  edit(scheduleTask('A', { dueDate: MONTH_END.dueDate, dueTime: '10:00' }));
+  expect(rule('A').anchorDay).toBe(31);
+});
+
+test('a done task that is given a repeat reopens, with its ancestors', () => {
+  const { edit, plan } = given('[x] P\n  [x] A');
+  edit(scheduleTask('A', { repeat: { freq: 'daily' } }));
+  expect(plan()).toBe('P\n  A');
+});
+
+test('a paused repeat that loses its rule becomes an ordinary done task', () => {
+  const { edit, task } = given('[x] P\n  [x] A', { A: MONTH_END });
+  edit(scheduleTask('A', { repeat: null }));
+  expect(task('A')).toMatchObject({ done: true, doneAt: STAMP });
+});
