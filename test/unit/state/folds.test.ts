@@ -1,0 +1,46 @@
+import { addTask, deleteTask, moveTask, nudgeTask } from '../../../src/tree';
+import { under } from '../../support/checkedEdits';
+import { foldsIn, storeGiven, WITH_UNDO } from '../../support/storeChecks';
+
+async function withCollapsedA() {
+  const store = await storeGiven('A\n  B\nC\n  D');
+  store.fold([['A', true]]);
+  return store;
+}
+
+test('a fold survives a restart without rewriting the document', async () => {
+  const store = await withCollapsedA();
+  const write = jest.spyOn(store.files, 'write');
+  expect(foldsIn(await store.restart())).toEqual(['A']);
+  expect(write).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['an indent', nudgeTask('C', 'indent')],
+  ['a move', moveTask('D', under('A'))],
+  ['an add', addTask(under('A'), { title: 'E' })],
+])('%s expands the new parent, and Undo restores that fold and no other', async (_case, edit) => {
+  const store = await withCollapsedA();
+  store.commit(edit, WITH_UNDO);
+  expect(foldsIn(store)).toEqual([]);
+  store.fold([['C', true]]);
+  store.undo();
+  expect(foldsIn(await store.restart())).toEqual(['A', 'C']);
+});
+
+test('folds that come with a change are undone with it', async () => {
+  const store = await withCollapsedA();
+  store.commit(deleteTask('B'), { ...WITH_UNDO, folds: Object.entries({ A: false, C: true }) });
+  expect(foldsIn(store)).toEqual(['C']);
+  store.undo();
+  expect(foldsIn(store)).toEqual(['A']);
+});
+
+test('a deleted task’s fold comes back on Undo, and is otherwise forgotten at the next start', async () => {
+  const store = await withCollapsedA();
+  store.commit(deleteTask('A'), WITH_UNDO);
+  store.undo();
+  expect(foldsIn(store)).toEqual(['A']);
+  store.commit(deleteTask('A'));
+  expect(foldsIn(await store.restart())).toEqual([]);
+});

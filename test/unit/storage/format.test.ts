@@ -1,0 +1,72 @@
+import { decodeDocument, encodeDocument } from '../../../src/storage';
+import {
+  applyChange,
+  buildTree,
+  completeTask,
+  deleteTask,
+  recordsOf,
+  reversed,
+  rewriteTask,
+} from '../../../src/tree';
+import frozen from '../../cases/document-v1.json';
+import { expectSame } from '../../support/checkedEdits';
+import { generateRecords, SHAPES } from '../../support/generateRecords';
+import { brokenInvariants } from '../../support/invariants';
+import { memoryFiles, memoryKeyValues } from '../../support/memoryStorage';
+import { NOW } from '../../support/plans';
+import { seededRandom } from '../../support/random';
+import { foldsIn, planIn } from '../../support/storeChecks';
+import { startStore } from '../../support/testStore';
+
+// Phones hold this document under these names. If this fails, add a migration and leave the case as it is.
+test('a version 1 document opens for ever', async () => {
+  const store = await startStore({
+    files: memoryFiles({ 'tasks.json': JSON.stringify(frozen) }),
+    keyValues: memoryKeyValues({ 'sprigline/collapsed': '["launch"]' }),
+  });
+  expect([store.notices, brokenInvariants(store.getState().tree), foldsIn(store)]).toEqual([
+    [],
+    [],
+    ['launch'],
+  ]);
+  expect(planIn(store, 'home')).toBe('Pay rent\n  [x] Read the meter');
+  expect(planIn(store, 'work')).toBe('[x] Launch\n  [x] Send the report');
+  expect(frozen.tasks.map(({ id }) => store.task(id))).toMatchObject(frozen.tasks);
+  store.commit(completeTask('rent'));
+  expect((await store.restart()).task('rent').dueDate).toBe('2026-03-31');
+});
+
+test.each(['', '\0\0\0', 'null', '[]', '7', '{}'])('%j is damaged', (text) => {
+  expect(decodeDocument(text)).toBe('damaged');
+});
+
+test.each([
+  { format: 'todo-tree' },
+  { version: '1' },
+  { lists: {} },
+  { tasks: [null] },
+  { repeats: [{ id: 1 }] },
+])('a document with %j is damaged', (fields) => {
+  expect(decodeDocument(JSON.stringify({ ...frozen, ...fields }))).toBe('damaged');
+});
+
+test('a document cut off anywhere is damaged', () => {
+  const text = encodeDocument(buildTree(frozen));
+  const outcomes = Array.from({ length: text.length }, (_, length) => decodeDocument(text.slice(0, length)));
+  expect(new Set(outcomes)).toEqual(new Set(['damaged']));
+});
+
+test.each(Object.keys(SHAPES))('the text of a large %s document never goes stale between saves', (shape) => {
+  const records = generateRecords({ size: 600, shape, listCount: 3 });
+  const tree = buildTree(records);
+  const random = seededRandom(1);
+  const edits = [completeTask, deleteTask, (id) => rewriteTask(id, { title: 'Changed' })];
+  expect(brokenInvariants(tree)).toEqual([]);
+  for (let round = 0; round < 20; round++) {
+    const change = random.pick(edits)(random.pick(records.tasks).id)(tree, { now: NOW });
+    for (const step of [change, reversed(change)]) {
+      applyChange(tree, step);
+      expectSame(decodeDocument(encodeDocument(tree)), recordsOf(tree));
+    }
+  }
+});
