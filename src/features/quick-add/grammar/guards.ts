@@ -1,0 +1,77 @@
+import type { DateStyle } from './dateStyle';
+import {
+  ARTICLES,
+  LINKS,
+  NAMED_AFTER_TIMES,
+  NAMING,
+  OTHER_TIME,
+  POSSIBLE_ARTICLES,
+  STREETS,
+  TASK_VERBS,
+  UNITS,
+  WEAK_LINKS,
+} from './neighbours';
+
+/** What stands around a match. Words are in lower case, except in `typed`. */
+export interface Surroundings {
+  /** The "on", "at", "by" or "due" that goes with the match, or ''. */
+  lead: string;
+  /** The word just before the lead; '' after punctuation or another phrase. */
+  before: string;
+  /** The next word; '' before punctuation, another phrase or the end. */
+  next: string;
+  /** The next few words, `next` included. */
+  following: readonly string[];
+  /** Nothing but other phrases stands before it. */
+  opens: boolean;
+  typed: { before: string; phrase: string; next: string; text: string };
+  dateStyle: DateStyle;
+}
+
+export type Guard = (around: Surroundings) => boolean;
+
+export const isCapitalised = (word: string): boolean => /^[A-Z][a-z]/.test(word);
+
+const isLinked: Guard = ({ next }) => next === '' || LINKS.has(next) || WEAK_LINKS.has(next);
+
+const startsTask: Guard = ({ next, following }) =>
+  TASK_VERBS.has(next) || (ARTICLES.has(following[1] ?? '') && !WEAK_LINKS.has(next));
+
+/** "Watch Tomorrow Never Dies". */
+const startsName: Guard = (around) =>
+  !around.opens &&
+  !isLinked(around) &&
+  isCapitalised(around.typed.phrase) &&
+  isCapitalised(around.typed.next);
+
+/** For words that can hardly mean anything else: "tomorrow", "3pm", "every week". */
+export const anywhere: Guard = (around) => {
+  const { lead, before, next } = around;
+  if (next === 'of') return false;
+  if (lead) return true;
+  if (OTHER_TIME.has(before) || ARTICLES.has(before)) return false;
+  return isLinked(around) || !(POSSIBLE_ARTICLES.has(before) || startsName(around));
+};
+
+/** For words that also describe things: "Sunday roast", "2 weeks notice". */
+export const unlessDescribing: Guard = (around) => {
+  const { lead, next, opens } = around;
+  if (!anywhere(around)) return false;
+  if (isLinked(around) || (opens && lead !== '')) return true;
+  return (opens || (lead !== '' && lead !== 'for')) && !NAMED_AFTER_TIMES.has(next) && !UNITS.has(next);
+};
+
+/** For words that often mean something else, so their neighbours must speak for them: "sat", "4/5". */
+export const withSupport: Guard = (around) => {
+  const { lead, before, next, following, opens } = around;
+  if (!anywhere(around) || lead === 'for' || (!lead && NAMING.has(before))) return false;
+  if (next === '' || LINKS.has(next)) return true;
+  if (WEAK_LINKS.has(next)) return lead !== '' && !/^\d/.test(following[1] ?? '');
+  return opens && !UNITS.has(next) && startsTask(around);
+};
+
+/** For words that are text before any other word: "1st draft", "weekly review". */
+export const atClauseEnd: Guard = (around) =>
+  (around.next === '' || LINKS.has(around.next)) && withSupport(around);
+
+export const isAddress: Guard = ({ following }) => following.some((word) => STREETS.has(word));

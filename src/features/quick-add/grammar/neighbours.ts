@@ -1,0 +1,61 @@
+// Words that tell, by standing next to a phrase, whether it says when the task is due.
+
+const wordSet = (words: string): ReadonlySet<string> => new Set(words.trim().split(/\s+/));
+
+/** Before a phrase, these make it some other time than the due one: "photos from Saturday". */
+export const OTHER_TIME = wordSet(`
+  of to from since until till til through thru after before between about last past previous every each
+  twice once times`);
+
+/** "The 3pm slot", "my Monday list". */
+export const ARTICLES = wordSet('the my our your his their');
+
+/** Articles only when a noun follows: "a Sunday roast", but "take vitamin A Sunday". */
+export const POSSIBLE_ARTICLES = wordSet('a an her that this these those');
+
+/** Before a number or a short word, these make it a quantity, a rank or a thing: "chapter 3/4". */
+export const NAMING = wordSet(`
+  a an some any no and or than is was are were we i they he she next
+  page pages chapter ch section part step item question exercise episode season level grade size
+  room flat apt unit gate version ver v release build score scored rate rated ratio scale odds
+  came come comes finish finished place placed rank ranked
+  in into under over full direct more get gets got morning afternoon evening winter high`);
+
+/** Before "3:16", these make it a verse, a ratio or a duration. */
+export const BEFORE_NON_CLOCK = wordSet(`
+  genesis exodus psalm psalms proverbs isaiah jeremiah romans corinthians ephesians philippians
+  hebrews revelation acts verse surah ratio scale odds aspect pace timestamp in under`);
+
+/** Their "at" takes an object or an amount: "look at 3", "sell at 12". */
+export const BEFORE_OTHER_AT = wordSet(`
+  look looking sell buy priced valued cap capped set aim keep hold thermostat volume dial`);
+
+/** After a phrase, these begin a new part of the sentence, so the phrase describes no noun. */
+export const LINKS = wordSet(`
+  about re regarding with without at for before after outside near via then if so because when unless
+  please pls sharp latest asap instead`);
+
+/** The same, but they also join numbers and names: "1st and 2nd floor", "3/4 in pipe". */
+export const WEAK_LINKS = wordSet('and or to in on from by');
+
+/** Things that are named after a day or a time: "Sunday roast", "9am meeting". */
+export const NAMED_AFTER_TIMES = wordSet(`
+  roast school paper papers times league best market crossword blues report notes minutes agenda
+  edition issue show sale sales deals newsletter rota schedule timetable slot shift news`);
+
+/** After a number, these make it a measure or a count. */
+export const UNITS = wordSet(`
+  inch inches cup cups tsp tbsp teaspoon tablespoon lb lbs oz kg g ml l litre litres liter liters pint
+  mm cm m km mile miles ft mph percent degrees dollars euros pounds bucks cents each per
+  hour hours minutes mins days weeks months years of off price scale size ratio`);
+
+export const STREETS = wordSet(`
+  street st road rd avenue ave lane ln drive way close court place square terrace crescent
+  boulevard blvd gardens floor`);
+
+/** What a task starts with when its date comes first: "Fri call the bank". */
+export const TASK_VERBS = wordSet(`
+  add ask back bake book bring buy call cancel change check clean collect confirm cook do drop email
+  feed fetch file finish fix get give go leave mail make meet move mow order pack pay phone pick plan
+  post prepare print put read remind renew reply return review ring run see send sign start submit take
+  tell text update visit walk wash watch water write`);

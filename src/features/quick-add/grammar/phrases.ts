@@ -1,0 +1,111 @@
+import { findCandidates, type Candidate } from './candidates';
+import type { Surroundings } from './guards';
+import type { Meaning, Setting } from './rule';
+import { overlap, type Span } from './span';
+
+/** Words that say when, with their lead. */
+export interface Phrase extends Span {
+  meaning: Meaning;
+  isKept: boolean;
+  /** Nothing but other phrases stands before it. */
+  opens: boolean;
+}
+
+// The sticky lookbehinds read leftwards from a phrase, so they cost the same however long the text is.
+const LEAD =
+  /(?<=(?:^|[\s([,;—])((?:(?:due|starting|beginning)\s+)?(on|at|by|for|from)\s+|(due|starting|beginning):?\s+|@\s*))/y;
+const WORD_BEFORE = /(?<=(?:^|\s)(\S{0,30}[^\s.,;:!?([—–-])\s+)/y;
+const WORDS_AFTER = /(?:\s+[^\s.,;:!?()[\]—–#@\u2600-\u27bf\ud800-\udfff-]+){1,3}/y;
+const QUOTATION = /(?<![^\s([])(?:["“„«][^"“”„«»]*["”“»]|['‘][^'‘’]*['’](?![a-z]))/g;
+const ONLY_PUNCTUATION = /^[\s,;:([—–-]*$/;
+const RANGE_WORD = /^\s+(?:to|or|and|&|until|till|through)\s+$/;
+const RANGE_DASH = /^\s+[-–]\s+$/;
+
+function matchAt(regex: RegExp, text: string, index: number): RegExpExecArray | null {
+  regex.lastIndex = index;
+  return regex.exec(text);
+}
+
+interface Placed extends Span {
+  candidate: Candidate;
+  lead: string;
+  /** Between the previous candidate, or the start of the text, and this one's lead. */
+  gap: string;
+  adjoins: boolean;
+  opens: boolean;
+}
+
+function place(lowerText: string, candidates: readonly Candidate[]): Placed[] {
+  let previousEnd = 0;
+  let opens = true;
+  let followsRepeat = false;
+  return candidates.map((candidate) => {
+    const found = matchAt(LEAD, lowerText, candidate.start);
+    let lead = found ? (found[2] ?? found[3] ?? 'at') : '';
+    // "Every week from Friday" starts then, but "photos from Friday" are not due then.
+    if (lead === 'from' && !followsRepeat) lead = '';
+    const start = Math.max(previousEnd, candidate.start - (lead ? (found?.[1]?.length ?? 0) : 0));
+    const gap = lowerText.slice(previousEnd, start);
+    const adjoins = ONLY_PUNCTUATION.test(gap);
+    opens &&= adjoins;
+    previousEnd = candidate.end;
+    followsRepeat = /^e(?:very|ach)|ly$/.test(candidate.fits[0]?.found[0] ?? '');
+    return { start, end: candidate.end, candidate, lead, gap, adjoins, opens };
+  });
+}
+
+function meaningOf({ fits }: Candidate, around: Surroundings, setting: Setting): Meaning | null {
+  const fit = fits.find(({ rule }) => rule.when(around));
+  return fit ? fit.rule.read(fit.found.slice(1), setting) : null;
+}
+
+/** "Monday or Tuesday" and "3pm - 5pm" name no single moment. */
+function isRange(first: Placed | undefined, second: Placed | undefined): boolean {
+  if (!first || !second) return false;
+  const areAlike = first.candidate.fits[0]?.rule === second.candidate.fits[0]?.rule;
+  return RANGE_WORD.test(second.gap) || (areAlike && RANGE_DASH.test(second.gap));
+}
+
+/** Every phrase of the text, in order. */
+export function findPhrases(text: string, kept: readonly Span[], setting: Setting): Phrase[] {
+  // The Turkish İ is the one letter whose lower case is longer, which would shift the offsets.
+  const lowerText = text.replace(/İ/g, 'I').toLowerCase();
+  const candidates = findCandidates(lowerText, kept);
+  if (candidates.length === 0) return [];
+
+  const quotations = /["“„«'‘]/.test(text)
+    ? Array.from(lowerText.matchAll(QUOTATION), (found) => ({
+        start: found.index,
+        end: found.index + found[0].length,
+      }))
+    : [];
+  const placed = place(
+    lowerText,
+    candidates.filter((candidate) => !quotations.some((quoted) => overlap(quoted, candidate))),
+  );
+  const phrases: Phrase[] = [];
+
+  // From the right, because a phrase speaks for the one before it: "sat 3pm", but "sat 2nd row".
+  placed.reduceRight((isNextRead, current, index) => {
+    const { candidate, start, end, lead, adjoins, opens } = current;
+    if (isRange(placed[index - 1], current) || isRange(current, placed[index + 1])) return false;
+
+    const before = adjoins ? '' : (matchAt(WORD_BEFORE, text, start)?.[1] ?? '');
+    const after = isNextRead ? null : matchAt(WORDS_AFTER, text, end);
+    const typedAfter = after ? after[0].trim().split(/\s+/) : [];
+    const following = typedAfter.map((word) => word.toLowerCase());
+    const around: Surroundings = {
+      lead,
+      before: before.toLowerCase(),
+      next: following[0] ?? '',
+      following,
+      opens,
+      typed: { before, phrase: text.slice(candidate.start, end), next: typedAfter[0] ?? '', text },
+      dateStyle: setting.dateStyle,
+    };
+    const meaning = meaningOf(candidate, around, setting);
+    if (meaning) phrases.push({ start, end, meaning, isKept: candidate.isKept, opens });
+    return meaning !== null && adjoins;
+  }, false);
+  return phrases.reverse();
+}

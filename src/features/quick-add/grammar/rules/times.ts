@@ -1,0 +1,73 @@
+import { makeTime } from '@/calendar';
+import { anywhere, isAddress, isCapitalised, unlessDescribing, withSupport, type Guard } from '../guards';
+import { BEFORE_NON_CLOCK, BEFORE_OTHER_AT, UNITS } from '../neighbours';
+import type { Meaning, Rule } from '../rule';
+import { COUNT, countNamed, DAY_PART } from '../vocabulary';
+
+const HOUR = String.raw`(\d{1,2})`;
+const ANY_MINUTES = String.raw`(?:[:.](\d\d))?`;
+const LAST_AFTERNOON_HOUR = 6;
+
+function exactly(hour: number, minute: number): Meaning | null {
+  return hour < 24 && minute < 60 ? { kind: 'time', time: makeTime(hour, minute) } : null;
+}
+
+function inHalfOfDay(hour: number, minute: number, isPm: boolean): Meaning | null {
+  return hour < 1 || hour > 12 ? null : exactly((hour % 12) + (isPm ? 12 : 0), minute);
+}
+
+/** With no am or pm, an hour is taken to be in the working day: 7 in the morning to 6 in the evening. */
+function inWakingHours(hour: number, minute: number): Meaning | null {
+  if (hour < 1 || hour > 12 || minute > 59) return null;
+  const either = { am: makeTime(hour % 12, minute), pm: makeTime((hour % 12) + 12, minute) };
+  return { kind: 'time', time: hour % 12 <= LAST_AFTERNOON_HOUR ? either.pm : either.am, either };
+}
+
+const readClock: Rule['read'] = ([hour = '', minute]) =>
+  (hour.startsWith('0') || Number(hour) > 12 ? exactly : inWakingHours)(Number(hour), Number(minute));
+
+const afterAt: Guard = (around) => {
+  const { lead, before, next, opens } = around;
+  if (lead !== 'at' || BEFORE_OTHER_AT.has(before)) return false;
+  return withSupport(around) || (opens && !UNITS.has(next) && !isAddress(around));
+};
+
+/** "Psalm 23:10", "Read John 3:16", "scale 1:50". */
+const isVerseOrRatio: Guard = ({ lead, before, typed }) =>
+  !lead &&
+  (BEFORE_NON_CLOCK.has(before) ||
+    (isCapitalised(typed.before) && /^(?:read|study|memori[sz]e)\b/i.test(typed.text)));
+
+export const TIMES: readonly Rule[] = [
+  {
+    pattern: String.raw`${HOUR}${ANY_MINUTES}\s*([ap])(?:m|\.m\.?)`,
+    when: anywhere,
+    read: ([hour, minute = '0', half]) => inHalfOfDay(Number(hour), Number(minute), half === 'p'),
+  },
+  {
+    pattern: `${HOUR}${ANY_MINUTES} (?:in the|at) (${DAY_PART})`,
+    when: ({ lead }) => lead !== '',
+    read: ([hour, minute = '0', part]) => {
+      const isSmallHours = part === 'night' && Number(hour) % 12 < LAST_AFTERNOON_HOUR;
+      return inHalfOfDay(Number(hour), Number(minute), part !== 'morning' && !isSmallHours);
+    },
+  },
+  {
+    pattern: String.raw`${HOUR}:(\d\d)`,
+    when: (around) => unlessDescribing(around) && !isVerseOrRatio(around),
+    read: readClock,
+  },
+  // Other minutes are more often a price.
+  { pattern: String.raw`${HOUR}\.(00|15|30|45)`, when: afterAt, read: readClock },
+  { pattern: HOUR, when: afterAt, read: ([hour]) => inWakingHours(Number(hour), 0) },
+  {
+    pattern: `(${COUNT}) o['’]?clock`,
+    when: unlessDescribing,
+    read: ([hour = '']) => inWakingHours(countNamed(hour), 0),
+  },
+  {
+    pattern: '(?:12 )?(?:noon|midday|(midnight))',
+    when: (around) => (around.lead ? unlessDescribing(around) : withSupport(around)),
+    read: ([midnight]) => (midnight ? { kind: 'time', time: '00:00', endsDay: true } : exactly(12, 0)),
+  },
+];
