@@ -17,6 +17,7 @@ const FIRST_YEAR = 1000;
 const LAST_YEAR = 9999;
 const DAY_SHAPE = /^\d{4}-\d\d-\d\d$/;
 const SHORTEST_MONTH = 28;
+const MS_PER_DAY = 86_400_000;
 
 export const twoDigits = (value: number): string => (value < 10 ? `0${value}` : `${value}`);
 
@@ -60,7 +61,8 @@ export function isDay(text: string): boolean {
   return makeDay(year, month, date) !== null;
 }
 
-export const addDays = (day: Day, count: number): Day => fromUtc(toUtc(day).add(count, 'day'));
+export const addDays = (day: Day, count: number): Day =>
+  fromUtc(dayjs.utc(Date.parse(day) + count * MS_PER_DAY));
 
 export const daysBetween = (from: Day, to: Day): number => toUtc(to).diff(toUtc(from), 'day');
 

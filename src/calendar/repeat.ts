@@ -83,4 +83,4 @@ export const isSameRepeat = (a: Repeat, b: Repeat): boolean =>
   a.interval === b.interval &&
   a.anchorDay === b.anchorDay &&
   a.anchorMonth === b.anchorMonth &&
-  a.weekdays?.join() === b.weekdays?.join();
+  a.weekdays?.slice().sort().join() === b.weekdays?.slice().sort().join();

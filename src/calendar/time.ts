@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { addDays, dayOf, daysBetween, partsOf, twoDigits, type Day } from './day';
 
 /** A time of day, `HH:mm`. */
@@ -21,6 +20,8 @@ export const makeTime = (hour: number, minute: number): Time => `${twoDigits(hou
 
 export const minutesOf = (time: Time): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 
+const timeAfter = (minutes: number): Time => makeTime(Math.floor(minutes / 60), minutes % 60);
+
 export const wallClockOf = (instant: Date): WallClock => ({
   day: dayOf(instant),
   time: makeTime(instant.getHours(), instant.getMinutes()),
@@ -40,15 +41,19 @@ export function addMinutes({ day, time }: WallClock, count: number): WallClock {
   const total = minutesOf(time) + count;
   const days = Math.floor(total / MINUTES_PER_DAY);
   const rest = total - days * MINUTES_PER_DAY;
-  return { day: addDays(day, days), time: makeTime(Math.floor(rest / 60), rest % 60) };
+  return { day: addDays(day, days), time: timeAfter(rest) };
 }
 
 /**
  * A `reminderAt` value: the wall clock with its local offset. The clock is written as given,
  * so 02:30 does not become 03:30 for good on the night that skips it.
  */
-export const writeReminder = (clock: WallClock): string =>
-  `${clock.day}T${clock.time}:00${dayjs(instantOf(clock)).format('Z')}`;
+export function writeReminder(clock: WallClock): string {
+  const written = `${clock.day}T${clock.time}:00`;
+  // In a skipped hour, the zone's offset at the instant itself would name an hour too early.
+  const offset = Math.round((Date.parse(`${written}Z`) - instantOf(clock).getTime()) / 60_000);
+  return `${written}${offset < 0 ? '-' : '+'}${timeAfter(Math.abs(offset))}`;
+}
 
 /** Ignores the offset, so a reminder keeps its wall-clock time after travel. */
 export const readReminder = (reminderAt: string): WallClock => ({
