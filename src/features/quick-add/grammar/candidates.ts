@@ -4,7 +4,7 @@ import { RELATIVE_DATES } from './rules/relativeDates';
 import { REPEATS } from './rules/repeats';
 import { TIMES } from './rules/times';
 import { overlap, type Span } from './span';
-import { WORD_END } from './vocabulary';
+import { anyOf, WORD_END } from './vocabulary';
 
 /** Words in the shape of a phrase, before their neighbours are considered. */
 export interface Candidate extends Span {
@@ -14,24 +14,25 @@ export interface Candidate extends Span {
   isKept: boolean;
 }
 
-const compile = (pattern: string, flags: string): RegExp => new RegExp(pattern.replace(/ /g, '\\s+'), flags);
+const RULES_BY_START = new Map<string, { rule: Rule; regex: RegExp }[]>();
+for (const rule of [...RELATIVE_DATES, ...CALENDAR_DATES, ...TIMES, ...REPEATS]) {
+  const regex = new RegExp(`(?:${rule.pattern.replace(/ /g, '\\s+')})${WORD_END}`, 'y');
+  for (const start of rule.starts) {
+    RULES_BY_START.set(start, [...(RULES_BY_START.get(start) ?? []), { rule, regex }]);
+  }
+}
 
-const RULES = [...RELATIVE_DATES, ...CALENDAR_DATES, ...TIMES, ...REPEATS].map((rule) => ({
-  rule,
-  regex: compile(`(?:${rule.pattern})${WORD_END}`, 'y'),
-}));
-
-const WORD_START = String.raw`\b(?<=^|[\s(\[—]|[a-z][,;]|(?:^|\s)@)`;
-
-// One pass finds the few places where trying each rule is worthwhile.
-const ANY_RULE = compile(
-  `${WORD_START}(?:${RULES.map(({ rule }) => rule.pattern).join('|')})${WORD_END}`,
+// One pass finds the few places where a rule could match, so most keystrokes try none.
+const START_WORDS = Array.from(RULES_BY_START.keys()).filter((start) => !start.startsWith('#'));
+const ANY_START = new RegExp(
+  String.raw`\b(?<=^|[\s(\[—]|[a-z][,;]|(?<!\S)@(?=\d))(?:\d+([/:-](?=\d)|\.(?=\s?\d)|)|${anyOf(START_WORDS)}\b)`,
   'g',
 );
 
-function longestAt(text: string, start: number): Candidate {
+function longestAt(text: string, { 0: word, 1: afterNumber, index: start }: RegExpExecArray): Candidate {
   const candidate: Candidate = { start, end: start + 1, fits: [], isKept: false };
-  for (const { rule, regex } of RULES) {
+  for (const { rule, regex } of RULES_BY_START.get(afterNumber === undefined ? word : `#${afterNumber}`) ??
+    []) {
     regex.lastIndex = start;
     const found = regex.exec(text);
     if (!found || regex.lastIndex < candidate.end) continue;
@@ -45,17 +46,18 @@ function longestAt(text: string, start: number): Candidate {
 /** In order and never overlapping, so that no part of "April 31st" is read on its own. */
 export function findCandidates(lowerText: string, kept: readonly Span[]): Candidate[] {
   const candidates: Candidate[] = [];
-  ANY_RULE.lastIndex = 0;
-  for (let hit = ANY_RULE.exec(lowerText); hit; hit = ANY_RULE.exec(lowerText)) {
-    let candidate = longestAt(lowerText, hit.index);
+  ANY_START.lastIndex = 0;
+  for (let hit = ANY_START.exec(lowerText); hit; hit = ANY_START.exec(lowerText)) {
+    let candidate = longestAt(lowerText, hit);
+    if (candidate.fits.length === 0) continue;
     const keptSpan = kept.find((span) => overlap(span, candidate));
     if (keptSpan) {
       // What is typed after kept words is read without them: "Black Friday" and then "27 Nov".
-      if (keptSpan.end < candidate.end) candidate = longestAt(lowerText.slice(0, keptSpan.end), hit.index);
+      if (keptSpan.end < candidate.end) candidate = longestAt(lowerText.slice(0, keptSpan.end), hit);
       candidate.isKept = true;
     }
     candidates.push(candidate);
-    ANY_RULE.lastIndex = candidate.end;
+    ANY_START.lastIndex = candidate.end;
   }
   return candidates;
 }

@@ -66,7 +66,7 @@ export const withSupport: Guard = (around) => {
   const { lead, before, next, following, opens } = around;
   if (!anywhere(around) || lead === 'for' || (!lead && NAMING.has(before))) return false;
   if (next === '' || LINKS.has(next)) return true;
-  if (WEAK_LINKS.has(next)) return lead !== '' && !/^\d/.test(following[1] ?? '');
+  if (WEAK_LINKS.has(next)) return (lead !== '' || !opens) && !/^\d/.test(following[1] ?? '');
   return opens && !UNITS.has(next) && startsTask(around);
 };
 
@@ -74,4 +74,8 @@ export const withSupport: Guard = (around) => {
 export const atClauseEnd: Guard = (around) =>
   (around.next === '' || LINKS.has(around.next)) && withSupport(around);
 
-export const isAddress: Guard = ({ following }) => following.some((word) => STREETS.has(word));
+/** At the very start, a phrase may be followed by any word that is not a measure: "4/15 dentist". */
+export const asOpening: Guard = ({ opens, next }) => opens && !UNITS.has(next) && !WEAK_LINKS.has(next);
+
+export const isAddress: Guard = ({ following }) =>
+  following.some((word, index) => index > 0 && STREETS.has(word));

@@ -11,7 +11,7 @@ export const OTHER_TIME = wordSet(`
 export const ARTICLES = wordSet('the my our your his their');
 
 /** Articles only when a noun follows: "a Sunday roast", but "take vitamin A Sunday". */
-export const POSSIBLE_ARTICLES = wordSet('a an her that this these those');
+export const POSSIBLE_ARTICLES = wordSet('a an');
 
 /** Before a number or a short word, these make it a quantity, a rank or a thing: "chapter 3/4". */
 export const NAMING = wordSet(`
@@ -33,7 +33,8 @@ export const BEFORE_OTHER_AT = wordSet(`
 /** After a phrase, these begin a new part of the sentence, so the phrase describes no noun. */
 export const LINKS = wordSet(`
   about re regarding with without at for before after outside near via then if so because when unless
-  please pls sharp latest asap instead`);
+  please pls sharp latest asap instead during while until inside over downtown upstairs downstairs online
+  early first again too`);
 
 /** The same, but they also join numbers and names: "1st and 2nd floor", "3/4 in pipe". */
 export const WEAK_LINKS = wordSet('and or to in on from by');
@@ -48,6 +49,17 @@ export const UNITS = wordSet(`
   inch inches cup cups tsp tbsp teaspoon tablespoon lb lbs oz kg g ml l litre litres liter liters pint
   mm cm m km mile miles ft mph percent degrees dollars euros pounds bucks cents each per
   hour hours minutes mins days weeks months years of off price scale size ratio`);
+
+/** In the middle of a title, a time before these says which one: "cancel 3pm meeting". */
+export const EVENTS = wordSet(`
+  meeting call appointment booking reservation class session slot alarm train bus flight ferry showing`);
+
+/** After an ordinal, these make it a rank. */
+export const RANKED = wordSet(`
+  floor draft birthday anniversary class edition grade year day week round place row shelf page attempt
+  try visit dose coat half quarter street st avenue ave`);
+
+export const MONARCHS = wordSet('henry edward george richard charles james william elizabeth louis');
 
 export const STREETS = wordSet(`
   street st road rd avenue ave lane ln drive way close court place square terrace crescent

@@ -5,6 +5,7 @@ import { overlap, type Span } from './span';
 
 /** Words that say when, with their lead. */
 export interface Phrase extends Span {
+  words: string;
   meaning: Meaning;
   isKept: boolean;
   /** Nothing but other phrases stands before it. */
@@ -13,10 +14,10 @@ export interface Phrase extends Span {
 
 // The sticky lookbehinds read leftwards from a phrase, so they cost the same however long the text is.
 const LEAD =
-  /(?<=(?:^|[\s([,;—])((?:(?:due|starting|beginning)\s+)?(on|at|by|for|from)\s+|(due|starting|beginning):?\s+|@\s*))/y;
+  /(?<=(?:^|[\s([,;—])((?:(?:due|starting|beginning)\s+)?(on|at|by|for|from)\s+|(due|starting|beginning):?\s+|@\s*(?=\d)))/y;
 const WORD_BEFORE = /(?<=(?:^|\s)(\S{0,30}[^\s.,;:!?([—–-])\s+)/y;
 const WORDS_AFTER = /(?:\s+[^\s.,;:!?()[\]—–#@\u2600-\u27bf\ud800-\udfff-]+){1,3}/y;
-const QUOTATION = /(?<![^\s([])(?:["“„«][^"“”„«»]*["”“»]|['‘][^'‘’]*['’](?![a-z]))/g;
+const QUOTATION = /["“„«](?<![^\s([].)[^"“”„«»]*["”“»]|['‘](?<![^\s([].)[^'‘’]*['’](?![a-z])/g;
 const ONLY_PUNCTUATION = /^[\s,;:([—–-]*$/;
 const RANGE_WORD = /^\s+(?:to|or|and|&|until|till|through)\s+$/;
 const RANGE_DASH = /^\s+[-–]\s+$/;
@@ -26,6 +27,16 @@ function matchAt(regex: RegExp, text: string, index: number): RegExpExecArray | 
   return regex.exec(text);
 }
 
+function outsideQuotations(lowerText: string, candidates: Candidate[]): Candidate[] {
+  let outside = candidates;
+  for (let found = matchAt(QUOTATION, lowerText, 0); found; found = QUOTATION.exec(lowerText)) {
+    const quoted = { start: found.index, end: QUOTATION.lastIndex };
+    outside = outside.filter((candidate) => !overlap(quoted, candidate));
+  }
+  return outside;
+}
+
+/** A candidate with its lead, and where it stands among the others. */
 interface Placed extends Span {
   candidate: Candidate;
   lead: string;
@@ -73,16 +84,7 @@ export function findPhrases(text: string, kept: readonly Span[], setting: Settin
   const candidates = findCandidates(lowerText, kept);
   if (candidates.length === 0) return [];
 
-  const quotations = /["“„«'‘]/.test(text)
-    ? Array.from(lowerText.matchAll(QUOTATION), (found) => ({
-        start: found.index,
-        end: found.index + found[0].length,
-      }))
-    : [];
-  const placed = place(
-    lowerText,
-    candidates.filter((candidate) => !quotations.some((quoted) => overlap(quoted, candidate))),
-  );
+  const placed = place(lowerText, outsideQuotations(lowerText, candidates));
   const phrases: Phrase[] = [];
 
   // From the right, because a phrase speaks for the one before it: "sat 3pm", but "sat 2nd row".
@@ -104,7 +106,8 @@ export function findPhrases(text: string, kept: readonly Span[], setting: Settin
       dateStyle: setting.dateStyle,
     };
     const meaning = meaningOf(candidate, around, setting);
-    if (meaning) phrases.push({ start, end, meaning, isKept: candidate.isKept, opens });
+    if (meaning)
+      phrases.push({ start, end, words: around.typed.phrase, meaning, isKept: candidate.isKept, opens });
     return meaning !== null && adjoins;
   }, false);
   return phrases.reverse();

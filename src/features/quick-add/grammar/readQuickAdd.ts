@@ -1,4 +1,4 @@
-import { wallClockOf } from '@/calendar';
+import { dayOf, wallClockOf } from '@/calendar';
 import { fits, LIMITS } from '@/tree';
 import type { DateStyle } from './dateStyle';
 import { findPhrases, type Phrase } from './phrases';
@@ -42,18 +42,12 @@ function winners(phrases: readonly Phrase[]): Phrase[] {
 
 /** Takes a due date, a time and a repeat out of typed text. The phrases are listed in `rules/`. */
 export function readQuickAdd(text: string, { now, dateStyle, kept = [] }: Options): Reading {
-  const clock = wallClockOf(now);
-  const phrases = fits(text, LONGEST_READ)
-    ? winners(findPhrases(text, kept, { today: clock.day, dateStyle }))
-    : [];
-  const words = phrases.map(({ start, end }) => text.slice(start, end)).join(' ');
-  return {
-    title: titleWithout(text, phrases),
-    ...scheduleOf(
-      phrases.map(({ meaning }) => meaning),
-      words,
-      clock,
-    ),
-    matches: phrases.map(({ start, end, meaning }) => ({ kind: meaning.kind, start, end })),
-  };
+  const found = fits(text, LONGEST_READ) ? findPhrases(text, kept, { today: dayOf(now), dateStyle }) : [];
+  if (found.length === 0)
+    return { title: text.trim(), dueDate: null, dueTime: null, repeat: null, matches: [] };
+
+  const phrases = winners(found);
+  const { dueDate, dueTime, repeat } = scheduleOf(phrases, wallClockOf(now));
+  const matches = phrases.map(({ start, end, meaning }) => ({ kind: meaning.kind, start, end }));
+  return { title: titleWithout(text, matches), dueDate, dueTime, repeat, matches };
 }

@@ -20,6 +20,8 @@ export interface Setting {
 
 /** One way to write a date, a time or a repeat. Where several rules match, the longest match counts. */
 export interface Rule {
+  /** The words that a match can begin with. "#" is a number, and "#/" one followed by a slash. */
+  starts: readonly string[];
   /** A regular expression in lower case, without backreferences. A space stands for any white space. */
   pattern: string;
   /** Whether the words around the match let it be more than text. */

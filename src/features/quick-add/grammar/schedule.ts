@@ -3,11 +3,13 @@ import {
   anchorRepeat,
   firstOccurrence,
   type Day,
+  type LooseRepeat,
   type Repeat,
   type Time,
   type WallClock,
 } from '@/calendar';
-import type { Meaning, NamedTime } from './rule';
+import type { Phrase } from './phrases';
+import type { NamedTime } from './rule';
 
 export interface Schedule {
   dueDate: Day | null;
@@ -18,23 +20,25 @@ export interface Schedule {
 const LAST_MINUTE: Time = '23:59';
 
 /** "At 8" is in the morning, but not beside "tonight" or "Friday evening". */
-function settleTime({ time, either, endsDay }: NamedTime, words: string, hasDay: boolean): Time {
-  if (endsDay && hasDay) return LAST_MINUTE;
-  if (!either) return time;
-  return /morning/i.test(words)
-    ? either.am
-    : /afternoon|evening|(?<!fort)night/i.test(words)
-      ? either.pm
-      : time;
+function settleTime({ time, either, endsDay }: NamedTime, phrases: readonly Phrase[]): Time {
+  if (phrases.length === 1) return time;
+  if (endsDay) return LAST_MINUTE;
+  const mentions = (part: RegExp) => phrases.some(({ words }) => part.test(words));
+  if (either && mentions(/morning/i)) return either.am;
+  return either && mentions(/afternoon|evening|(?<!fort)night/i) ? either.pm : time;
 }
 
-/** Joins at most one meaning of each kind. `words` are the ones that they were read from. */
-export function scheduleOf(meanings: readonly Meaning[], words: string, now: WallClock): Schedule {
-  const day = meanings.find((meaning) => meaning.kind === 'date')?.day;
-  const named = meanings.find((meaning) => meaning.kind === 'time');
-  const loose = meanings.find((meaning) => meaning.kind === 'repeat')?.repeat;
+/** Joins at most one phrase of each kind. */
+export function scheduleOf(phrases: readonly Phrase[], now: WallClock): Schedule {
+  let day: Day | null = null;
+  let dueTime: Time | null = null;
+  let loose: LooseRepeat | null = null;
+  for (const { meaning } of phrases) {
+    if (meaning.kind === 'date') day = meaning.day;
+    else if (meaning.kind === 'time') dueTime = settleTime(meaning, phrases);
+    else loose = meaning.repeat;
+  }
 
-  const dueTime = named ? settleTime(named, words, meanings.length > 1) : null;
   const earliest = day ?? (dueTime && dueTime <= now.time ? addDays(now.day, 1) : now.day);
   if (!loose) return { dueDate: day || dueTime ? earliest : null, dueTime, repeat: null };
 

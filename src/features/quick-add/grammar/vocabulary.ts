@@ -1,28 +1,34 @@
 // Pieces of patterns, each beside the function that reads what it matched. None of them captures.
 
-export const FULL_WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
-export const SHORT_WEEKDAY = '(?:mon|tues?|weds?|thu(?:rs?)?|fri|sat|sun)';
+export const anyOf = (words: Iterable<string>): string => `(?:${Array.from(words).join('|')})`;
+
 /** The dot of an abbreviation, unless it ends the text as well. */
 export const DOT = String.raw`(?:\.(?=,?\s+\S))?`;
+
+const FULL_WEEKDAYS = 'sunday monday tuesday wednesday thursday friday saturday'.split(' ');
+const SHORT_WEEKDAYS = 'sun mon tue wed thu fri sat tues weds thur thurs'.split(' ');
+export const WEEKDAY_NAMES = [...FULL_WEEKDAYS, ...SHORT_WEEKDAYS];
+export const FULL_WEEKDAY = anyOf(FULL_WEEKDAYS);
+export const SHORT_WEEKDAY = anyOf(SHORT_WEEKDAYS);
 export const WEEKDAY = `(?:${FULL_WEEKDAY}|${SHORT_WEEKDAY}${DOT})`;
 
-const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
-const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
-const NUMBERS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
-
 /** 0 is Sunday. */
-export const weekdayNamed = (name: string): number => WEEKDAYS.indexOf(name.slice(0, 3));
+export const weekdayNamed = (name: string): number => SHORT_WEEKDAYS.indexOf(name.slice(0, 3));
 
-export const MONTH =
-  '(?:january|february|march|april|may|june|july|august|september|october|november|december' +
-  `|(?:jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec)${DOT})`;
+const FULL_MONTHS =
+  'january february march april may june july august september october november december'.split(' ');
+const SHORT_MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec sept'.split(' ');
+export const MONTH_NAMES = [...FULL_MONTHS, ...SHORT_MONTHS];
+export const MONTH = `(?:${anyOf(FULL_MONTHS)}|${anyOf(SHORT_MONTHS)}${DOT})`;
 
 /** 1 is January. */
-export const monthNamed = (name: string): number => MONTHS.indexOf(name.slice(0, 3)) + 1;
+export const monthNamed = (name: string): number => SHORT_MONTHS.indexOf(name.slice(0, 3)) + 1;
 
-export const COUNT = String.raw`(?:\d{1,4}|${NUMBERS.join('|')})`;
+export const NUMBER_NAMES = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
+export const COUNT = String.raw`(?:\d{1,4}|${anyOf(NUMBER_NAMES)})`;
 
-export const countNamed = (name: string): number => NUMBERS.indexOf(name) + 1 || Number.parseInt(name, 10);
+export const countNamed = (name: string): number =>
+  NUMBER_NAMES.indexOf(name) + 1 || Number.parseInt(name, 10);
 
 export const TH = '(?:st|nd|rd|th)';
 export const YEAR = String.raw`(?:19|20)\d\d`;

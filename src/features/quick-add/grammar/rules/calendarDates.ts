@@ -1,7 +1,18 @@
 import { makeDay, partsOf, type Day } from '@/calendar';
-import { anywhere, atClauseEnd, isCapitalised, unlessDescribing, withSupport, type Guard } from '../guards';
+import { anywhere, asOpening, atClauseEnd, unlessDescribing, withSupport, type Guard } from '../guards';
+import { MONARCHS, RANKED } from '../neighbours';
 import { onDay, type Rule } from '../rule';
-import { MONTH, monthNamed, TH, WEEKDAY, WORD_END, YEAR } from '../vocabulary';
+import {
+  anyOf,
+  MONTH,
+  MONTH_NAMES,
+  monthNamed,
+  TH,
+  WEEKDAY,
+  WEEKDAY_NAMES,
+  WORD_END,
+  YEAR,
+} from '../vocabulary';
 
 const NUMBER = String.raw`(\d{1,2})`;
 const SEPARATOR = String.raw`(?:[/-]|\.\s?)`;
@@ -41,69 +52,100 @@ const yearFirst: Rule['read'] = ([year, month, date], { today }) =>
 const withShortYear: Rule['read'] = (numbers, setting) =>
   (setting.dateStyle.yearFirst ? yearFirst : inLocalOrder)(numbers, setting);
 
-/** "Ali's 21st", "her 30th", "Henry the 8th", "at 5th". */
-const isRank: Guard = ({ lead, before, typed }) =>
-  lead
-    ? lead === 'at'
-    : /['’]s$|^(?:her|this|that|it)$/.test(before) ||
-      (isCapitalised(typed.before) && !typed.text.startsWith(typed.before) && typed.phrase.startsWith('the'));
+/** Not "Ali's 21st", "her 30th", "Henry the 8th" or "on the 2nd floor". */
+const isDayOfMonth: Guard = (around) => {
+  const { lead, before, next } = around;
+  if (!lead)
+    return atClauseEnd(around) && !/['’]s$|^(?:her|this|that|it)$/.test(before) && !MONARCHS.has(before);
+  return lead !== 'at' && (withSupport(around) || (lead !== 'for' && asOpening(around) && !RANKED.has(next)));
+};
+
+const dayOfMonth: Rule['read'] = ([date], { today }) => onDay(nextDayOfMonth(Number(date), today));
 
 const FRACTION = /^(?:1\/[2348]|2\/3|3\/[48]|[57]\/8)$/;
+const IDIOM = /^(?:24\/7|9\/11)$/;
+const RATING = /\b(?:rated?|scored?)\b/i;
 const RESIZING = /\b(?:cut|reduce|increase|shrink|scale|multiply|divide|lower|raise|trim|fill)\b/i;
 
-/** "Dilute 1/2 with water", "cut the sugar by 1/3", "open 24/7". */
-const isFractionOrIdiom: Guard = ({ lead, next, opens, typed }) =>
-  FRACTION.test(typed.phrase)
-    ? (!lead && !opens && next !== '') || (lead !== 'on' && lead !== 'due' && RESIZING.test(typed.text))
-    : !lead && (typed.phrase === '24/7' || typed.phrase === '9/11');
+/** Not "dilute 1/2 with water", "cut the sugar by 1/3", "open 24/7" or "rate it 8/10". */
+const isSlashDate: Guard = (around) => {
+  const { lead, next, opens, typed } = around;
+  if (lead === 'at') return false;
+  if (lead === 'on' || lead === 'due') return withSupport(around) || asOpening(around);
+  if (FRACTION.test(typed.phrase))
+    return (lead !== '' || opens || next === '') && !RESIZING.test(typed.text) && withSupport(around);
+  if (!lead && (IDIOM.test(typed.phrase) || (/\/(?:5|10)$/.test(typed.phrase) && RATING.test(typed.text))))
+    return false;
+  return withSupport(around) || asOpening(around);
+};
 
 const usesLocalSeparator: Guard = ({ typed, dateStyle }) => typed.phrase.includes(dateStyle.separator);
 
 export const CALENDAR_DATES: readonly Rule[] = [
   {
+    starts: [...WEEKDAY_NAMES, ...MONTH_NAMES],
     pattern: `${DAY_NAME}(${MONTH}) (?:the (?=\\d+${TH}))?${NUMBER}${TH}?${NOT_AN_HOUR}${ANY_YEAR}`,
     when: unlessDescribing,
     read: ([month = '', date, year], { today }) => onDay(dated(year, monthNamed(month), Number(date), today)),
   },
   {
     // In "room 12 March 5" the day is the second number.
+    starts: [...WEEKDAY_NAMES, 'the', '#'],
     pattern: `${DAY_NAME}(?:the )?${NUMBER}(?:${TH}(?: of)?|\\.)? (${MONTH})(?! \\d{1,2}${TH}?${WORD_END}${NOT_AN_HOUR})${ANY_YEAR}`,
     when: unlessDescribing,
     read: ([date, month = '', year], { today }) => onDay(dated(year, monthNamed(month), Number(date), today)),
   },
   {
-    pattern: `(?:${WEEKDAY} (?=(?:the )?\\w+(?:$|[,.]| (?:at|\\d))))?(?:the )?${NUMBER}${TH}`,
-    when: (around) => (around.lead ? withSupport(around) : atClauseEnd(around)) && !isRank(around),
-    read: ([date], { today }) => onDay(nextDayOfMonth(Number(date), today)),
+    starts: ['the', '#'],
+    pattern: `(?:the )?${NUMBER}${TH}(?: of the month)?`,
+    when: isDayOfMonth,
+    read: dayOfMonth,
   },
   {
+    starts: WEEKDAY_NAMES,
+    pattern: `${WEEKDAY},? (?:the )?${NUMBER}${TH}(?! ${anyOf(RANKED)}${WORD_END})`,
+    when: unlessDescribing,
+    read: dayOfMonth,
+  },
+  {
+    starts: [...WEEKDAY_NAMES, '#/', '#-', '#.'],
     pattern: String.raw`${DAY_NAME}(${YEAR})${SEPARATOR}${NUMBER}${SEPARATOR}${NUMBER}(?:(?<=\.\s?\d+)\.)?`,
     when: anywhere,
     read: yearFirst,
   },
   {
+    starts: [...WEEKDAY_NAMES, '#/', '#-', '#.'],
     pattern: String.raw`${DAY_NAME}${NUMBER}${SEPARATOR}${NUMBER}${SEPARATOR}(${YEAR})`,
     when: anywhere,
     read: inLocalOrder,
   },
-  { pattern: String.raw`${DAY_NAME}${NUMBER}/${NUMBER}/(\d\d)`, when: withSupport, read: withShortYear },
   {
+    starts: [...WEEKDAY_NAMES, '#/'],
+    pattern: String.raw`${DAY_NAME}${NUMBER}/${NUMBER}/(\d\d)`,
+    when: withSupport,
+    read: withShortYear,
+  },
+  {
+    starts: [...WEEKDAY_NAMES, '#-', '#.'],
     pattern: String.raw`${DAY_NAME}${NUMBER}[.-]${NUMBER}[.-]([2-4]\d)`,
     when: (around) => usesLocalSeparator(around) && withSupport(around),
     read: withShortYear,
   },
   {
+    starts: [...WEEKDAY_NAMES, '#/'],
     pattern: `${DAY_NAME}${NUMBER}/${NUMBER}`,
-    when: (around) => withSupport(around) && around.lead !== 'at' && !isFractionOrIdiom(around),
+    when: isSlashDate,
     read: inLocalOrder,
   },
   {
+    starts: [...WEEKDAY_NAMES, '#.'],
     pattern: String.raw`${DAY_NAME}${NUMBER}\.\s?${NUMBER}\.`,
     when: (around) => usesLocalSeparator(around) && withSupport(around),
     read: inLocalOrder,
   },
   {
     // Without "on" or "due", "4.5" is a decimal and "4-5" a range.
+    starts: ['#-', '#.'],
     pattern: `${NUMBER}[.-]${NUMBER}`,
     when: (around) =>
       ['on', 'due'].includes(around.lead) && usesLocalSeparator(around) && withSupport(around),

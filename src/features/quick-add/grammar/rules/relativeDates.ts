@@ -1,7 +1,16 @@
 import { addDays, dayInMonth, partsOf, sinceMonday, weekdayOf, type Day } from '@/calendar';
-import { anywhere, unlessDescribing, withSupport, type Guard } from '../guards';
+import {
+  anywhere,
+  asOpening,
+  atClauseEnd,
+  isCapitalised,
+  unlessDescribing,
+  withSupport,
+  type Guard,
+} from '../guards';
 import { onDay, type Rule } from '../rule';
 import {
+  anyOf,
   COUNT,
   countNamed,
   DAY_PART,
@@ -9,10 +18,12 @@ import {
   FULL_WEEKDAY,
   SHORT_WEEKDAY,
   WEEKDAY,
+  WEEKDAY_NAMES,
   weekdayNamed,
 } from '../vocabulary';
 
-const TOMORROW = '(?:tomm?orr?ow|tmrw?|tmw)';
+const TOMORROWS = ['tomorrow', 'tomorow', 'tommorow', 'tommorrow', 'tmrw', 'tmr', 'tmw'];
+const TOMORROW = anyOf(TOMORROWS);
 const ANY_PART = `(?: ${DAY_PART})?`;
 
 const daysUntil = (name: string, today: Day): number => (weekdayNamed(name) - weekdayOf(today) + 7) % 7;
@@ -35,35 +46,70 @@ function later(today: Day, count: number, period: string): Day {
   return addDays(today, count * (period === 'fortnight' ? 14 : period === 'week' ? 7 : 1));
 }
 
-/** "SAT" among lower-case words. */
-const isExam: Guard = ({ typed }) => typed.phrase === 'SAT' && /[a-z]/.test(typed.text);
+/** "Sat", "sun" and "wed" are words as well, and "SAT" among lower-case words is the exam. */
+const isShortWeekday: Guard = (around) => {
+  const { lead, typed } = around;
+  if (lead === 'at' || lead === 'for' || (typed.phrase === 'SAT' && /[a-z]/.test(typed.text))) return false;
+  if (lead || !/^(?:sat|sun|wed)$/i.test(typed.phrase))
+    return withSupport(around) || (asOpening(around) && (lead !== '' || !isCapitalised(typed.next)));
+  return isCapitalised(typed.phrase) ? withSupport(around) : atClauseEnd(around);
+};
 
 export const RELATIVE_DATES: readonly Rule[] = [
-  { pattern: `today|tonight|this ${DAY_PART}`, when: anywhere, read: daysAhead(0) },
-  { pattern: `${TOMORROW}${ANY_PART}`, when: anywhere, read: daysAhead(1) },
   {
+    starts: ['today', 'tonight', 'this'],
+    pattern: `today|tonight|this ${DAY_PART}`,
+    when: anywhere,
+    read: daysAhead(0),
+  },
+  { starts: TOMORROWS, pattern: `${TOMORROW}${ANY_PART}`, when: anywhere, read: daysAhead(1) },
+  {
+    starts: ['the', 'day'],
     pattern: `(?:the )?day after ${TOMORROW}`,
     // In title case it is the film.
     when: (around) => anywhere(around) && !around.typed.phrase.includes('After'),
     read: daysAhead(2),
   },
   {
+    starts: ['in'],
     pattern: `in (?:a(?! day)|(${COUNT})) (day|week|fortnight|month|year)s?(?:['’]?s? time)?`,
     when: unlessDescribing,
     read: ([count = '1', period = ''], { today }) => onDay(later(today, countNamed(count), period)),
   },
-  { pattern: `(${FULL_WEEKDAY})${ANY_PART}`, when: unlessDescribing, read: comingWeekday },
   {
-    pattern: `(${SHORT_WEEKDAY})${DOT}${ANY_PART}`,
-    when: (around) => withSupport(around) && around.lead !== 'at' && !isExam(around),
+    starts: WEEKDAY_NAMES,
+    pattern: `(${FULL_WEEKDAY})${ANY_PART}`,
+    when: unlessDescribing,
     read: comingWeekday,
   },
-  { pattern: `(?:this|the) coming (${WEEKDAY})${ANY_PART}`, when: anywhere, read: comingWeekday },
   {
+    starts: WEEKDAY_NAMES,
+    pattern: `(${SHORT_WEEKDAY})${DOT}${ANY_PART}`,
+    when: isShortWeekday,
+    read: comingWeekday,
+  },
+  {
+    starts: ['this', 'the'],
+    pattern: `(?:this|the) coming (${WEEKDAY})${ANY_PART}`,
+    when: anywhere,
+    read: comingWeekday,
+  },
+  {
+    starts: ['this'],
     pattern: `this (${WEEKDAY})${ANY_PART}`,
     when: unlessDescribing,
     read: ([name = ''], { today }) => onDay(addDays(today, daysUntil(name, today))),
   },
-  { pattern: `next (?:week (?:on )?)?(${WEEKDAY})${ANY_PART}`, when: anywhere, read: weekdayOfNextWeek },
-  { pattern: `(${WEEKDAY}) (?:of )?next week`, when: anywhere, read: weekdayOfNextWeek },
+  {
+    starts: ['next'],
+    pattern: `next (?:week (?:on )?)?(${WEEKDAY})${ANY_PART}`,
+    when: anywhere,
+    read: weekdayOfNextWeek,
+  },
+  {
+    starts: WEEKDAY_NAMES,
+    pattern: `(${WEEKDAY}) (?:of )?next week`,
+    when: anywhere,
+    read: weekdayOfNextWeek,
+  },
 ];

@@ -1,5 +1,5 @@
 import { makeDay, MAX_INTERVAL, type LooseRepeat } from '@/calendar';
-import { anywhere, atClauseEnd, isCapitalised, withSupport, type Guard } from '../guards';
+import { anywhere, atClauseEnd, isCapitalised, unlessDescribing, withSupport, type Guard } from '../guards';
 import type { Meaning, Rule } from '../rule';
 import {
   COUNT,
@@ -64,49 +64,80 @@ const asAdverb: Guard = (around) => atClauseEnd(around) && !isPublication(around
 
 export const REPEATS: readonly Rule[] = [
   {
+    starts: ['every', 'each'],
     pattern: `${EVERY} ${HOW_MANY}(${PERIOD})s?`,
     when: anywhere,
     read: ([count, period = '']) => every(count, period),
   },
   {
+    starts: ['every', 'each'],
     pattern: String.raw`${EVERY} (\d{1,2})${TH} (${PERIOD})`,
     when: anywhere,
     read: ([count, period = '']) => every(count, period),
   },
-  { pattern: `${EVERY} (?:(other) )?${DAY_PART}`, when: anywhere, read: ([count]) => every(count, 'day') },
-  { pattern: 'daily|nightly|everyday', when: asAdverb, read: () => every('1', 'day') },
-  { pattern: `(${PERIOD})ly|annually`, when: asAdverb, read: ([period = 'year']) => every('1', period) },
   {
+    starts: ['every', 'each'],
+    pattern: `${EVERY} (?:(other) )?${DAY_PART}`,
+    when: anywhere,
+    read: ([count]) => every(count, 'day'),
+  },
+  {
+    starts: ['daily', 'nightly', 'everyday'],
+    pattern: 'daily|nightly|everyday',
+    when: asAdverb,
+    read: () => every('1', 'day'),
+  },
+  {
+    starts: ['weekly', 'fortnightly', 'monthly', 'quarterly', 'yearly', 'annually'],
+    pattern: `(${PERIOD})ly|annually`,
+    when: asAdverb,
+    read: ([period = 'year']) => every('1', period),
+  },
+  {
+    starts: ['every', 'each', 'weekly'],
     pattern: `(?:${EVERY} ${HOW_MANY}(?:weeks? (?:on )?)?|weekly on )${WEEKDAY_LIST}`,
     when: anywhere,
     read: ([count, list = '']) => every(count, 'week', { weekdays: weekdaysIn(list) }),
   },
   {
+    starts: ['on'],
     pattern: `on (?=${FULL_WEEKDAY}s)${WEEKDAY_LIST}`,
     when: anywhere,
     read: ([list = '']) => every('1', 'week', { weekdays: weekdaysIn(list) }),
   },
   {
+    starts: ['every', 'each'],
     pattern: `${EVERY} (?:(other) )?(?:(weekend)|(?:week|work|working|business)\\s?day)(?: ${DAY_PART})?`,
     when: anywhere,
     read: ([count, weekend]) => every(count, 'week', { weekdays: weekend ? [0, 6] : [1, 2, 3, 4, 5] }),
   },
   {
+    starts: ['the', '#', 'first', 'last'],
     pattern: `${DAY_OF_MONTH} (?:(?:of )?${EVERY} ${HOW_MANY}months?|monthly(?! [a-z]{3}))`,
     when: anywhere,
     read: ([date, edge, count]) => monthlyOn(count, date, edge),
   },
   {
-    pattern: `(?:${EVERY} ${HOW_MANY}months?|monthly),? (?:on |by )?${DAY_OF_MONTH}`,
-    when: withSupport,
+    starts: ['every', 'each', 'monthly'],
+    pattern: `(?:${EVERY} ${HOW_MANY}months?|monthly),? (?:on |by |(?=the |[1-9]))${DAY_OF_MONTH}`,
+    when: unlessDescribing,
     read: ([count, date, edge]) => monthlyOn(count, date, edge),
   },
+  // "Every 2nd Tuesday" may mean of the month, which no repeat can hold.
   {
+    starts: ['every', 'each'],
+    pattern: `${EVERY} ${DAY_OF_MONTH} ${WEEKDAY}`,
+    when: anywhere,
+    read: () => null,
+  },
+  {
+    starts: ['every', 'each'],
     pattern: `${EVERY} ${DAY_OF_MONTH}(?: of (?:the|${EVERY}) month)?`,
     when: withSupport,
     read: ([date, edge]) => monthlyOn('1', date, edge),
   },
   {
+    starts: ['every', 'each'],
     pattern: String.raw`${EVERY} (?:(${MONTH}) (\d{1,2})${TH}?|(\d{1,2})${TH}? (?:of )?(${MONTH}))`,
     when: anywhere,
     read: ([monthFirst, dateLast, date = dateLast, month = monthFirst ?? '']) => {

@@ -1,8 +1,16 @@
 import { makeTime } from '@/calendar';
-import { anywhere, isAddress, isCapitalised, unlessDescribing, withSupport, type Guard } from '../guards';
-import { BEFORE_NON_CLOCK, BEFORE_OTHER_AT, UNITS } from '../neighbours';
+import {
+  anywhere,
+  asOpening,
+  isAddress,
+  isCapitalised,
+  unlessDescribing,
+  withSupport,
+  type Guard,
+} from '../guards';
+import { BEFORE_NON_CLOCK, BEFORE_OTHER_AT, EVENTS } from '../neighbours';
 import type { Meaning, Rule } from '../rule';
-import { COUNT, countNamed, DAY_PART } from '../vocabulary';
+import { COUNT, countNamed, DAY_PART, NUMBER_NAMES } from '../vocabulary';
 
 const HOUR = String.raw`(\d{1,2})`;
 const ANY_MINUTES = String.raw`(?:[:.](\d\d))?`;
@@ -27,9 +35,8 @@ const readClock: Rule['read'] = ([hour = '', minute]) =>
   (hour.startsWith('0') || Number(hour) > 12 ? exactly : inWakingHours)(Number(hour), Number(minute));
 
 const afterAt: Guard = (around) => {
-  const { lead, before, next, opens } = around;
-  if (lead !== 'at' || BEFORE_OTHER_AT.has(before)) return false;
-  return withSupport(around) || (opens && !UNITS.has(next) && !isAddress(around));
+  if (around.lead !== 'at' || BEFORE_OTHER_AT.has(around.before)) return false;
+  return withSupport(around) || (asOpening(around) && !isAddress(around));
 };
 
 /** "Psalm 23:10", "Read John 3:16", "scale 1:50". */
@@ -38,13 +45,24 @@ const isVerseOrRatio: Guard = ({ lead, before, typed }) =>
   (BEFORE_NON_CLOCK.has(before) ||
     (isCapitalised(typed.before) && /^(?:read|study|memori[sz]e)\b/i.test(typed.text)));
 
+const namesEvent: Guard = ({ lead, opens, next }) => !lead && !opens && EVENTS.has(next);
+
 export const TIMES: readonly Rule[] = [
+  // "3 to 4pm" names no single time.
   {
-    pattern: String.raw`${HOUR}${ANY_MINUTES}\s*([ap])(?:m|\.m\.?)`,
+    starts: ['#'],
+    pattern: String.raw`${HOUR} (?:[-–]|to|or) ${HOUR}${ANY_MINUTES}\s*[ap]m`,
     when: anywhere,
+    read: () => null,
+  },
+  {
+    starts: ['#', '#:', '#.'],
+    pattern: String.raw`${HOUR}${ANY_MINUTES}\s*([ap])(?:m|\.m\.?)(?: in the ${DAY_PART})?`,
+    when: (around) => anywhere(around) && !namesEvent(around),
     read: ([hour, minute = '0', half]) => inHalfOfDay(Number(hour), Number(minute), half === 'p'),
   },
   {
+    starts: ['#', '#:', '#.'],
     pattern: `${HOUR}${ANY_MINUTES} (?:in the|at) (${DAY_PART})`,
     when: ({ lead }) => lead !== '',
     read: ([hour, minute = '0', part]) => {
@@ -53,19 +71,27 @@ export const TIMES: readonly Rule[] = [
     },
   },
   {
+    starts: ['#:'],
     pattern: String.raw`${HOUR}:(\d\d)`,
     when: (around) => unlessDescribing(around) && !isVerseOrRatio(around),
     read: readClock,
   },
   // Other minutes are more often a price.
-  { pattern: String.raw`${HOUR}\.(00|15|30|45)`, when: afterAt, read: readClock },
-  { pattern: HOUR, when: afterAt, read: ([hour]) => inWakingHours(Number(hour), 0) },
+  { starts: ['#.'], pattern: String.raw`${HOUR}\.(00|15|30|45)`, when: afterAt, read: readClock },
   {
+    starts: ['#'],
+    pattern: String.raw`${HOUR}(?<=(?:at|@)\s*\d+)`,
+    when: afterAt,
+    read: ([hour]) => inWakingHours(Number(hour), 0),
+  },
+  {
+    starts: ['#', ...NUMBER_NAMES],
     pattern: `(${COUNT}) o['’]?clock`,
     when: unlessDescribing,
     read: ([hour = '']) => inWakingHours(countNamed(hour), 0),
   },
   {
+    starts: ['#', 'noon', 'midday', 'midnight'],
     pattern: '(?:12 )?(?:noon|midday|(midnight))',
     when: (around) => (around.lead ? unlessDescribing(around) : withSupport(around)),
     read: ([midnight]) => (midnight ? { kind: 'time', time: '00:00', endsDay: true } : exactly(12, 0)),

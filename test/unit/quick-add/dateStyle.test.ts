@@ -1,0 +1,18 @@
+import { dateStyleOf } from '@/features/quick-add/grammar';
+
+test.each([
+  ['en-US', false, false, '/'],
+  ['en_US', false, false, '/'],
+  ['en-US-u-ca-hebrew', false, false, '/'],
+  ['en-GB', false, true, '/'],
+  ['de-DE', false, true, '.'],
+  ['nl-NL', false, true, '-'],
+  ['ja-JP', true, false, '/'],
+  ['hu-HU', true, false, '.'],
+  ['sv-SE', true, true, '-'],
+  ['ar-SA', false, true, '/'],
+  ['th-TH', false, true, '/'],
+  ['not a locale', false, true, '/'],
+])('%s', (locale, yearFirst, dayFirst, separator) => {
+  expect(dateStyleOf(locale)).toEqual({ yearFirst, dayFirst, separator });
+});
