@@ -1,8 +1,10 @@
 import { readFileSync } from 'node:fs';
+import fresh from '../../cases/quick-add-fresh.json';
 import cases from '../../cases/quick-add.json';
 import { read, summary } from './reading';
 
-test.each(cases)('$kind: $text ($locale)', ({ text, now, locale, want }) => {
+// Both sets are model-labelled.
+test.each([...cases, ...fresh])('$kind: $text ($locale)', ({ text, now, locale, want }) => {
   expect(read(text, { now: new Date(now), locale })).toMatchObject(want);
 });
 

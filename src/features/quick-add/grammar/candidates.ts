@@ -1,10 +1,11 @@
 import type { Rule } from './rule';
 import { CALENDAR_DATES } from './rules/calendarDates';
+import { NUMERIC_DATES } from './rules/numericDates';
 import { RELATIVE_DATES } from './rules/relativeDates';
 import { REPEATS } from './rules/repeats';
 import { TIMES } from './rules/times';
 import { overlap, type Span } from './span';
-import { anyOf, WORD_END } from './vocabulary';
+import { anyOf, WORD_END, WORD_START } from './vocabulary';
 
 /** Words in the shape of a phrase, before their neighbours are considered. */
 export interface Candidate extends Span {
@@ -15,7 +16,7 @@ export interface Candidate extends Span {
 }
 
 const RULES_BY_START = new Map<string, { rule: Rule; regex: RegExp }[]>();
-for (const rule of [...RELATIVE_DATES, ...CALENDAR_DATES, ...TIMES, ...REPEATS]) {
+for (const rule of [...RELATIVE_DATES, ...CALENDAR_DATES, ...NUMERIC_DATES, ...TIMES, ...REPEATS]) {
   const regex = new RegExp(`(?:${rule.pattern.replace(/ /g, '\\s+')})${WORD_END}`, 'y');
   for (const start of rule.starts) {
     RULES_BY_START.set(start, [...(RULES_BY_START.get(start) ?? []), { rule, regex }]);
@@ -24,8 +25,10 @@ for (const rule of [...RELATIVE_DATES, ...CALENDAR_DATES, ...TIMES, ...REPEATS])
 
 // One pass finds the few places where a rule could match, so most keystrokes try none.
 const START_WORDS = Array.from(RULES_BY_START.keys()).filter((start) => !start.startsWith('#'));
+const FIRST_LETTERS = START_WORDS.map((word) => word[0]).join('');
+const NUMBER_START = String.raw`\d+([/:-](?=\d)|\.(?=\s?\d)|)`;
 const ANY_START = new RegExp(
-  String.raw`\b(?<=^|[\s(\[—]|[a-z][,;]|(?<!\S)@(?=\d))(?:\d+([/:-](?=\d)|\.(?=\s?\d)|)|${anyOf(START_WORDS)}\b)`,
+  String.raw`\b(?=[\d${FIRST_LETTERS}])${WORD_START}(?:${NUMBER_START}|${anyOf(START_WORDS)}\b)`,
   'g',
 );
 

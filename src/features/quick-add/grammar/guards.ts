@@ -1,9 +1,10 @@
 import type { DateStyle } from './dateStyle';
 import {
   ARTICLES,
+  CONTINUING,
   LINKS,
   NAMED_AFTER_TIMES,
-  NAMING,
+  NUMBERED,
   OTHER_TIME,
   POSSIBLE_ARTICLES,
   STREETS,
@@ -18,6 +19,8 @@ export interface Surroundings {
   lead: string;
   /** The word just before the lead; '' after punctuation or another phrase. */
   before: string;
+  /** The word before that one. */
+  earlier: string;
   /** The next word; '' before punctuation, another phrase or the end. */
   next: string;
   /** The next few words, `next` included. */
@@ -32,17 +35,25 @@ export type Guard = (around: Surroundings) => boolean;
 
 export const isCapitalised = (word: string): boolean => /^[A-Z][a-z]/.test(word);
 
-const isLinked: Guard = ({ next }) => next === '' || LINKS.has(next) || WEAK_LINKS.has(next);
+/** The word before is capitalised, and not just because it starts the text. */
+export const followsName: Guard = ({ typed }) =>
+  isCapitalised(typed.before) && !typed.text.trimStart().startsWith(typed.before);
+
+/** No noun follows. */
+export const isLinked: Guard = ({ next }) => next === '' || LINKS.has(next) || WEAK_LINKS.has(next);
 
 const startsTask: Guard = ({ next, following }) =>
   TASK_VERBS.has(next) || (ARTICLES.has(following[1] ?? '') && !WEAK_LINKS.has(next));
 
-/** "Watch Tomorrow Never Dies". */
+/** "Watch Tomorrow Never Dies", "Today Show tickets". */
 const startsName: Guard = (around) =>
-  !around.opens &&
+  (!around.opens || NAMED_AFTER_TIMES.has(around.next)) &&
   !isLinked(around) &&
   isCapitalised(around.typed.phrase) &&
   isCapitalised(around.typed.next);
+
+const isNumbering: Guard = ({ before, earlier, typed }) =>
+  NUMBERED.has(before) && !ARTICLES.has(earlier) && /^\d/.test(typed.phrase);
 
 /** For words that can hardly mean anything else: "tomorrow", "3pm", "every week". */
 export const anywhere: Guard = (around) => {
@@ -64,15 +75,18 @@ export const unlessDescribing: Guard = (around) => {
 /** For words that often mean something else, so their neighbours must speak for them: "sat", "4/5". */
 export const withSupport: Guard = (around) => {
   const { lead, before, next, following, opens } = around;
-  if (!anywhere(around) || lead === 'for' || (!lead && NAMING.has(before))) return false;
+  if (!anywhere(around) || lead === 'for' || (!lead && (CONTINUING.has(before) || isNumbering(around))))
+    return false;
   if (next === '' || LINKS.has(next)) return true;
   if (WEAK_LINKS.has(next)) return (lead !== '' || !opens) && !/^\d/.test(following[1] ?? '');
-  return opens && !UNITS.has(next) && startsTask(around);
+  return opens
+    ? !UNITS.has(next) && startsTask(around)
+    : before === '' && lead !== '' && TASK_VERBS.has(next);
 };
 
-/** For words that are text before any other word: "1st draft", "weekly review". */
+/** For words that are text before any other word: "1st in line", "sun and moon". */
 export const atClauseEnd: Guard = (around) =>
-  (around.next === '' || LINKS.has(around.next)) && withSupport(around);
+  (around.next === '' || (LINKS.has(around.next) && !around.opens)) && withSupport(around);
 
 /** At the very start, a phrase may be followed by any word that is not a measure: "4/15 dentist". */
 export const asOpening: Guard = ({ opens, next }) => opens && !UNITS.has(next) && !WEAK_LINKS.has(next);

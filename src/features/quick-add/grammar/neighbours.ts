@@ -4,8 +4,7 @@ const wordSet = (words: string): ReadonlySet<string> => new Set(words.trim().spl
 
 /** Before a phrase, these make it some other time than the due one: "photos from Saturday". */
 export const OTHER_TIME = wordSet(`
-  of to from since until till til through thru after before between about last past previous every each
-  twice once times`);
+  of to from since until till til through thru after before between about last past previous every each`);
 
 /** "The 3pm slot", "my Monday list". */
 export const ARTICLES = wordSet('the my our your his their');
@@ -13,31 +12,42 @@ export const ARTICLES = wordSet('the my our your his their');
 /** Articles only when a noun follows: "a Sunday roast", but "take vitamin A Sunday". */
 export const POSSIBLE_ARTICLES = wordSet('a an');
 
-/** Before a number or a short word, these make it a quantity, a rank or a thing: "chapter 3/4". */
-export const NAMING = wordSet(`
-  a an some any no and or than is was are were we i they he she next
-  page pages chapter ch section part step item question exercise episode season level grade size
-  room flat apt unit gate version ver v release build score scored rate rated ratio scale odds
-  came come comes finish finished place placed rank ranked
-  in into under over full direct more get gets got morning afternoon evening winter high`);
+/** Before a number or a short word, these make it part of the sentence: "we sat", "came 2nd". */
+export const CONTINUING = wordSet(`
+  a an some any no and or than is was are were we i they he she who next mr mrs ms miss dr aunt uncle
+  came come comes finish finished placed ranked into under full direct more get gets got high twice`);
+
+/** Before a number, these say what it counts: "chapter 3/4", though not "the chapter 3/4". */
+export const NUMBERED = wordSet(`
+  page pages chapter ch section part step item question exercise episode season level grade size in
+  room flat apt unit gate version ver v release build score ratio scale odds`);
+
+/** "Plant in sun", "morning sun". */
+export const BEFORE_SUN = wordSet('in morning afternoon evening winter summer midday midnight');
 
 /** Before "3:16", these make it a verse, a ratio or a duration. */
 export const BEFORE_NON_CLOCK = wordSet(`
   genesis exodus psalm psalms proverbs isaiah jeremiah romans corinthians ephesians philippians
   hebrews revelation acts verse surah ratio scale odds aspect pace timestamp in under`);
 
+/** Books of the Bible that are also people to call. */
+export const BOOKS_OR_PEOPLE = wordSet(
+  'matthew mark luke john james peter daniel ruth joshua samuel timothy',
+);
+
 /** Their "at" takes an object or an amount: "look at 3", "sell at 12". */
 export const BEFORE_OTHER_AT = wordSet(`
-  look looking sell buy priced valued cap capped set aim keep hold thermostat volume dial`);
+  look looking sell buy priced valued capped aim thermostat volume dial`);
 
 /** After a phrase, these begin a new part of the sentence, so the phrase describes no noun. */
 export const LINKS = wordSet(`
   about re regarding with without at for before after outside near via then if so because when unless
   please pls sharp latest asap instead during while until inside over downtown upstairs downstairs online
-  early first again too`);
+  early first again too behind beside opposite across around through onto into under using
+  but once whether that what how where why the my our i we you he she they`);
 
 /** The same, but they also join numbers and names: "1st and 2nd floor", "3/4 in pipe". */
-export const WEAK_LINKS = wordSet('and or to in on from by');
+export const WEAK_LINKS = wordSet('and or to in on from by a an');
 
 /** Things that are named after a day or a time: "Sunday roast", "9am meeting". */
 export const NAMED_AFTER_TIMES = wordSet(`
@@ -52,7 +62,8 @@ export const UNITS = wordSet(`
 
 /** In the middle of a title, a time before these says which one: "cancel 3pm meeting". */
 export const EVENTS = wordSet(`
-  meeting call appointment booking reservation class session slot alarm train bus flight ferry showing`);
+  meeting call appointment booking reservation class session slot alarm train bus flight ferry
+  showing radio news`);
 
 /** After an ordinal, these make it a rank. */
 export const RANKED = wordSet(`

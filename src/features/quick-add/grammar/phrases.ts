@@ -1,6 +1,9 @@
+import { dayOf } from '@/calendar';
 import { findCandidates, type Candidate } from './candidates';
-import type { Surroundings } from './guards';
+import type { DateStyle } from './dateStyle';
+import { isLinked, type Surroundings } from './guards';
 import type { Meaning, Setting } from './rule';
+import { REPEATS } from './rules/repeats';
 import { overlap, type Span } from './span';
 
 /** Words that say when, with their lead. */
@@ -15,12 +18,18 @@ export interface Phrase extends Span {
 // The sticky lookbehinds read leftwards from a phrase, so they cost the same however long the text is.
 const LEAD =
   /(?<=(?:^|[\s([,;—])((?:(?:due|starting|beginning)\s+)?(on|at|by|for|from)\s+|(due|starting|beginning):?\s+|@\s*(?=\d)))/y;
-const WORD_BEFORE = /(?<=(?:^|\s)(\S{0,30}[^\s.,;:!?([—–-])\s+)/y;
+const WORDS_BEFORE = /(?<=(?:^|(\S{0,30})\s+)(\S{0,30}[^\s.,;:!?([—–-])\s+)/y;
 const WORDS_AFTER = /(?:\s+[^\s.,;:!?()[\]—–#@\u2600-\u27bf\ud800-\udfff-]+){1,3}/y;
 const QUOTATION = /["“„«](?<![^\s([].)[^"“”„«»]*["”“»]|['‘](?<![^\s([].)[^'‘’]*['’](?![a-z])/g;
 const ONLY_PUNCTUATION = /^[\s,;:([—–-]*$/;
 const RANGE_WORD = /^\s+(?:to|or|and|&|until|till|through)\s+$/;
 const RANGE_DASH = /^\s+[-–]\s+$/;
+
+/** Keeps every offset. The Turkish İ is the one letter whose lower case is longer. */
+function lowerCased(text: string): string {
+  const lowerText = text.toLowerCase();
+  return lowerText.length === text.length ? lowerText : text.replace(/İ/g, 'I').toLowerCase();
+}
 
 function matchAt(regex: RegExp, text: string, index: number): RegExpExecArray | null {
   regex.lastIndex = index;
@@ -60,7 +69,7 @@ function place(lowerText: string, candidates: readonly Candidate[]): Placed[] {
     const adjoins = ONLY_PUNCTUATION.test(gap);
     opens &&= adjoins;
     previousEnd = candidate.end;
-    followsRepeat = /^e(?:very|ach)|ly$/.test(candidate.fits[0]?.found[0] ?? '');
+    followsRepeat = candidate.fits.some(({ rule }) => REPEATS.includes(rule));
     return { start, end: candidate.end, candidate, lead, gap, adjoins, opens };
   });
 }
@@ -71,44 +80,59 @@ function meaningOf({ fits }: Candidate, around: Surroundings, setting: Setting):
 }
 
 /** "Monday or Tuesday" and "3pm - 5pm" name no single moment. */
-function isRange(first: Placed | undefined, second: Placed | undefined): boolean {
-  if (!first || !second) return false;
+function isRange(first: Placed | undefined, second: Placed, aroundSecond: Surroundings): boolean {
+  if (!first) return false;
   const areAlike = first.candidate.fits[0]?.rule === second.candidate.fits[0]?.rule;
-  return RANGE_WORD.test(second.gap) || (areAlike && RANGE_DASH.test(second.gap));
+  return RANGE_WORD.test(second.gap)
+    ? areAlike || isLinked(aroundSecond)
+    : areAlike && RANGE_DASH.test(second.gap);
+}
+
+function surroundingsOf(
+  text: string,
+  placed: Placed,
+  isPhraseNext: boolean,
+  { dateStyle }: Setting,
+): Surroundings {
+  const { candidate, start, end, lead, adjoins, opens } = placed;
+  const preceding = adjoins ? null : matchAt(WORDS_BEFORE, text, start);
+  const before = preceding?.[2] ?? '';
+  const after = (isPhraseNext ? null : matchAt(WORDS_AFTER, text, end))?.[0].trim().split(/\s+/) ?? [];
+  const following = after.map((word) => word.toLowerCase());
+  return {
+    lead,
+    before: before.toLowerCase(),
+    earlier: preceding?.[1]?.toLowerCase() ?? '',
+    next: following[0] ?? '',
+    following,
+    opens,
+    typed: { before, phrase: text.slice(candidate.start, end), next: after[0] ?? '', text },
+    dateStyle,
+  };
 }
 
 /** Every phrase of the text, in order. */
-export function findPhrases(text: string, kept: readonly Span[], setting: Setting): Phrase[] {
-  // The Turkish İ is the one letter whose lower case is longer, which would shift the offsets.
-  const lowerText = text.replace(/İ/g, 'I').toLowerCase();
+export function findPhrases(text: string, kept: readonly Span[], now: Date, dateStyle: DateStyle): Phrase[] {
+  const lowerText = lowerCased(text);
   const candidates = findCandidates(lowerText, kept);
   if (candidates.length === 0) return [];
 
+  const setting = { today: dayOf(now), dateStyle };
   const placed = place(lowerText, outsideQuotations(lowerText, candidates));
   const phrases: Phrase[] = [];
 
   // From the right, because a phrase speaks for the one before it: "sat 3pm", but "sat 2nd row".
-  placed.reduceRight((isNextRead, current, index) => {
-    const { candidate, start, end, lead, adjoins, opens } = current;
-    if (isRange(placed[index - 1], current) || isRange(current, placed[index + 1])) return false;
-
-    const before = adjoins ? '' : (matchAt(WORD_BEFORE, text, start)?.[1] ?? '');
-    const after = isNextRead ? null : matchAt(WORDS_AFTER, text, end);
-    const typedAfter = after ? after[0].trim().split(/\s+/) : [];
-    const following = typedAfter.map((word) => word.toLowerCase());
-    const around: Surroundings = {
-      lead,
-      before: before.toLowerCase(),
-      next: following[0] ?? '',
-      following,
-      opens,
-      typed: { before, phrase: text.slice(candidate.start, end), next: typedAfter[0] ?? '', text },
-      dateStyle: setting.dateStyle,
-    };
-    const meaning = meaningOf(candidate, around, setting);
+  let isPhraseNext = false;
+  let isRangeEndNext = false;
+  for (let current = placed.pop(); current; current = placed.pop()) {
+    const { candidate, start, end, adjoins, opens } = current;
+    const around = surroundingsOf(text, current, isPhraseNext, setting);
+    const endsRange = isRange(placed.at(-1), current, around);
+    const meaning = endsRange || isRangeEndNext ? null : meaningOf(candidate, around, setting);
     if (meaning)
       phrases.push({ start, end, words: around.typed.phrase, meaning, isKept: candidate.isKept, opens });
-    return meaning !== null && adjoins;
-  }, false);
+    isPhraseNext = meaning !== null && adjoins;
+    isRangeEndNext = endsRange;
+  }
   return phrases.reverse();
 }

@@ -1,4 +1,4 @@
-import { dayOf, wallClockOf } from '@/calendar';
+import { wallClockOf } from '@/calendar';
 import { fits, LIMITS } from '@/tree';
 import type { DateStyle } from './dateStyle';
 import { findPhrases, type Phrase } from './phrases';
@@ -42,7 +42,7 @@ function winners(phrases: readonly Phrase[]): Phrase[] {
 
 /** Takes a due date, a time and a repeat out of typed text. The phrases are listed in `rules/`. */
 export function readQuickAdd(text: string, { now, dateStyle, kept = [] }: Options): Reading {
-  const found = fits(text, LONGEST_READ) ? findPhrases(text, kept, { today: dayOf(now), dateStyle }) : [];
+  const found = fits(text, LONGEST_READ) ? findPhrases(text, kept, now, dateStyle) : [];
   if (found.length === 0)
     return { title: text.trim(), dueDate: null, dueTime: null, repeat: null, matches: [] };
 

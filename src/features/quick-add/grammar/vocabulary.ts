@@ -1,4 +1,4 @@
-// Pieces of patterns, each beside the function that reads what it matched. None of them captures.
+// Pieces of patterns, each beside the function that reads what it matched. Only NUMBER captures.
 
 export const anyOf = (words: Iterable<string>): string => `(?:${Array.from(words).join('|')})`;
 
@@ -30,10 +30,16 @@ export const COUNT = String.raw`(?:\d{1,4}|${anyOf(NUMBER_NAMES)})`;
 export const countNamed = (name: string): number =>
   NUMBER_NAMES.indexOf(name) + 1 || Number.parseInt(name, 10);
 
+export const NUMBER = String.raw`(\d{1,2})`;
+/** The weekday that may stand before a date, as in "Friday, 6 March". */
+export const DAY_NAME = `(?:${WEEKDAY},? )?`;
 export const TH = '(?:st|nd|rd|th)';
 export const YEAR = String.raw`(?:19|20)\d\d`;
 export const DAY_PART = '(?:morning|afternoon|evening|night)';
 export const PERIOD = '(?:day|week|fortnight|month|quarter|year)';
+
+/** A phrase starts where a word does: not inside "#friday", "$12.30" or "scan-2026-04-05". */
+export const WORD_START = String.raw`(?<=^|[\s(\[—]|[a-z][,;]|(?<!\S)@(?=\d))`;
 
 /** A phrase ends where a word does: not inside "Monday's", "friday@example.com", "4%" or "5.pdf". */
 export const WORD_END = String.raw`(?=[.,;:!?…)\]]{0,6}(?:\s|$|[—\u2600-\u27bf\ud83c-\ud83e])|[,;][a-z])`;

@@ -4,10 +4,12 @@ import {
   asOpening,
   atClauseEnd,
   isCapitalised,
+  isLinked,
   unlessDescribing,
   withSupport,
   type Guard,
 } from '../guards';
+import { BEFORE_SUN } from '../neighbours';
 import { onDay, type Rule } from '../rule';
 import {
   anyOf,
@@ -52,7 +54,9 @@ const isShortWeekday: Guard = (around) => {
   if (lead === 'at' || lead === 'for' || (typed.phrase === 'SAT' && /[a-z]/.test(typed.text))) return false;
   if (lead || !/^(?:sat|sun|wed)$/i.test(typed.phrase))
     return withSupport(around) || (asOpening(around) && (lead !== '' || !isCapitalised(typed.next)));
-  return isCapitalised(typed.phrase) ? withSupport(around) : atClauseEnd(around);
+  if (BEFORE_SUN.has(around.before) && typed.phrase === 'sun') return false;
+  const looksLikeDay = around.opens ? !isLinked(around) : isCapitalised(typed.phrase);
+  return looksLikeDay ? withSupport(around) : atClauseEnd(around);
 };
 
 export const RELATIVE_DATES: readonly Rule[] = [

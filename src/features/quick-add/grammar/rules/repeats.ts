@@ -1,7 +1,16 @@
 import { makeDay, MAX_INTERVAL, type LooseRepeat } from '@/calendar';
-import { anywhere, atClauseEnd, isCapitalised, unlessDescribing, withSupport, type Guard } from '../guards';
+import {
+  anywhere,
+  followsName,
+  isCapitalised,
+  isLinked,
+  unlessDescribing,
+  withSupport,
+  type Guard,
+} from '../guards';
 import type { Meaning, Rule } from '../rule';
 import {
+  anyOf,
   COUNT,
   countNamed,
   DAY_PART,
@@ -18,7 +27,8 @@ const EVERY = '(?:every|each)';
 const HOW_MANY = `(?:(other|${COUNT}) )?`;
 const DAY_OF_MONTH = String.raw`(?:the )?(?:(\d{1,2})${TH}(?: day)?|(first|last)(?: day)?)`;
 const THROUGH = String.raw`(?:\s*[-–]\s*| (?:to|through|thru) )`;
-const AND = String.raw`(?:,? and |\s*[,/&+]\s*| )`;
+// A space alone joins only names of one length, so "every Monday sun loungers" lists one day.
+const AND = String.raw`(?:,? and |\s*[,/&+]\s*|(?<!day) | (?=${FULL_WEEKDAY}))`;
 const WEEKDAY_LIST = `(${WEEKDAY}s?(?:(?:${THROUGH}|${AND}(?:every )?)${WEEKDAY}s?){0,6})(?: ${DAY_PART}s?)?`;
 const A_LEAP_YEAR = 2000;
 
@@ -29,6 +39,18 @@ const PERIODS: Partial<Record<string, Required<Pick<LooseRepeat, 'freq' | 'inter
   month: { freq: 'monthly', interval: 1 },
   quarter: { freq: 'monthly', interval: 3 },
   year: { freq: 'yearly', interval: 1 },
+};
+
+const ADVERBS: Partial<Record<string, string>> = {
+  daily: 'day',
+  nightly: 'day',
+  everyday: 'day',
+  weekly: 'week',
+  fortnightly: 'fortnight',
+  monthly: 'month',
+  quarterly: 'quarter',
+  yearly: 'year',
+  annually: 'year',
 };
 
 function every(count = '1', period: string, anchors?: Partial<LooseRepeat>): Meaning | null {
@@ -56,11 +78,12 @@ function weekdaysIn(list: string): number[] {
   return Array.from(weekdays).sort();
 }
 
-/** "Renew the Guardian Weekly". */
-const isPublication: Guard = ({ typed }) =>
-  isCapitalised(typed.phrase) && isCapitalised(typed.before) && !typed.text.startsWith(typed.before);
-
-const asAdverb: Guard = (around) => atClauseEnd(around) && !isPublication(around);
+/** Not "weekly review", "3 times daily" or "renew the Guardian Weekly". */
+const asAdverb: Guard = (around) =>
+  isLinked(around) &&
+  withSupport(around) &&
+  !(around.before === 'times' && countNamed(around.earlier) > 0) &&
+  !(followsName(around) && isCapitalised(around.typed.phrase));
 
 export const REPEATS: readonly Rule[] = [
   {
@@ -82,16 +105,10 @@ export const REPEATS: readonly Rule[] = [
     read: ([count]) => every(count, 'day'),
   },
   {
-    starts: ['daily', 'nightly', 'everyday'],
-    pattern: 'daily|nightly|everyday',
+    starts: Object.keys(ADVERBS),
+    pattern: `(${anyOf(Object.keys(ADVERBS))})`,
     when: asAdverb,
-    read: () => every('1', 'day'),
-  },
-  {
-    starts: ['weekly', 'fortnightly', 'monthly', 'quarterly', 'yearly', 'annually'],
-    pattern: `(${PERIOD})ly|annually`,
-    when: asAdverb,
-    read: ([period = 'year']) => every('1', period),
+    read: ([adverb = '']) => every('1', ADVERBS[adverb] ?? ''),
   },
   {
     starts: ['every', 'each', 'weekly'],

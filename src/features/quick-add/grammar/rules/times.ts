@@ -1,14 +1,6 @@
 import { makeTime } from '@/calendar';
-import {
-  anywhere,
-  asOpening,
-  isAddress,
-  isCapitalised,
-  unlessDescribing,
-  withSupport,
-  type Guard,
-} from '../guards';
-import { BEFORE_NON_CLOCK, BEFORE_OTHER_AT, EVENTS } from '../neighbours';
+import { anywhere, asOpening, isAddress, unlessDescribing, withSupport, type Guard } from '../guards';
+import { BEFORE_NON_CLOCK, BEFORE_OTHER_AT, BOOKS_OR_PEOPLE, EVENTS } from '../neighbours';
 import type { Meaning, Rule } from '../rule';
 import { COUNT, countNamed, DAY_PART, NUMBER_NAMES } from '../vocabulary';
 
@@ -34,8 +26,9 @@ function inWakingHours(hour: number, minute: number): Meaning | null {
 const readClock: Rule['read'] = ([hour = '', minute]) =>
   (hour.startsWith('0') || Number(hour) > 12 ? exactly : inWakingHours)(Number(hour), Number(minute));
 
+/** Not "look at 3", "at 5 a bag" or "at 5 Elm Street". */
 const afterAt: Guard = (around) => {
-  if (around.lead !== 'at' || BEFORE_OTHER_AT.has(around.before)) return false;
+  if (around.lead !== 'at' || BEFORE_OTHER_AT.has(around.before) || /^an?$/.test(around.next)) return false;
   return withSupport(around) || (asOpening(around) && !isAddress(around));
 };
 
@@ -43,7 +36,7 @@ const afterAt: Guard = (around) => {
 const isVerseOrRatio: Guard = ({ lead, before, typed }) =>
   !lead &&
   (BEFORE_NON_CLOCK.has(before) ||
-    (isCapitalised(typed.before) && /^(?:read|study|memori[sz]e)\b/i.test(typed.text)));
+    (BOOKS_OR_PEOPLE.has(before) && /^(?:read|study|memori[sz]e)\b/i.test(typed.text)));
 
 const namesEvent: Guard = ({ lead, opens, next }) => !lead && !opens && EVENTS.has(next);
 
