@@ -1,5 +1,7 @@
+import type { SmallRecord } from '@/storage';
 import type { Id, Task, TaskList, Tree } from '@/tree';
 import { createContext, use, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { TaskState, TaskStore } from './store';
 
@@ -76,3 +78,8 @@ export const useTask = (id: Id | null): Task | undefined =>
 
 export const useList = (id: Id | null): TaskList | undefined =>
   useTaskState(({ tree }) => (id === null ? undefined : tree.lists.get(id)?.list));
+
+export function useRecord<T extends object>(record: SmallRecord<T>): [T, (fields: Partial<T>) => void] {
+  const store = useTaskStore().record(record);
+  return [useStore(store), store.setState];
+}

@@ -1,6 +1,7 @@
 export type { Folds } from './folds';
 export * from './hooks';
 export type { StorageNotice } from './persistence';
-export { AFTER_PAINT_MS } from './saveQueue';
+export * from './workQueue';
 export * from './store';
 export * from './useToday';
+export * from './useDraft';

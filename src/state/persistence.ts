@@ -26,6 +26,7 @@ export interface PersistenceOptions {
 /** Reads and writes what the store holds, and reports whatever goes wrong on the way. */
 export function createPersistence({ files, keyValues, now, recoveredList, report }: PersistenceOptions) {
   const document = openDocumentFile(files, now);
+  const opened = new Map<object, unknown>();
 
   const read = <T>(record: SmallRecord<T>): Promise<T> =>
     readRecord(keyValues, record).catch(() => {
@@ -55,12 +56,18 @@ export function createPersistence({ files, keyValues, now, recoveredList, report
 
     saveFolds: (collapsed: ReadonlySet<Id>): Promise<void> => write(COLLAPSED, Array.from(collapsed)),
 
-    /** A small store of its own that starts from the saved value and saves each change. */
-    async openRecord<T extends object>(record: SmallRecord<T>): Promise<StoreApi<T>> {
+    /** Reads a record into a small store of its own, which then saves each change. */
+    async openRecord(record: SmallRecord<object>): Promise<void> {
       const saved = await read(record);
-      const store = createStore<T>(() => saved);
+      const store = createStore(() => saved);
       store.subscribe((value) => void write(record, value));
-      return store;
+      opened.set(record, store);
+    },
+
+    record<T extends object>(record: SmallRecord<T>): StoreApi<T> {
+      const store = opened.get(record);
+      if (!store) throw new Error(`The "${record.key}" record was not opened at start.`);
+      return store as StoreApi<T>;
     },
   };
 }

@@ -15,9 +15,10 @@ import {
 import { createStore } from 'zustand/vanilla';
 import { applyFolds, foldsOpenedBy, type Folds } from './folds';
 import { createPersistence, type PersistenceOptions } from './persistence';
-import { createSaveQueue } from './saveQueue';
+import { createWorkQueue } from './workQueue';
 
 export interface UndoOffer {
+  readonly id: number;
   readonly message: string;
   readonly change: Change;
   readonly folds: Folds;
@@ -33,6 +34,8 @@ export interface TaskState {
   /** What made `tree` what it is, as the user first did it. Null after a load. */
   readonly last: { readonly change: Change; readonly undone: boolean } | null;
   readonly offer: UndoOffer | null;
+  /** Something covers the app, so the offer's time must not run. */
+  readonly offerHeld: boolean;
 }
 
 export interface CommitOptions {
@@ -49,9 +52,10 @@ export type TaskStore = ReturnType<typeof createTaskStore>;
 
 export function createTaskStore(options: StoreOptions) {
   const persistence = createPersistence(options);
-  const saves = createSaveQueue(saveUnsaved);
+  const saves = createWorkQueue(saveUnsaved);
   let tree = buildTree(NO_RECORDS);
   let collapsed = new Set<Id>();
+  let offersMade = 0;
   let unsaved = { tree: false, folds: false };
   const { getState, setState, subscribe } = createStore<TaskState>(() => ({
     status: 'loading',
@@ -59,6 +63,7 @@ export function createTaskStore(options: StoreOptions) {
     shape: { tree, collapsed },
     last: null,
     offer: null,
+    offerHeld: false,
   }));
 
   /** Replaces everything in memory with what is stored, unsaved changes and the Undo offer included. */
@@ -96,7 +101,7 @@ export function createTaskStore(options: StoreOptions) {
   function transact(change: Change, undone: boolean, message: string | null, folds?: Folds): void {
     const reshaped = applyChange(tree, undone ? reversed(change) : change);
     const oldFolds = applyFolds(collapsed, folds ?? foldsOpenedBy(change, tree));
-    const offer = message === null ? null : { message, change, folds: oldFolds };
+    const offer = message === null ? null : { id: ++offersMade, message, change, folds: oldFolds };
     publish({ tree: { ...tree }, last: { change, undone }, offer }, reshaped, oldFolds.length > 0);
   }
 
@@ -106,6 +111,7 @@ export function createTaskStore(options: StoreOptions) {
     load,
     flush: saves.flush,
     openRecord: persistence.openRecord,
+    record: persistence.record,
     readRemains: persistence.readRemains,
     startAfresh: (): Promise<void> => persistence.setAside().then(load),
 
@@ -127,6 +133,8 @@ export function createTaskStore(options: StoreOptions) {
     endOffer(offer: UndoOffer): void {
       if (getState().offer === offer) setState({ offer: null });
     },
+
+    holdOffer: (offerHeld: boolean): void => setState({ offerHeld }),
 
     fold(folds: Folds): void {
       if (applyFolds(collapsed, folds).length > 0) publish({}, false, true);

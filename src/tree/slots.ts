@@ -8,7 +8,8 @@ export interface Slot extends Place {
   readonly beforeId: Id | null;
 }
 
-export type Nudge = 'indent' | 'outdent' | 'up' | 'down';
+export const NUDGES = ['indent', 'outdent', 'up', 'down'] as const;
+export type Nudge = (typeof NUDGES)[number];
 
 export const slotIn = ({ listId, parentId }: Place, before?: TaskNode): Slot => ({
   listId,

@@ -1,4 +1,4 @@
-import { AFTER_PAINT_MS } from '../../../src/state/saveQueue';
+import { AFTER_PAINT_MS } from '../../../src/state/workQueue';
 import { addOutline, addTask, completeTask, deleteTask, moveTask, reopenTask } from '../../../src/tree';
 import { topOf } from '../../support/checkedEdits';
 import { failAt, foldsIn, holdWrites, planIn, storeGiven, WITH_UNDO } from '../../support/storeChecks';

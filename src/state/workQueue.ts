@@ -1,23 +1,23 @@
 /** Long enough for the change to be painted first. */
 export const AFTER_PAINT_MS = 16;
 
-/** Runs `save` soon after each request, never twice at once, and once for any number of requests. */
-export function createSaveQueue(save: () => Promise<boolean>) {
+/** Runs `work` soon after each request, never twice at once, and once for any number of requests. */
+export function createWorkQueue(work: () => Promise<boolean>) {
   let wanted = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let running: Promise<boolean> | undefined;
 
   async function drain(): Promise<boolean> {
-    let saved = true;
+    let succeeded = true;
     while (wanted) {
       wanted = false;
-      if (!(await save())) saved = false;
+      if (!(await work())) succeeded = false;
     }
     running = undefined;
-    return saved;
+    return succeeded;
   }
 
-  /** Saves now. Resolves, once nothing is waiting, to whether every save succeeded. */
+  /** Starts now. Resolves, once nothing is waiting, to whether every run succeeded. */
   function flush(): Promise<boolean> {
     clearTimeout(timer);
     timer = undefined;
