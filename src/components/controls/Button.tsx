@@ -1,0 +1,48 @@
+import { makeStyles, radius, space, TOUCH_TARGET } from '@/theme';
+import { Icon, type IconName } from '../Icon';
+import { Txt } from '../Txt';
+import { Touchable, type TouchableProps } from './Touchable';
+
+const INK = { primary: 'onAction', secondary: 'ink', danger: 'onColor', bar: 'ink' } as const;
+
+interface Props extends TouchableProps {
+  kind?: keyof typeof INK;
+  icon?: IconName;
+}
+
+export function Button({ kind = 'primary', icon, style, ...props }: Props) {
+  const styles = useStyles();
+  const tone = props.disabled ? 'inkQuiet' : INK[kind];
+  return (
+    <Touchable style={[styles.button, styles[props.disabled ? 'secondary' : kind], style]} {...props}>
+      {icon && <Icon name={icon} tone={tone} />}
+      <Txt variant="strong" tone={tone} numberOfLines={2} style={styles.label}>
+        {props.label}
+      </Txt>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  button: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+  },
+  primary: { backgroundColor: colors.action },
+  secondary: { backgroundColor: colors.raised, borderWidth: 1, borderColor: colors.edge },
+  danger: { backgroundColor: colors.danger },
+  bar: {
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.md,
+    backgroundColor: colors.panel,
+    borderWidth: 1,
+    borderColor: colors.edge,
+  },
+  label: { flexShrink: 1, textAlign: 'center' },
+}));

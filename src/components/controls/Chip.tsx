@@ -1,0 +1,49 @@
+import { makeStyles, radius, TOUCH_TARGET, withAlpha } from '@/theme';
+import { View } from 'react-native';
+import { Icon, type IconName } from '../Icon';
+import { Txt } from '../Txt';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface Props extends TouchableProps {
+  /** What it shows, where that is shorter than its label. */
+  text?: string;
+  icon?: IconName;
+  removable?: boolean;
+  /** Lights it up in a list's colour. */
+  color?: string;
+}
+
+export function Chip({ text, icon, removable, color, ...props }: Props) {
+  const styles = useStyles();
+  const lit = color && { backgroundColor: withAlpha(color, 0.08), borderColor: withAlpha(color, 0.6) };
+  const shown = text ?? props.label;
+  return (
+    <Touchable style={styles.target} {...props}>
+      <View style={[styles.chip, lit || styles.plain]}>
+        {icon && <Icon name={icon} size={15} color={color} />}
+        {shown !== '' && (
+          <Txt variant="captionStrong" tone="inkSoft" color={color} style={styles.text}>
+            {shown}
+          </Txt>
+        )}
+        {removable && <Icon name="close" size={15} color={color} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
+  chip: {
+    minHeight: 34,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 5,
+    paddingHorizontal: 9,
+    borderRadius: radius.sm,
+    borderWidth: 1,
+  },
+  plain: { backgroundColor: colors.raised, borderColor: colors.edge },
+  text: { flexShrink: 1 },
+}));

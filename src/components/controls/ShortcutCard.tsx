@@ -1,0 +1,49 @@
+import { makeStyles, radius, space } from '@/theme';
+import { View } from 'react-native';
+import { Icon, type IconName } from '../Icon';
+import { Txt } from '../Txt';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface Props extends Pick<TouchableProps, 'onPress' | 'testID'> {
+  icon: IconName;
+  color: string;
+  title: string;
+  summary: string | null;
+  warning?: string | null;
+}
+
+/** A way into a view across all lists, with its counts. Two share a row. */
+export function ShortcutCard({ icon, color, title, summary, warning = null, ...props }: Props) {
+  const styles = useStyles();
+  return (
+    <Touchable label={[title, summary, warning].filter(Boolean).join(', ')} style={styles.card} {...props}>
+      <View style={styles.heading}>
+        <Icon name={icon} color={color} />
+        <Txt variant="subheading" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
+          {title}
+        </Txt>
+      </View>
+      <Txt variant="caption" tone="inkSoft">
+        {summary}
+        {summary !== null && warning !== null && ' · '}
+        <Txt variant="caption" tone="danger">
+          {warning}
+        </Txt>
+      </Txt>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  card: {
+    flex: 1,
+    gap: space.xs,
+    padding: space.md,
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: colors.edge,
+    backgroundColor: colors.panel,
+  },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  title: { flexShrink: 1 },
+}));

@@ -1,0 +1,69 @@
+import { COLUMN_WIDTH, motion, useTheme } from '@/theme';
+import { memo, useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Defs, LinearGradient, Path, Stop, Svg } from 'react-native-svg';
+import { Glow } from './Glow';
+
+const HEIGHT = 130;
+const TALLEST = 200;
+const PITCH = 16;
+const TILT = Math.PI / 9;
+
+/** A tilted grid of dots, as one path. */
+function dotPath(): string {
+  const reach = Math.ceil((COLUMN_WIDTH + TALLEST) / PITCH);
+  let path = '';
+  for (let across = 0; across < reach; across++) {
+    for (let down = -reach; down < reach; down++) {
+      const x = PITCH * (across * Math.cos(TILT) - down * Math.sin(TILT));
+      const y = PITCH * (across * Math.sin(TILT) + down * Math.cos(TILT));
+      if (x >= 0 && x < COLUMN_WIDTH && y >= 0 && y < TALLEST) {
+        path += `M${x.toFixed(1)} ${y.toFixed(1)}l2.2 .8l-.8 2.2l-2.2 -.8z`;
+      }
+    }
+  }
+  return path;
+}
+
+const DOTS = dotPath();
+
+/** Dots and a glow in a list's colour, behind the top of a screen until it is scrolled. */
+export const Banner = memo(function Banner({ color, scrolled }: { color: string; scrolled: boolean }) {
+  const { still } = useTheme();
+  const id = useId();
+  const height = HEIGHT + useSafeAreaInsets().top;
+  return (
+    <Animated.View
+      aria-hidden
+      style={[
+        styles.banner,
+        {
+          height,
+          opacity: scrolled ? 0 : 1,
+          transitionProperty: 'opacity',
+          transitionDuration: still ? 0 : motion.reflow,
+        },
+      ]}
+    >
+      <View style={[styles.glow, { top: -height, height: 2 * height }]}>
+        <Glow color={color} opacity={0.3} />
+      </View>
+      <Svg width={COLUMN_WIDTH} height={height}>
+        <Defs>
+          <LinearGradient id={id} gradientUnits="userSpaceOnUse" x1={0} y1={0} x2={0} y2={height - 15}>
+            <Stop offset={0} stopColor={color} stopOpacity={0.65} />
+            <Stop offset={1} stopColor={color} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Path d={DOTS} fill={`url(#${id})`} />
+      </Svg>
+    </Animated.View>
+  );
+});
+
+const styles = StyleSheet.create({
+  banner: { position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden', pointerEvents: 'none' },
+  glow: { position: 'absolute', left: '5%', width: '135%' },
+});

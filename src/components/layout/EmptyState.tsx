@@ -1,0 +1,42 @@
+import { space } from '@/theme';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Rise } from '../Rise';
+import { Sketch, SKETCHES, type SketchRow } from '../tree/Sketch';
+import { Txt } from '../Txt';
+import { Glow } from './Glow';
+
+interface Props {
+  title: string;
+  message: string;
+  color: string;
+  sketch?: readonly SketchRow[];
+  /** What to do next. */
+  children?: ReactNode;
+}
+
+export const EmptyState = ({ title, message, color, sketch = SKETCHES.underWay, children }: Props) => (
+  <ScrollView contentContainerStyle={styles.scroll} keyboardShouldPersistTaps="handled">
+    <Rise style={styles.block}>
+      <View aria-hidden style={styles.art}>
+        <Glow color={color} opacity={0.2} />
+        <Sketch rows={sketch} color={color} width={190} />
+      </View>
+      <Txt variant="heading" role="heading" aria-level={2} style={styles.text}>
+        {title}
+      </Txt>
+      <Txt tone="inkSoft" style={styles.text}>
+        {message}
+      </Txt>
+      {children !== undefined && <View style={styles.actions}>{children}</View>}
+    </Rise>
+  </ScrollView>
+);
+
+const styles = StyleSheet.create({
+  scroll: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 32, paddingBottom: 56 },
+  block: { alignItems: 'center', gap: space.sm },
+  art: { width: 280, height: 220, marginBottom: -space.xl, alignItems: 'center', justifyContent: 'center' },
+  text: { maxWidth: 330, textAlign: 'center' },
+  actions: { marginTop: space.md, gap: 10 },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { create } from 'zustand';
+
+interface SheetState {
+  /** The last one shows. They stay while the sheet slides away. */
+  readonly pages: readonly { key: number; content: ReactElement }[];
+  readonly open: boolean;
+}
+
+export const useSheet = create<SheetState>(() => ({ pages: [], open: false }));
+
+let pagesShown = 0;
+
+/** The app has one bottom sheet, and swaps its content: iOS cannot present a modal beside another. */
+export const sheet = {
+  /** Opens the sheet with a `SheetPage` or, if it is open, goes on to that page. */
+  show(content: ReactElement): void {
+    Keyboard.dismiss();
+    const page = { key: ++pagesShown, content };
+    useSheet.setState(({ pages, open }) => ({ pages: open ? [...pages, page] : [page], open: true }));
+  },
+
+  back(): void {
+    const { pages } = useSheet.getState();
+    if (pages.length > 1) useSheet.setState({ pages: pages.slice(0, -1) });
+    else sheet.close();
+  },
+
+  close(): void {
+    if (!useSheet.getState().open) return;
+    Keyboard.dismiss();
+    useSheet.setState({ open: false });
+  },
+
+  /** Called at once when the showing page is about to go, before whatever the user does next. */
+  onLeavePage: (listener: () => void): (() => void) => useSheet.subscribe(listener),
+};

@@ -1,0 +1,102 @@
+import { useTheme } from '@/theme';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { css } from 'react-native-reanimated';
+import { Path, Svg } from 'react-native-svg';
+import { Icon } from '../Icon';
+import { CHECK_SIZE } from './geometry';
+import { FILL_MS, type InkWave } from './inkWave';
+
+const CENTRE = CHECK_SIZE / 2;
+const RING_WIDTH = 2.75;
+const RING_RADIUS = CENTRE - RING_WIDTH / 2;
+
+/** Clockwise from the top. An arc that ended where it began would not be drawn at all. */
+function arc(fraction: number): string {
+  const angle = 2 * Math.PI * Math.min(fraction, 0.999);
+  const end = `${CENTRE + RING_RADIUS * Math.sin(angle)} ${CENTRE - RING_RADIUS * Math.cos(angle)}`;
+  return `M${CENTRE} ${RING_WIDTH / 2}A${RING_RADIUS} ${RING_RADIUS} 0 ${fraction > 0.5 ? 1 : 0} 1 ${end}`;
+}
+
+export interface CheckMarkProps {
+  done: boolean;
+  color: string;
+  doneChildren?: number;
+  childCount?: number;
+  wave?: InkWave | null;
+}
+
+/** A task's circle, which on a parent is also its progress ring. */
+export const CheckMark = memo(function CheckMark({
+  done,
+  color,
+  doneChildren = 0,
+  childCount = 0,
+  wave,
+}: CheckMarkProps) {
+  const { colors } = useTheme();
+  const flip = wave && wave.from.task.done !== done ? wave : null;
+  // Until the ink arrives, the ring stays as it was.
+  const ringed = flip && done ? flip.from.doneChildren : doneChildren;
+  const tick = <Icon name="checkmark-sharp" size={15} tone="onColor" />;
+
+  if (done && !flip) return <View style={[styles.circle, { backgroundColor: color }]}>{tick}</View>;
+  return (
+    <View style={[styles.circle, styles.open, { borderColor: colors.rail }]}>
+      {ringed > 0 && (
+        <Svg width={CHECK_SIZE} height={CHECK_SIZE} style={styles.over}>
+          <Path
+            d={arc(ringed / childCount)}
+            stroke={color}
+            strokeWidth={RING_WIDTH}
+            strokeLinecap="round"
+            fill="none"
+          />
+        </Svg>
+      )}
+      {flip && (
+        <Animated.View
+          key={String(done)}
+          style={[
+            styles.circle,
+            styles.over,
+            done ? fill.arriving : fill.leaving,
+            { backgroundColor: color, animationDelay: flip.delay },
+          ]}
+        >
+          {tick}
+        </Animated.View>
+      )}
+    </View>
+  );
+});
+
+const OUTLINE = 2;
+const EMPTY = { opacity: 0, transform: [{ scale: 0.4 }] };
+const FULL = { opacity: 1, transform: [{ scale: 1 }] };
+const timing = { animationDuration: FILL_MS, animationFillMode: 'both' } as const;
+
+const fill = css.create({
+  arriving: {
+    ...EMPTY,
+    ...timing,
+    animationName: css.keyframes({
+      from: EMPTY,
+      '60%': { opacity: 1, transform: [{ scale: 1.18 }] },
+      to: FULL,
+    }),
+  },
+  leaving: { ...FULL, ...timing, animationName: css.keyframes({ from: FULL, to: EMPTY }) },
+});
+
+const styles = StyleSheet.create({
+  circle: {
+    width: CHECK_SIZE,
+    height: CHECK_SIZE,
+    borderRadius: CENTRE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  open: { borderWidth: OUTLINE },
+  over: { position: 'absolute', top: -OUTLINE, left: -OUTLINE },
+});

@@ -1,0 +1,39 @@
+import type { Day } from '@/calendar';
+import { formatDue } from '@/i18n';
+import type { Task } from '@/tree';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../Icon';
+import { Txt, type Tinted } from '../Txt';
+import { isOverdue } from './describeTask';
+
+const GLYPH = 13;
+
+export const hasBadges = (task: Task): boolean =>
+  task.dueDate !== null || task.reminderAt !== null || task.notes !== '';
+
+/** The due date, and an icon each for a repeat, a reminder and notes. */
+export function TaskBadges({ task, today, color }: { task: Task; today: Day; color: string }) {
+  const { dueDate, dueTime, done } = task;
+  const due: Tinted = {
+    tone: isOverdue(task, today) ? 'danger' : done ? 'inkQuiet' : 'inkSoft',
+    color: dueDate === today && !done ? color : undefined,
+  };
+  return (
+    <View style={styles.row}>
+      {dueDate !== null && <Icon name="calendar-clear-outline" size={GLYPH} {...due} />}
+      {dueDate !== null && (
+        <Txt testID="task-due" variant="caption" style={styles.due} {...due}>
+          {formatDue(dueDate, dueTime, today)}
+        </Txt>
+      )}
+      {task.repeatId !== null && <Icon name="repeat" size={GLYPH + 1} />}
+      {task.reminderAt !== null && <Icon name="notifications-outline" size={GLYPH} />}
+      {task.notes !== '' && <Icon name="document-text-outline" size={GLYPH} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 18, flexDirection: 'row', alignItems: 'center', gap: 5 },
+  due: { flexShrink: 1, marginRight: 2 },
+});

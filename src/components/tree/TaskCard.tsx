@@ -1,0 +1,102 @@
+import type { Day } from '@/calendar';
+import { GUTTER, makeStyles, radius, space, useTheme } from '@/theme';
+import type { TaskList } from '@/tree';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon } from '../Icon';
+import { Checkbox } from './Checkbox';
+import { describeTask } from './describeTask';
+import { Path } from './Path';
+import { Progress } from './Progress';
+import type { RowLook } from './rowLook';
+import { TaskTitle } from './TaskTitle';
+
+export interface TaskCardSlots {
+  /** In place of the plain title. */
+  title?: ReactNode;
+  /** Between the title and the path. */
+  detail?: ReactNode;
+  trailing?: ReactNode;
+  /** Shows the repeat icon although the task has no rule of its own. */
+  comesBack?: boolean;
+}
+
+interface Props extends TaskCardSlots, Pick<RowLook, 'task' | 'doneChildren' | 'childCount'> {
+  list: TaskList;
+  trail: string;
+  today: Day;
+  /** Neighbouring rows join into one card. */
+  first: boolean;
+  last: boolean;
+  onToggle: () => void;
+  onOpen: () => void;
+}
+
+/** A task away from its tree, with the path to it. */
+export function TaskCard(props: Props) {
+  const { task, list, trail, today, first, last, doneChildren, childCount } = props;
+  const styles = useStyles();
+  const progress = { doneChildren, childCount, color: useTheme().shade(list.color) };
+  return (
+    <View testID="task-row" style={[styles.row, first && styles.first, last && styles.last]}>
+      {!first && <View style={styles.rule} />}
+      <Checkbox label={task.title} done={task.done} onPress={props.onToggle} {...progress} />
+      <Pressable
+        role="button"
+        aria-label={describeTask(props, list.name + trail, today)}
+        onPress={props.onOpen}
+        style={({ pressed }) => [styles.body, pressed && styles.pressed]}
+      >
+        <View style={styles.text}>
+          <View style={styles.titleLine}>
+            <TaskTitle done={task.done}>{props.title ?? task.title}</TaskTitle>
+            {(task.repeatId !== null || props.comesBack) && <Icon name="repeat" size={14} />}
+            {task.reminderAt !== null && !task.done && <Icon name="notifications-outline" size={13} />}
+          </View>
+          {props.detail}
+          <Path list={list} trail={trail} />
+        </View>
+        <View style={styles.trailing}>
+          {props.trailing}
+          <Progress {...progress} />
+        </View>
+      </Pressable>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: GUTTER,
+    paddingLeft: space.xs,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.edge,
+    backgroundColor: colors.panel,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+  last: { borderBottomWidth: 1, borderBottomLeftRadius: radius.lg, borderBottomRightRadius: radius.lg },
+  rule: {
+    position: 'absolute',
+    top: 0,
+    left: space.md,
+    right: space.md,
+    height: 1,
+    backgroundColor: colors.edge,
+  },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingVertical: 11,
+    paddingLeft: 2,
+    paddingRight: space.md,
+  },
+  pressed: { opacity: 0.6 },
+  text: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  trailing: { alignItems: 'flex-end' },
+}));

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Txt } from '../Txt';
+
+interface Props {
+  done: boolean;
+  strong?: boolean;
+  numberOfLines?: number;
+  testID?: string;
+  children: ReactNode;
+}
+
+export const TaskTitle = ({ done, strong, testID = 'task-title', ...props }: Props) => (
+  <Txt
+    testID={testID}
+    variant={strong ? 'strong' : 'body'}
+    tone={done ? 'inkQuiet' : 'ink'}
+    style={[styles.title, done && styles.struck]}
+    {...props}
+  />
+);
+
+const styles = StyleSheet.create({
+  // A right-to-left title stays beside its checkbox too.
+  title: { flexShrink: 1, textAlign: 'left' },
+  struck: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,59 @@
+import type { Id, Row } from '@/tree';
+import { useEffect, useState } from 'react';
+import type { RowLook } from './rowLook';
+
+const MS_PER_ROW = 45;
+const LONGEST_MS = 400;
+const ROWS_ON_A_SCREEN = 16;
+export const FILL_MS = 180;
+
+export interface InkTiming {
+  readonly delay: number;
+  readonly duration: number;
+}
+
+/** One row's part in the ink running down a branch, or back up it. */
+export interface InkWave extends InkTiming {
+  readonly from: RowLook;
+}
+
+/** When the ink that starts at `sourceId` passes this row. Outside that branch it does not wait. */
+export function inkTiming(
+  rows: readonly Row[],
+  row: Row,
+  sourceId: Id | null,
+  backwards: boolean,
+): InkTiming {
+  let source: Row | null = row;
+  while (source && source.node.task.id !== sourceId) source = source.parent;
+  if (!source) return { delay: 0, duration: MS_PER_ROW };
+
+  let length = 1;
+  while (length < ROWS_ON_A_SCREEN && (rows[source.index + length]?.depth ?? 0) > source.depth) length++;
+  const duration = Math.min(MS_PER_ROW, LONGEST_MS / length);
+  const place = Math.min(row.index - source.index, length - 1);
+  return { delay: (backwards ? length - 1 - place : place) * duration, duration };
+}
+
+/**
+ * A wave for as long as this row is inking. It starts only when the same task changes under the
+ * same row, so a row that is recycled or scrolled into view shows its final state.
+ */
+export function useInkWave(look: RowLook, timing: () => InkTiming | null): InkWave | null {
+  const [seen, setSeen] = useState<{ look: RowLook; wave: InkWave | null }>({ look, wave: null });
+  if (seen.look !== look) {
+    const from = seen.look;
+    const inks =
+      from.task.id === look.task.id && (from.inked !== look.inked || from.task.done !== look.task.done);
+    const time = inks ? timing() : null;
+    setSeen({ look, wave: time && { ...time, from } });
+  }
+
+  const { wave } = seen;
+  useEffect(() => {
+    if (!wave) return;
+    const timer = setTimeout(() => setSeen((state) => ({ ...state, wave: null })), LONGEST_MS + 2 * FILL_MS);
+    return () => clearTimeout(timer);
+  }, [wave]);
+  return wave;
+}
