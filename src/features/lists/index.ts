@@ -1,0 +1,2 @@
+export * from './components/ListSheet';
+export * from './screens/HomeScreen';

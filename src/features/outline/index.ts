@@ -1,0 +1,2 @@
+export { HINTS_SHOWN } from './components/GestureHint';
+export * from './screens/ListScreen';

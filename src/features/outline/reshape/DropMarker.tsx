@@ -1,0 +1,96 @@
+import {
+  CHECK_SIZE,
+  columnX,
+  CORNER_RADIUS,
+  inkedColumns,
+  ROW_HEIGHT,
+  TreeLine,
+  type TreeSetting,
+} from '@/components';
+import { radius, space, withAlpha } from '@/theme';
+import type { Row } from '@/tree';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Path, Svg } from 'react-native-svg';
+import type { Drop } from './drop';
+import type { Grip } from './hand';
+import { cardLeft } from './HeldRow';
+import { boxOf } from './rowBoxes';
+
+/** Rows part by this much, half each way, to make room for a drop. */
+export const GAP_HEIGHT = ROW_HEIGHT;
+
+interface Props {
+  grip: Grip;
+  drop: Drop;
+  setting: TreeSetting;
+}
+
+/** The columns in which the line comes down into a row. */
+function columnsInto({ parent, rails }: Row, lastColumn: number): number {
+  return (rails & ((1 << lastColumn) - 1)) | (parent ? 1 << Math.min(parent.depth, lastColumn) : 0);
+}
+
+/** The slot where the branch would land, and a dotted line to it from its would-be parent. */
+export function DropMarker({ grip, drop: { gap, depth, parent }, setting }: Props) {
+  const { list, rows } = grip;
+  const { color, lastColumn } = setting;
+  const { height: screenHeight } = useWindowDimensions();
+  const parted = gap === grip.row.index ? 0 : GAP_HEIGHT / 2;
+  const top = (boxOf(list, gap)?.top ?? boxOf(list, gap - 1)?.bottom ?? 0) - parted;
+  const below = rows[gap];
+  const left = cardLeft(depth, setting) + 6;
+
+  const parentTop = parent && boxOf(list, parent.index)?.top;
+  const lineTop = Math.max((parentTop ?? 0) - parted + (ROW_HEIGHT + CHECK_SIZE) / 2, top - screenHeight);
+  const drop = top + GAP_HEIGHT / 2 - lineTop;
+  const x = columnX(Math.min(parent?.depth ?? 0, lastColumn));
+  const turn = `V${drop - CORNER_RADIUS}q0 ${CORNER_RADIUS} ${CORNER_RADIUS} ${CORNER_RADIUS}h10`;
+
+  return (
+    <>
+      {below && parted > 0 && (
+        <View style={[styles.gap, { top }]}>
+          <TreeLine
+            depth={depth}
+            lastColumn={lastColumn}
+            strokes={columnsInto(below, lastColumn)}
+            inked={inkedColumns(below.parent)}
+            color={color}
+          />
+        </View>
+      )}
+      <View
+        testID="drop-slot"
+        style={[
+          styles.slot,
+          { top: top + 2, left, borderColor: color, backgroundColor: withAlpha(color, 0.1) },
+        ]}
+      />
+      {parent && (
+        <Svg width={x + 30} height={drop + 4} style={[styles.line, { top: lineTop }]}>
+          <Path
+            d={`M${x} 2${turn}`}
+            stroke={color}
+            strokeWidth={2.75}
+            strokeLinecap="round"
+            strokeDasharray="0.1 5.5"
+            fill="none"
+          />
+        </Svg>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  gap: { position: 'absolute', left: 0, right: 0, height: GAP_HEIGHT },
+  slot: {
+    position: 'absolute',
+    right: space.md,
+    height: GAP_HEIGHT - 4,
+    borderRadius: radius.md,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+  },
+  line: { position: 'absolute', left: 0 },
+});

@@ -1,0 +1,110 @@
+import { ROW_HEIGHT, type TreeSetting } from '@/components';
+import { excerpt, t } from '@/i18n';
+import { motion } from '@/theme';
+import { isRefusal } from '@/tree';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+import { useStore } from 'zustand';
+import { DropMarker } from './DropMarker';
+import { EdgeScroller, type Viewport } from './EdgeScroller';
+import type { Grip, Hand, HandState } from './hand';
+import { HeldRow } from './HeldRow';
+import { SwipeCue } from './SwipeCue';
+import type { Finger } from './useReshapeGesture';
+
+const SHAKE = [6, -6, 4, 0];
+/** Keeps a dragged card off the dotted line. */
+const LIFT_ASIDE = 14;
+
+interface Props {
+  hand: Hand;
+  finger: Finger;
+  viewport: Viewport;
+  setting: TreeSetting;
+}
+
+function describeDrop(drop: HandState['drop']): string | null {
+  if (!drop) return null;
+  if (isRefusal(drop)) return t('outline.drop.refused');
+  return drop.parent
+    ? t('outline.drop.into', { title: excerpt(drop.parent.node.task.title) })
+    : t('outline.drop.top');
+}
+
+function Held({ hand, finger, viewport, setting, grip }: Props & { grip: Grip }) {
+  const { drop, returning } = useStore(hand.state);
+  const { scrollY } = viewport;
+  const { startY, dx, dy } = finger;
+  const home = grip.box.top;
+  const dragged = grip.mode === 'drag';
+  const away = useSharedValue(1);
+  const shake = useSharedValue(0);
+
+  useEffect(() => {
+    if (!returning) return;
+    const refused = returning === 'refused';
+    away.set(withTiming(0, { duration: motion.fade }));
+    const jolts = SHAKE.map((x) => withTiming(x, { duration: motion.shake / SHAKE.length }));
+    if (refused) shake.set(withDelay(motion.fade, withSequence(...jolts)));
+    const timer = setTimeout(hand.empty, motion.fade + (refused ? motion.shake : 0));
+    return () => clearTimeout(timer);
+  }, [returning, hand, away, shake]);
+
+  const withContent = useAnimatedStyle(() => ({
+    transform: [{ translateY: -scrollY.get() }],
+    opacity: away.get(),
+  }));
+  const withFinger = useAnimatedStyle(() => {
+    const resting = home - scrollY.get();
+    const x = dx.get() + (dragged ? LIFT_ASIDE : 0);
+    const y = dragged ? startY.get() + dy.get() - ROW_HEIGHT / 2 - resting : 0;
+    return {
+      transform: [{ translateX: x * away.get() + shake.get() }, { translateY: resting + y * away.get() }],
+    };
+  });
+
+  return (
+    <View aria-hidden style={styles.overlay}>
+      <Animated.View style={[StyleSheet.absoluteFill, withContent]}>
+        {drop && !isRefusal(drop) && <DropMarker grip={grip} drop={drop} setting={setting} />}
+        {!dragged &&
+          (['indent', 'outdent'] as const).map((nudge) => (
+            <SwipeCue
+              key={nudge}
+              nudge={nudge}
+              slot={hand.slotFor(grip, nudge)}
+              grip={grip}
+              setting={setting}
+              dx={dx}
+            />
+          ))}
+      </Animated.View>
+      <Animated.View style={withFinger}>
+        <HeldRow
+          grip={grip}
+          setting={setting}
+          refused={returning === 'refused' || (drop !== null && isRefusal(drop))}
+          label={describeDrop(drop)}
+        />
+      </Animated.View>
+      {dragged && !returning && <EdgeScroller finger={finger} viewport={viewport} />}
+    </View>
+  );
+}
+
+/** Everything that a swipe or a drag draws over the list. The rows themselves carry none of it. */
+export function HandOverlay(props: Props) {
+  const grip = useStore(props.hand.state, (state) => state.grip);
+  return grip && <Held key={grip.key} grip={grip} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  overlay: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none' },
+});

@@ -1,0 +1,108 @@
+import {
+  CHECK_SIZE,
+  CheckMark,
+  columnX,
+  ROW_HEIGHT,
+  Tag,
+  TaskTitle,
+  Txt,
+  type TreeSetting,
+} from '@/components';
+import { makeStyles, radius, space, useTheme } from '@/theme';
+import { countDescendants } from '@/tree';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import type { Grip } from './hand';
+
+const INSET = 12;
+
+/** Where a card starts if its checkbox is to be at this depth. */
+export const cardLeft = (depth: number, { lastColumn }: TreeSetting): number =>
+  columnX(Math.min(depth, lastColumn)) - CHECK_SIZE / 2 - INSET;
+
+interface Props {
+  grip: Grip;
+  setting: TreeSetting;
+  refused: boolean;
+  /** Where it would land. It rides on the card's top edge, clear of the thumb. */
+  label: string | null;
+}
+
+/** The card that follows the finger. */
+export function HeldRow({ grip: { mode, row, box }, setting, refused, label }: Props) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { task, doneChildren, children } = row.node;
+  const dragged = mode === 'drag';
+  const carried = useMemo(() => (dragged ? countDescendants(row.node) : 0), [dragged, row]);
+  const accent = refused ? colors.danger : setting.color;
+
+  return (
+    <View
+      testID="held-row"
+      style={[
+        styles.card,
+        { marginLeft: cardLeft(row.depth, setting) },
+        dragged ? styles.lifted : { height: box.bottom - box.top },
+        (dragged || refused) && { borderColor: accent },
+      ]}
+    >
+      <View style={styles.firstLine}>
+        <CheckMark
+          done={task.done}
+          color={setting.color}
+          doneChildren={doneChildren}
+          childCount={children.length}
+        />
+      </View>
+      <View style={[styles.title, { paddingTop: setting.titleTop - 1 }]}>
+        <TaskTitle
+          testID="held-title"
+          done={task.done}
+          strong={children.length > 0}
+          numberOfLines={dragged ? 1 : undefined}
+        >
+          {task.title}
+        </TaskTitle>
+      </View>
+      {carried > 0 && (
+        <View style={styles.firstLine}>
+          <Tag text={`+${carried}`} color={accent} />
+        </View>
+      )}
+      {label !== null && (
+        <View testID="drop-label" style={[styles.label, { backgroundColor: accent }]}>
+          <Txt variant="captionStrong" tone="onColor" numberOfLines={1}>
+            {label}
+          </Txt>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  card: {
+    flexDirection: 'row',
+    gap: 11,
+    marginRight: space.sm,
+    paddingHorizontal: INSET - 1,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.edge,
+    backgroundColor: colors.panel,
+  },
+  // Only as wide as its title, which leaves the slot beneath it in view.
+  lifted: { alignSelf: 'flex-start', minWidth: 170, maxWidth: 250, boxShadow: `0 8px 20px ${colors.shadow}` },
+  firstLine: { height: ROW_HEIGHT - 2, justifyContent: 'center' },
+  title: { flexShrink: 1, overflow: 'hidden' },
+  label: {
+    position: 'absolute',
+    bottom: ROW_HEIGHT - 10,
+    left: 6,
+    maxWidth: 240,
+    paddingHorizontal: space.sm,
+    paddingVertical: 1,
+    borderRadius: radius.sm,
+  },
+}));

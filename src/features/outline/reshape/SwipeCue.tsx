@@ -1,0 +1,72 @@
+import { Icon, Txt, type TreeSetting } from '@/components';
+import { excerpt, t } from '@/i18n';
+import { useTask } from '@/state';
+import { radius, space, useTheme, withAlpha } from '@/theme';
+import { isRefusal, type Refusal, type Slot } from '@/tree';
+import { StyleSheet } from 'react-native';
+import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import type { Grip, SwipeNudge } from './hand';
+import { cardLeft } from './HeldRow';
+import { SWIPE_THRESHOLD } from './useReshapeGesture';
+
+interface Props {
+  nudge: SwipeNudge;
+  slot: Slot | Refusal;
+  grip: Grip;
+  setting: TreeSetting;
+  dx: SharedValue<number>;
+}
+
+/** What a swipe uncovers: what letting go will do. It is faint until the swipe has gone far enough. */
+export function SwipeCue({ nudge, slot, grip: { row, box }, setting, dx }: Props) {
+  const { colors } = useTheme();
+  const refused = isRefusal(slot);
+  const parent = useTask(refused ? null : slot.parentId);
+  const color = refused ? colors.danger : setting.color;
+  const indents = nudge === 'indent';
+
+  const strength = useAnimatedStyle(() => {
+    const progress = (indents ? dx.get() : -dx.get()) / SWIPE_THRESHOLD;
+    return { opacity: progress >= 1 ? 1 : clamp(progress, 0, 1) * 0.55 };
+  });
+
+  return (
+    <Animated.View
+      style={[
+        styles.cue,
+        !indents && styles.reversed,
+        {
+          top: box.top,
+          height: box.bottom - box.top,
+          left: cardLeft(row.depth, setting),
+          backgroundColor: withAlpha(color, 0.16),
+        },
+        strength,
+      ]}
+    >
+      <Icon
+        name={refused ? 'ban-outline' : indents ? 'return-down-forward' : 'return-up-back'}
+        color={color}
+      />
+      <Txt variant="captionStrong" color={color} numberOfLines={1} style={styles.text}>
+        {refused
+          ? t(`outline.noSwipe.${nudge}`)
+          : t(`outline.swipe.${nudge}`, { title: excerpt(parent?.title ?? '') })}
+      </Txt>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cue: {
+    position: 'absolute',
+    right: space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.md,
+  },
+  reversed: { flexDirection: 'row-reverse' },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,4 @@
+export { moveBranch, showRefusal, toggleTask } from './actions';
+export * from './components/TaskCards';
+export * from './components/TaskSheet';
+export * from './components/TaskCardsScreen';
