@@ -1,0 +1,24 @@
+import { ShortcutCard } from '@/components';
+import { t } from '@/i18n';
+import { useTree } from '@/state';
+import { useTheme } from '@/theme';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { countFinished } from '../finished';
+
+export function CompletedCard() {
+  const navigation = useNavigation();
+  const { hue } = useTheme();
+  const tree = useTree();
+  const total = useMemo(() => countFinished(tree, true).finished, [tree]);
+  return (
+    <ShortcutCard
+      testID="open-completed"
+      icon="checkmark-done"
+      color={hue('green')}
+      title={t('completed.title')}
+      summary={total > 0 ? t('completed.done', { total }) : t('completed.nothing')}
+      onPress={() => navigation.navigate('Completed')}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export * from './components/CompletedCard';
+export * from './screens/CompletedScreen';

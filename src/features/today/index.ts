@@ -1,0 +1,2 @@
+export * from './components/TodayCard';
+export * from './screens/TodayScreen';
