@@ -1,0 +1,23 @@
+import { createContext, use } from 'react';
+
+export interface PickedFile {
+  /** In bytes, known before anything is read. */
+  readonly size: number;
+  bytes(): Promise<Uint8Array>;
+}
+
+/** Hands files to the user and takes files from them. */
+export interface FileExchange {
+  /** Resolves when the share sheet closes, whether or not the user kept the file. */
+  share(name: string, text: string): Promise<void>;
+  /** Null when the user cancels. */
+  pick(): Promise<PickedFile | null>;
+}
+
+export const FileExchangeContext = createContext<FileExchange | null>(null);
+
+export function useFileExchange(): FileExchange {
+  const exchange = use(FileExchangeContext);
+  if (!exchange) throw new Error('Files can only be exchanged inside a FileExchangeContext.');
+  return exchange;
+}

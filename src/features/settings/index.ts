@@ -1,0 +1,3 @@
+export * from './screens/PrivacyScreen';
+export * from './screens/SettingsScreen';
+export * from './settingsRecord';

@@ -1,0 +1,58 @@
+import { addDays, daysBetween, minutesOf, type Day, type Time } from '@/calendar';
+import { getCalendars, getLocales } from 'expo-localization';
+import { t } from './setup';
+
+export const deviceLocale = getLocales()[0].languageTag;
+export const uses24HourClock =
+  getCalendars()[0].uses24hourClock ??
+  !new Intl.DateTimeFormat(deviceLocale, { hour: 'numeric' }).resolvedOptions().hour12;
+
+const A_SUNDAY: Day = '2023-01-01';
+
+/** Days and times have no zone, so they are shown as UTC. A formatter is slow to make, and made on first use. */
+function formatter(options: Intl.DateTimeFormatOptions): (utcMs: number) => string {
+  let format: Intl.DateTimeFormat | undefined;
+  return (utcMs) =>
+    (format ??= new Intl.DateTimeFormat(deviceLocale, { ...options, timeZone: 'UTC' })).format(utcMs);
+}
+
+const DAY_STYLES = {
+  /** 4 Mar */
+  short: formatter({ day: 'numeric', month: 'short' }),
+  /** Wed 4 Mar */
+  medium: formatter({ weekday: 'short', day: 'numeric', month: 'short' }),
+  /** Wednesday 4 March */
+  long: formatter({ weekday: 'long', day: 'numeric', month: 'long' }),
+  /** 4 Mar 2027 */
+  withYear: formatter({ day: 'numeric', month: 'short', year: 'numeric' }),
+};
+
+const WEEKDAY_STYLES = {
+  narrow: formatter({ weekday: 'narrow' }),
+  short: formatter({ weekday: 'short' }),
+  long: formatter({ weekday: 'long' }),
+};
+
+const clock = formatter(
+  uses24HourClock
+    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
+);
+
+/** A day outside this year always shows its year. */
+export const formatDay = (day: Day, today: Day, style: keyof typeof DAY_STYLES = 'medium'): string =>
+  DAY_STYLES[day.slice(0, 4) === today.slice(0, 4) ? style : 'withYear'](Date.parse(day));
+
+export const formatWeekday = (weekday: number, style: keyof typeof WEEKDAY_STYLES = 'short'): string =>
+  WEEKDAY_STYLES[style](Date.parse(addDays(A_SUNDAY, weekday)));
+
+export const formatTime = (time: Time): string => clock(minutesOf(time) * 60_000);
+
+const NEAR_DAYS = ['common.yesterday', 'common.today', 'common.tomorrow'] as const;
+
+/** "Today, 15:00", "Sat 14 Mar". */
+export function formatDue(day: Day, time: Time | null, today: Day): string {
+  const near = NEAR_DAYS[daysBetween(today, day) + 1];
+  const date = near ? t(near) : formatDay(day, today);
+  return time ? `${date}, ${formatTime(time)}` : date;
+}

@@ -1,0 +1,33 @@
+import { CompletedScreen } from '@/features/completed';
+import { HomeScreen } from '@/features/lists';
+import { ListScreen } from '@/features/outline';
+import { PasteScreen } from '@/features/paste';
+import { SearchScreen } from '@/features/search';
+import { PrivacyScreen, SettingsScreen } from '@/features/settings';
+import { TodayScreen } from '@/features/today';
+import { useTheme } from '@/theme';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { Routes } from './routes';
+import { ScreenScope } from './ScreenScope';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export function Screens() {
+  const { still } = useTheme();
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}
+      screenLayout={({ children }) => <ScreenScope>{children}</ScreenScope>}
+    >
+      <Stack.Screen name="Home" component={HomeScreen} />
+      {/* iOS 26 would take a swipe to indent for a swipe back. From the edge, it still goes back. */}
+      <Stack.Screen name="List" component={ListScreen} options={{ fullScreenGestureEnabled: false }} />
+      <Stack.Screen name="Paste" component={PasteScreen} />
+      <Stack.Screen name="Today" component={TodayScreen} />
+      <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="Completed" component={CompletedScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+    </Stack.Navigator>
+  );
+}

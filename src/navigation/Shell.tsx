@@ -1,0 +1,43 @@
+import { SheetHost } from '@/components';
+import { ReminderTaps } from '@/features/reminders';
+import { COLUMN_WIDTH, makeStyles, useTheme } from '@/theme';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Messages } from './Messages';
+
+/** What surrounds every screen: the column, room for the keyboard, the sheet and the messages. */
+export function Shell({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const { scheme, colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [navigable, setNavigable] = useState(false);
+  const theme = useMemo(() => {
+    const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: colors.canvas } };
+  }, [scheme, colors]);
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }} onReady={() => setNavigable(true)}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      {/* Edge-to-edge Android does not resize for the keyboard. The offset gives back the home bar's space, which it covers. */}
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.window}>
+        <View style={styles.fill}>
+          <SheetHost>
+            <View style={styles.column}>{children}</View>
+          </SheetHost>
+          <Messages />
+        </View>
+      </KeyboardAvoidingView>
+      {navigable && <ReminderTaps />}
+    </NavigationContainer>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  window: { flex: 1, backgroundColor: colors.canvas, overflow: 'hidden' },
+  fill: { flex: 1 },
+  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: COLUMN_WIDTH },
+}));

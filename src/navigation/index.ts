@@ -1,0 +1,2 @@
+export * from './Screens';
+export * from './Shell';

@@ -1,0 +1,60 @@
+import { AdsProvider } from '@/features/ads';
+import { FileExchangeContext } from '@/features/backup';
+import { RemindersProvider } from '@/features/reminders';
+import { SETTINGS } from '@/features/settings';
+import { Screens, Shell } from '@/navigation';
+import { StoreProvider, useRecord, useTaskState } from '@/state';
+import { ThemeProvider } from '@/theme';
+import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashGuard } from './CrashGuard';
+import { Damaged } from './Damaged';
+import { Halted } from './Halted';
+import type { Services } from './services';
+import { useStartup } from './useStartup';
+
+// The splash stays until the first frame can be drawn in the right theme, with the user's tasks.
+void preventAutoHideAsync();
+
+function Content() {
+  const status = useTaskState((state) => state.status);
+  if (status === 'ready') return <Screens />;
+  return status === 'damaged' ? <Damaged /> : <Halted reason={status === 'newer' ? 'newer' : 'elsewhere'} />;
+}
+
+function Providers({ services }: { services: Services }) {
+  const [{ theme }] = useRecord(SETTINGS);
+  useEffect(() => hideSplash(), []);
+  return (
+    <ThemeProvider choice={theme} system={services.systemLook}>
+      <RemindersProvider notifier={services.notifier}>
+        <AdsProvider provider={services.ads}>
+          <FileExchangeContext value={services.fileExchange}>
+            <CrashGuard>
+              <Shell>
+                <Content />
+              </Shell>
+            </CrashGuard>
+          </FileExchangeContext>
+        </AdsProvider>
+      </RemindersProvider>
+    </ThemeProvider>
+  );
+}
+
+export function Sprigline({ services }: { services: Services }) {
+  const store = useStartup(services);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        {store && (
+          <StoreProvider store={store}>
+            <Providers services={services} />
+          </StoreProvider>
+        )}
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,2 @@
+export type * from './services';
+export * from './Sprigline';

@@ -1,0 +1,43 @@
+import { toast } from '@/components';
+import { AD_STATE } from '@/features/ads';
+import { HINTS_SHOWN } from '@/features/outline';
+import { SETTINGS } from '@/features/settings';
+import { t } from '@/i18n';
+import { createTaskStore, type TaskStore } from '@/state';
+import { HUES, loadFonts } from '@/theme';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import type { Services } from './services';
+
+async function start(store: TaskStore, { files }: Services, show: () => void): Promise<void> {
+  // A font that fails to load must not keep the user from their tasks.
+  const look = Promise.allSettled([loadFonts(), ...[SETTINGS, AD_STATE, HINTS_SHOWN].map(store.openRecord)]);
+  await files.claim?.(() => void look.then(show));
+  await Promise.all([look, store.load()]);
+  show();
+}
+
+/** The store, once there is something to show: it has loaded, or is waiting for another tab to close. */
+export function useStartup(services: Services): TaskStore | null {
+  const [showable, setShowable] = useState(false);
+  const [store] = useState(() =>
+    createTaskStore({
+      files: services.files,
+      keyValues: services.keyValues,
+      now: () => new Date(),
+      newId: randomUUID,
+      recoveredList: { name: t('common.storage.recoveredList'), color: HUES.slate.dark },
+      report: (notice) => toast.fail(t(`common.storage.${notice}`)),
+    }),
+  );
+
+  useEffect(() => {
+    void start(store, services, () => setShowable(true));
+    // Out of the foreground, the app can be ended without another word.
+    const appState = AppState.addEventListener('change', () => void store.flush());
+    return () => appState.remove();
+  }, [store, services]);
+
+  return showable ? store : null;
+}
