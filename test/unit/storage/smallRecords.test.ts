@@ -7,11 +7,13 @@ const LOOK = {
   initial: { theme: 'system' },
 };
 
+const openLook = (store) => store.openRecord(LOOK).then(() => store.record(LOOK));
+
 test('a record saves each change', async () => {
   const store = await storeGiven('');
-  (await store.openRecord(LOOK)).setState({ theme: 'dark' });
+  (await openLook(store)).setState({ theme: 'dark' });
   const restarted = await store.restart();
-  expect((await restarted.openRecord(LOOK)).getState()).toEqual({ theme: 'dark' });
+  expect((await openLook(restarted)).getState()).toEqual({ theme: 'dark' });
 });
 
 test.each([null, '{"theme":', '{"theme":"sepia"}', 'null'])(
@@ -19,7 +21,7 @@ test.each([null, '{"theme":', '{"theme":"sepia"}', 'null'])(
   async (text) => {
     const store = await storeGiven('');
     store.keyValues.contents.set('sprigline/look', text);
-    expect((await store.openRecord(LOOK)).getState()).toEqual(LOOK.initial);
+    expect((await openLook(store)).getState()).toEqual(LOOK.initial);
   },
 );
 
