@@ -1,4 +1,4 @@
-import { Chip, Icon, Txt } from '@/components';
+import { Chip, Txt } from '@/components';
 import { t } from '@/i18n';
 import { space } from '@/theme';
 import type { Task } from '@/tree';
@@ -24,7 +24,6 @@ export function ReminderNotice({ task }: { task: Task }) {
   }
   return (
     <View testID="reminder-notice" style={styles.notice}>
-      <Icon name="notifications-off-outline" tone="danger" />
       <View role="alert" style={styles.text}>
         <Txt variant="captionStrong" tone="danger">
           {t(`reminders.${trouble}`)}
@@ -42,7 +41,7 @@ export function ReminderNotice({ task }: { task: Task }) {
 }
 
 const styles = StyleSheet.create({
-  quiet: { paddingLeft: 32, paddingBottom: 10 },
+  quiet: { paddingBottom: 10 },
   notice: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingBottom: space.sm },
   text: { flex: 1 },
 });

@@ -1,4 +1,5 @@
 import { Checkbox, Field, GrowingInput, Hint, Path, Progress, SheetPage } from '@/components';
+import { ScheduleFields } from '@/features/schedule';
 import { t } from '@/i18n';
 import { useTaskStore } from '@/state';
 import { space, textStyles, useTheme } from '@/theme';
@@ -60,6 +61,7 @@ function TaskForm({ task, list, trail, doneChildren, childCount }: TaskSummary) 
         frameStyle={styles.notes}
       />
       {notes.hint !== null && <Hint>{notes.hint}</Hint>}
+      <ScheduleFields id={task.id} />
       <TaskDiscs task={task} />
     </SheetPage>
   );

@@ -1,0 +1,25 @@
+import { Button, sheet } from '@/components';
+import { t } from '@/i18n';
+import { space } from '@/theme';
+import { StyleSheet, View } from 'react-native';
+
+interface Clearing {
+  label: string;
+  disabled: boolean;
+  onPress: () => void;
+}
+
+/** A page's footer. Done only goes back, because every choice is already saved. */
+export const PageButtons = ({ clearings = [] }: { clearings?: Clearing[] }) => (
+  <View style={styles.row}>
+    {clearings.map((clearing) => (
+      <Button key={clearing.label} kind="secondary" style={styles.button} {...clearing} />
+    ))}
+    <Button label={t('common.done')} onPress={sheet.back} style={styles.button} />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.sm },
+  button: { flex: 1, paddingHorizontal: space.sm },
+});

@@ -1,0 +1,89 @@
+import { addDays, type Day } from '@/calendar';
+import { Chip, ChipRow, isOverdue, OptionRow, sheet } from '@/components';
+import { ReminderNotice } from '@/features/reminders';
+import { describeRepeat, formatDue, t } from '@/i18n';
+import { makeStyles, space } from '@/theme';
+import type { Id } from '@/tree';
+import { View } from 'react-native';
+import { nextWeek } from '../days';
+import { describeReminder } from '../reminderPhrases';
+import { useSchedule } from '../useSchedule';
+import { CatchUp } from './CatchUp';
+import { DuePage } from './DuePage';
+import { PassedHint } from './PassedHint';
+import { ReminderPage } from './ReminderPage';
+import { RepeatPage } from './RepeatPage';
+
+/** The task sheet's Due, Reminder and Repeat rows. */
+export function ScheduleFields({ id }: { id: Id }) {
+  const styles = useStyles();
+  const schedule = useSchedule(id);
+  if (!schedule) return null;
+  const { task, rule, color, now, today, change } = schedule;
+  const { dueDate, dueTime, reminderAt } = task;
+  const overdue = isOverdue(task, today);
+
+  const dayChip = (label: string, day: Day) => (
+    <Chip
+      role="radio"
+      aria-checked={day === dueDate}
+      label={label}
+      color={day === dueDate ? color : undefined}
+      onPress={() => change({ dueDate: day })}
+    />
+  );
+
+  return (
+    <View style={styles.fields}>
+      <OptionRow
+        testID="field-due"
+        icon="calendar-clear-outline"
+        title={t('schedule.due')}
+        value={dueDate ? formatDue(dueDate, dueTime, today) : t('schedule.none')}
+        tone={overdue ? 'danger' : 'inkSoft'}
+        color={dueDate && !overdue ? color : undefined}
+        onPress={() => sheet.show(<DuePage id={id} />)}
+      />
+      <View style={styles.beneath}>
+        <ChipRow role="radiogroup" aria-label={t('schedule.due')} style={styles.chips}>
+          {dayChip(t('common.today'), today)}
+          {dayChip(t('common.tomorrow'), addDays(today, 1))}
+          {dayChip(t('schedule.nextWeek'), nextWeek(today))}
+        </ChipRow>
+      </View>
+
+      <OptionRow
+        testID="field-reminder"
+        icon="notifications-outline"
+        title={t('schedule.reminder')}
+        value={describeReminder(task, today)}
+        tone={reminderAt ? 'ink' : 'inkSoft'}
+        onPress={() => sheet.show(<ReminderPage id={id} />)}
+      />
+      <View style={styles.beneath}>
+        <PassedHint quiet task={task} now={now} style={styles.passed} />
+        <ReminderNotice task={task} />
+      </View>
+
+      <OptionRow
+        testID="field-repeat"
+        icon="repeat"
+        title={t('schedule.repeat')}
+        value={rule ? describeRepeat(rule) : t('schedule.rhythm.never')}
+        tone={rule ? 'ink' : 'inkSoft'}
+        onPress={() => sheet.show(<RepeatPage id={id} />)}
+      />
+      <View style={styles.beneath}>
+        <CatchUp {...schedule} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  fields: { marginTop: space.md, borderTopWidth: 1, borderColor: colors.edge },
+  // Lines up with the row's title, and ends the row with its rule.
+  beneath: { paddingLeft: 32, borderBottomWidth: 1, borderColor: colors.edge },
+  chips: { paddingBottom: space.sm },
+  passed: { paddingTop: 0, paddingBottom: space.sm },
+}));

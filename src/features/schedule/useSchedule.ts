@@ -1,0 +1,34 @@
+import { dayOf, type Day, type Repeat } from '@/calendar';
+import { useList, useTask, useTaskState, useTaskStore, type CommitOptions } from '@/state';
+import { useTheme } from '@/theme';
+import { repeatOf, scheduleTask, type Id, type SchedulePatch, type Task } from '@/tree';
+import { useMinute } from './useMinute';
+
+export interface Schedule {
+  task: Task;
+  rule: Repeat | null;
+  color: string;
+  now: Date;
+  today: Day;
+  /** Saves at once, so leaving the sheet loses nothing. */
+  change: (patch: SchedulePatch, options?: CommitOptions) => void;
+}
+
+/** What the date fields and their pages show and edit. Null once the task has gone. */
+export function useSchedule(id: Id): Schedule | null {
+  const store = useTaskStore();
+  const { shade } = useTheme();
+  const now = useMinute();
+  const task = useTask(id);
+  const list = useList(task?.listId ?? null);
+  const rule = useTaskState(({ tree }) => (task ? repeatOf(tree, task) : null));
+  if (!task || !list) return null;
+  return {
+    task,
+    rule,
+    color: shade(list.color),
+    now,
+    today: dayOf(now),
+    change: (patch, options) => void store.commit(scheduleTask(id, patch), options),
+  };
+}
