@@ -1,0 +1,43 @@
+import type { BrokenLink, Id, Records, Tree } from '@/tree';
+
+export const BACKUP_FORMAT = 'todo-tree';
+export const BACKUP_VERSION = 1;
+
+/** As a phone's file manager counts it. */
+export const MEGABYTE = 1_000_000;
+export const MAX_BACKUP_BYTES = 100 * MEGABYTE;
+
+/** Everything that a backup keeps. */
+export interface Contents {
+  readonly tree: Tree;
+  readonly collapsed: ReadonlySet<Id>;
+}
+
+/** A file that has passed every check, as a tree of its own. */
+export interface Backup extends Contents {
+  readonly exportedAt: string | null;
+}
+
+export type Section = keyof Records;
+
+/** The record at fault, in terms that find it in the file. */
+export interface Culprit {
+  readonly section: Section;
+  readonly index: number;
+  /** Its title or name, if it has one. */
+  readonly label: string | null;
+}
+
+/** Why a file is refused. */
+export type Problem =
+  | { readonly fault: 'empty' | 'notJson' | 'otherFormat' }
+  | { readonly fault: 'newer'; readonly version: number }
+  | { readonly fault: 'tooLarge'; readonly bytes: number }
+  | { readonly fault: 'tooManyTasks'; readonly count: number }
+  | { readonly fault: 'notRecord' | BrokenLink['fault']; readonly culprit: Culprit }
+  | { readonly fault: 'missingField' | 'badField'; readonly field: string; readonly culprit: Culprit | null };
+
+export const isProblem = (value: object): value is Problem => 'fault' in value;
+
+export const sizeProblem = (bytes: number): Problem | null =>
+  bytes > MAX_BACKUP_BYTES ? { fault: 'tooLarge', bytes } : null;

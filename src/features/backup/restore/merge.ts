@@ -1,0 +1,84 @@
+import {
+  countProblem,
+  created,
+  listsInOrder,
+  makeChange,
+  makeRoom,
+  type Fork,
+  type Id,
+  type Revision,
+  type Task,
+  type TaskList,
+  type Tree,
+} from '@/tree';
+import type { Contents, Section } from '../file/format';
+import { createCopyNamer } from './copyNames';
+import type { ImportPlan } from './plan';
+
+/** How many of the backup's tasks are already here, and so would come in as copies. */
+export function countCopies(tree: Tree, backup: Contents): number {
+  let count = 0;
+  for (const id of backup.tree.tasks.keys()) if (tree.tasks.has(id)) count++;
+  return count;
+}
+
+function appendLists(tree: Tree, incoming: Tree, listIdOf: (id: Id) => Id): Revision<TaskList>[] {
+  const here = listsInOrder(tree);
+  const arriving = listsInOrder(incoming);
+  const nameCopy = createCopyNamer(here.concat(arriving).map(({ list }) => list.name));
+  const { first, step, renumbered } = makeRoom(here, (node) => node.list, here.length, arriving.length);
+  const added = arriving.map(({ list }, index) =>
+    created({
+      ...list,
+      id: listIdOf(list.id),
+      name: tree.lists.has(list.id) ? nameCopy(list.name) : list.name,
+      position: first + index * step,
+    }),
+  );
+  return added.concat(renumbered);
+}
+
+/** Adds the whole backup after what is here. A record whose id is taken comes in under a new one. */
+export const mergeWith =
+  (backup: Contents): ImportPlan =>
+  (tree, { newId }) => {
+    const incoming = backup.tree;
+    const tooMany = countProblem(tree.tasks.size + incoming.tasks.size);
+    if (tooMany) return tooMany;
+
+    const freeIdsIn = (section: Section) => {
+      const remapped = new Map<Id, Id>();
+      for (const id of incoming[section].keys()) if (tree[section].has(id)) remapped.set(id, newId());
+      return (id: Id) => remapped.get(id) ?? id;
+    };
+    const listIdOf = freeIdsIn('lists');
+    const taskIdOf = freeIdsIn('tasks');
+    const ruleIdOf = freeIdsIn('repeats');
+
+    const tasks: Revision<Task>[] = [];
+    const folds = new Map<Id, boolean>();
+    const addChildren = ({ children }: Fork) => {
+      // Ids break ties between positions, so new ids would shuffle tied siblings.
+      const tied = children.some(({ task }, index) => task.position === children[index + 1]?.task.position);
+      children.forEach(({ task }, index) => {
+        const copy = {
+          ...task,
+          id: taskIdOf(task.id),
+          listId: listIdOf(task.listId),
+          parentId: task.parentId && taskIdOf(task.parentId),
+          position: tied ? index + 1 : task.position,
+          repeatId: task.repeatId && ruleIdOf(task.repeatId),
+        };
+        tasks.push(created(copy));
+        folds.set(copy.id, backup.collapsed.has(task.id));
+      });
+    };
+    incoming.lists.forEach(addChildren);
+    incoming.tasks.forEach(addChildren);
+
+    const lists = appendLists(tree, incoming, listIdOf);
+    const repeats = Array.from(incoming.repeats.values(), (rule) =>
+      created({ ...rule, id: ruleIdOf(rule.id) }),
+    );
+    return { change: makeChange('import', null, { lists, tasks, repeats }), folds };
+  };

@@ -1,0 +1,34 @@
+import { readBackup } from '../../../src/features/backup/file/readBackup';
+import { writeBackup } from '../../../src/features/backup/file/writeBackup';
+import { commitImport } from '../../../src/features/backup/restore/plan';
+import { runAtOnce } from '../../../src/features/backup/steps';
+import { buildTree } from '../../../src/tree';
+import { NOW, recordsFrom } from '../../support/plans';
+
+let idsIssued = 0;
+
+export const CONTEXT = { now: NOW, newId: () => `copy-${++idsIssued}` };
+
+export const contentsOf = (records, folded = []) => ({
+  tree: buildTree(records),
+  collapsed: new Set(folded),
+});
+
+export const exported = (contents) => runAtOnce(writeBackup(contents, NOW));
+
+/** Takes text or bytes. */
+export const read = (content) => runAtOnce(readBackup(new Uint8Array(Buffer.from(content)), CONTEXT));
+
+export const importInto = (store, plan) => commitImport(store, plan, () => 'Imported');
+
+/** Reads an export of Home (A > B > C, with A repeating monthly) and Work (D) after `edit` has changed it. */
+export function readEdited(edit) {
+  const records = recordsFrom(
+    { Home: 'A\n  B\n    C', Work: 'D' },
+    { A: { dueDate: '2026-01-31', repeat: { freq: 'monthly' } } },
+  );
+  const file = JSON.parse(exported(contentsOf(records)));
+  const [A, B, C, D] = file.tasks;
+  edit({ file, A, B, C, D, home: file.lists[0], rule: file.repeats[0] });
+  return read(JSON.stringify(file));
+}

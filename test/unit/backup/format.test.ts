@@ -1,0 +1,83 @@
+import { readFileSync } from 'node:fs';
+import { writeBackup } from '../../../src/features/backup/file/writeBackup';
+import { runAtOnce } from '../../../src/features/backup/steps';
+import { deleteList, NO_RECORDS } from '../../../src/tree';
+import { snapshotOf } from '../../support/invariants';
+import { NOW, planOf } from '../../support/plans';
+import { storeGiven } from '../../support/storeChecks';
+import { contentsOf, exported, read } from './files';
+
+// People hold files like this one. It must import for ever, so never edit it.
+const FROZEN = readFileSync(require.resolve('../../cases/backup-v1.json'), 'utf8');
+
+const meaningOf = ({ tree, collapsed }) => ({ ...snapshotOf(tree), collapsed });
+
+const utf16 = (text) => Buffer.from(`\ufeff${text}`, 'utf16le');
+
+/** The frozen file with the entries of each of its objects rewritten. */
+const withEntries = (rewrite) =>
+  JSON.stringify(JSON.parse(FROZEN), (_key, value) =>
+    value?.id || value?.format ? Object.fromEntries(rewrite(Object.entries(value))) : value,
+  );
+
+test('a version 1 backup imports', () => {
+  const { tree, collapsed } = read(FROZEN);
+  expect(planOf(tree, 'home')).toEqual([
+    'Pay rent',
+    '  Check the balance',
+    '    [x] Find the card reader',
+    'Bins',
+  ]);
+  expect(planOf(tree, '__proto__')).toEqual(['[x] Café 買い物 🌱', '  [x] {{count}} <b>']);
+  expect(tree.tasks.get('rent').task).toMatchObject({
+    notes: 'Flat 2\nReference "RENT"',
+    dueDate: '2026-02-28',
+    dueTime: '09:30',
+    reminderAt: '2026-02-28T08:30:00+05:30',
+  });
+  expect(tree.repeats.get('rent-rule')).toMatchObject({ freq: 'monthly', anchorDay: 31 });
+  expect([...collapsed]).toEqual(['balance']);
+});
+
+test('it exports again with the same fields in the same order, indented by two', () => {
+  const backup = read(FROZEN);
+  const text = runAtOnce(writeBackup(backup, new Date(backup.exportedAt)));
+  expect(text).toBe(`${JSON.stringify(JSON.parse(FROZEN), null, 2)}\n`);
+});
+
+test.each([
+  ['a byte-order mark', `\ufeff${FROZEN}`],
+  ['UTF-16, little-endian', utf16(FROZEN)],
+  ['UTF-16, big-endian', utf16(FROZEN).swap16()],
+  ['CRLF', FROZEN.replaceAll('\n', '\r\n')],
+  ['CR', FROZEN.replaceAll('\n', '\r')],
+  ['tabs', JSON.stringify(JSON.parse(FROZEN), null, '\t')],
+  [
+    'escapes for all but ASCII',
+    FROZEN.replace(/[^\s -~]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`),
+  ],
+  ['keys in reverse', withEntries((entries) => entries.reverse())],
+  [
+    'records in reverse',
+    withEntries((entries) => entries.map(([key, value]) => [key, value?.[0]?.id ? value.reverse() : value])),
+  ],
+  ['unknown keys', withEntries((entries) => [...entries, ['fault', 'x'], ['__proto__', { done: true }]])],
+  ['nulls left out', withEntries((entries) => entries.filter(([, value]) => value !== null))],
+])('saved again with %s, it imports like the original', (_how, content) => {
+  expect(meaningOf(read(content))).toEqual(meaningOf(read(FROZEN)));
+});
+
+test('an empty app exports a backup that imports', () => {
+  expect(snapshotOf(read(exported(contentsOf(NO_RECORDS))).tree)).toEqual(NO_RECORDS);
+});
+
+test('edits made while an export runs do not reach it', async () => {
+  const store = await storeGiven('A\n  B');
+  const { shape } = store.getState();
+  const undisturbed = exported(shape);
+  const steps = writeBackup(shape, NOW);
+  steps.next();
+  store.fold([['A', true]]);
+  store.commit(deleteList('Home'));
+  expect(runAtOnce(steps)).toBe(undisturbed);
+});

@@ -1,0 +1,93 @@
+import { MAX_BACKUP_BYTES, sizeProblem } from '../../../src/features/backup/file/format';
+import { readBackup } from '../../../src/features/backup/file/readBackup';
+import { explainProblem } from '../../../src/features/backup/phrases';
+import { mergeWith } from '../../../src/features/backup/restore/merge';
+import { replaceWith } from '../../../src/features/backup/restore/replace';
+import { runPaced } from '../../../src/features/backup/steps';
+import { applyChange, buildTree, LIMITS, NO_RECORDS } from '../../../src/tree';
+import { generateRecords } from '../../support/generateRecords';
+import { recordsFrom } from '../../support/plans';
+import { amount } from '../../support/stress';
+import { contentsOf, CONTEXT, exported, read, readEdited } from './files';
+
+jest.mock('../../../src/i18n/dates', () => ({}));
+
+function flatList(size, notes = '') {
+  const records = recordsFrom({ Home: 'A' });
+  const tasks = Array.from({ length: size }, (_, position) => ({
+    ...records.tasks[0],
+    id: `${position}`,
+    position,
+    notes,
+  }));
+  return contentsOf({ ...records, tasks });
+}
+
+test('a file of 100 MB is read, and one byte more is refused with the limit', () => {
+  expect(sizeProblem(100_000_000)).toBeNull();
+  expect(explainProblem(sizeProblem(100_000_001)).cause).toBe('The file is 100.1 MB. The limit is 100 MB.');
+});
+
+test('one task too many is refused with the limit, before any task is checked', () => {
+  const withBlanks = (count) => readEdited(({ file }) => (file.tasks = Array(count).fill(null)));
+  expect(withBlanks(LIMITS.tasks).fault).toBe('notRecord');
+  expect(explainProblem(withBlanks(LIMITS.tasks + 1)).cause).toBe(
+    'The file holds 100,001 tasks. The limit is 100,000.',
+  );
+});
+
+test('the longest name, title and notes import, counted in characters', () => {
+  const longest = { title: '🌱'.repeat(500), notes: '🌱'.repeat(5000) };
+  const { tree } = readEdited(({ home, A }) => {
+    home.name = '🌱'.repeat(60);
+    Object.assign(A, longest);
+  });
+  expect(tree.tasks.get('A').task).toMatchObject(longest);
+});
+
+test('Merge fills the app to the limit, and no further', () => {
+  const { tree } = flatList(LIMITS.tasks - 1);
+  expect(mergeWith(flatList(1))(tree, CONTEXT).change.tasks).toHaveLength(1);
+  expect(mergeWith(flatList(2))(tree, CONTEXT)).toEqual({ refused: 'tooManyTasks' });
+});
+
+const SIZE = amount({ slice: 1000, full: LIMITS.tasks });
+
+test.each(['mixed', 'deep', 'wide'])(`${SIZE} ordinary tasks, %s, export and import again`, (shape) => {
+  const text = exported(contentsOf(generateRecords({ size: SIZE, shape })));
+  expect(Buffer.byteLength(text) / SIZE).toBeLessThan(MAX_BACKUP_BYTES / LIMITS.tasks);
+  const tree = buildTree(NO_RECORDS);
+  applyChange(tree, replaceWith(read(text))(tree, CONTEXT).change);
+  expect(tree.tasks.size).toBe(SIZE);
+  // Compared here, because a failing `toBe` would print both files.
+  expect(exported({ tree, collapsed: new Set() }) === text).toBe(true);
+});
+
+describe('with notes of 15,000 bytes on every task', () => {
+  const notes = '買'.repeat(LIMITS.notes);
+
+  test('a backup that fits only without indentation is written that way, and imports', () => {
+    const text = exported(flatList(6500, notes));
+    expect(text.includes('\n{"id":"0","listId":"Home",')).toBe(true);
+    expect(sizeProblem(Buffer.byteLength(text))).toBeNull();
+    expect(read(text).tree.tasks.size).toBe(6500);
+  });
+
+  test('a backup that could not be imported is not written', () => {
+    expect(exported(flatList(6600, notes)) === null).toBe(true);
+  });
+});
+
+test('a slow check reports rising progress, and lets timers run in between', async () => {
+  const bytes = new TextEncoder().encode(exported(flatList(1000)));
+  let clock = 0;
+  const slowClock = jest.spyOn(Date, 'now').mockImplementation(() => (clock += 60));
+  const painted = [];
+  const { tree } = await runPaced(readBackup(bytes, CONTEXT), (fraction) =>
+    setTimeout(() => painted.push(fraction)),
+  );
+  slowClock.mockRestore();
+  expect(tree.tasks.size).toBe(1000);
+  expect(painted.length).toBeGreaterThan(2);
+  expect(painted).toEqual(painted.filter((fraction) => fraction > 0 && fraction < 1).sort());
+});
