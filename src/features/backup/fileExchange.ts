@@ -4,13 +4,15 @@ export interface PickedFile {
   /** In bytes, known before anything is read. */
   readonly size: number;
   bytes(): Promise<Uint8Array>;
+  /** Removes the copy that the picker made for the app, if it made one. */
+  discard?(): void;
 }
 
 /** Hands files to the user and takes files from them. */
 export interface FileExchange {
   /** Resolves when the share sheet closes, whether or not the user kept the file. */
   share(name: string, text: string): Promise<void>;
-  /** Null when the user cancels. */
+  /** Null when the user cancels. An older browser does not report that, and never resolves. */
   pick(): Promise<PickedFile | null>;
 }
 

@@ -1,1 +1,3 @@
+export * from './components/ExportRow';
+export * from './components/ImportRow';
 export * from './fileExchange';

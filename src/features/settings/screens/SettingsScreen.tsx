@@ -1,5 +1,6 @@
 import { Group, LIST_END_SPACE, NavBar, OptionRow, Screen, SectionLabel, Txt } from '@/components';
 import { AdFreeRow } from '@/features/ads';
+import { ExportRow, ImportRow } from '@/features/backup';
 import { NotificationRows } from '@/features/reminders';
 import { t } from '@/i18n';
 import { GUTTER, space } from '@/theme';
@@ -20,6 +21,8 @@ export function SettingsScreen() {
         </Group>
         <SectionLabel title={t('settings.data')} />
         <Group>
+          <ExportRow />
+          <ImportRow />
           <OptionRow
             testID="open-privacy"
             icon="lock-closed-outline"

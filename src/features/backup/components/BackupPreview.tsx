@@ -1,0 +1,78 @@
+import { wallClockOf } from '@/calendar';
+import { Sketch, SKETCH_ROWS, Txt } from '@/components';
+import { formatDay, formatTime, t } from '@/i18n';
+import { useToday } from '@/state';
+import { makeStyles, radius, space, useTheme, withAlpha } from '@/theme';
+import { listsInOrder, visibleRows, type ListNode } from '@/tree';
+import { View } from 'react-native';
+import type { Backup } from '../file/format';
+import { describeSize } from '../phrases';
+
+const LISTS_SHOWN = 3;
+const LONG_TITLE = 24;
+
+function ListTile({ node: { list, children } }: { node: ListNode }) {
+  const styles = useStyles();
+  const color = useTheme().shade(list.color);
+  const rows = visibleRows(children, undefined, SKETCH_ROWS).map(({ depth, node: { task } }) => ({
+    depth,
+    done: task.done,
+    length: Math.min(task.title.length / LONG_TITLE, 1),
+  }));
+  return (
+    <View style={styles.tile}>
+      <View style={[styles.art, { backgroundColor: withAlpha(color, 0.17) }]}>
+        <Sketch rows={rows} color={color} width={76} />
+      </View>
+      <Txt variant="captionStrong" numberOfLines={1} style={styles.name}>
+        {list.name}
+      </Txt>
+    </View>
+  );
+}
+
+/** Enough of a backup to tell whether it is the right one: its first lists, its size and its date. */
+export function BackupPreview({ backup: { tree, exportedAt } }: { backup: Backup }) {
+  const styles = useStyles();
+  const today = useToday();
+  const lists = listsInOrder(tree);
+  const exported = exportedAt === null ? null : wallClockOf(new Date(exportedAt));
+  return (
+    <View style={styles.preview}>
+      {lists.length > 0 && (
+        <View style={styles.tiles}>
+          {lists.slice(0, LISTS_SHOWN).map((node) => (
+            <ListTile key={node.list.id} node={node} />
+          ))}
+          {lists.length > LISTS_SHOWN && (
+            <View style={styles.more}>
+              <Txt variant="counter" tone="inkSoft">
+                {t('backup.moreLists', { more: lists.length - LISTS_SHOWN })}
+              </Txt>
+            </View>
+          )}
+        </View>
+      )}
+      <Txt variant="subheading">{describeSize(tree)}</Txt>
+      {exported && (
+        <Txt variant="caption" tone="inkSoft">
+          {t('backup.exportedAt', { day: formatDay(exported.day, today), time: formatTime(exported.time) })}
+        </Txt>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  preview: { paddingBottom: space.md },
+  tiles: { flexDirection: 'row', gap: space.sm, paddingBottom: space.md },
+  tile: { flex: 1, borderRadius: radius.md, borderWidth: 1, borderColor: colors.edge, overflow: 'hidden' },
+  art: { height: 72, alignItems: 'center', justifyContent: 'center' },
+  name: { paddingHorizontal: space.sm, paddingVertical: 6, textAlign: 'center' },
+  more: {
+    justifyContent: 'center',
+    paddingHorizontal: 10,
+    borderRadius: radius.md,
+    backgroundColor: colors.raised,
+  },
+}));

@@ -1,0 +1,44 @@
+import { wallClockOf } from '@/calendar';
+import { sheet, toast } from '@/components';
+import { t } from '@/i18n';
+import { useTaskStore } from '@/state';
+import { writeBackup } from '../file/writeBackup';
+import { useFileExchange } from '../fileExchange';
+import { runJob, withProgress } from '../job';
+import { explainOversizedExport } from '../phrases';
+import { wait } from '../steps';
+import { JobRow } from './JobRow';
+import { RefusalSheet } from './RefusalSheet';
+
+/** A small export is over before the second half of a double tap lands. */
+const DOUBLE_TAP_MS = 400;
+
+function fileNameAt(now: Date): string {
+  const { day, time } = wallClockOf(now);
+  return `sprigline-${day}-${time.replace(':', '')}.json`;
+}
+
+export function ExportRow() {
+  const store = useTaskStore();
+  const exchange = useFileExchange();
+
+  async function exportAll() {
+    const now = new Date();
+    const tapsOver = wait(DOUBLE_TAP_MS);
+    const text = await withProgress(writeBackup(store.getState().shape, now));
+    if (text === null) sheet.show(<RefusalSheet {...explainOversizedExport()} />);
+    else await exchange.share(fileNameAt(now), text);
+    await tapsOver;
+  }
+
+  return (
+    <JobRow
+      testID="export"
+      icon="share-outline"
+      title={t('backup.export')}
+      caption={t('backup.exportCaption')}
+      jobs={['exporting']}
+      onPress={() => runJob('exporting', exportAll).catch(() => toast.fail(t('backup.shareFailed')))}
+    />
+  );
+}
