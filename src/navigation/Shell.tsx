@@ -4,7 +4,7 @@ import { COLUMN_WIDTH, makeStyles, useTheme } from '@/theme';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Messages } from './Messages';
 
@@ -36,8 +36,11 @@ export function Shell({ children }: { children: ReactNode }) {
   );
 }
 
+// A browser would scroll a merely hidden overflow to reach a field in the sheet as it slides in.
+const CLIPPED = (Platform.OS === 'web' ? 'clip' : 'hidden') as 'hidden';
+
 const useStyles = makeStyles((colors) => ({
-  window: { flex: 1, backgroundColor: colors.canvas, overflow: 'hidden' },
+  window: { flex: 1, backgroundColor: colors.canvas, overflow: CLIPPED },
   fill: { flex: 1 },
   column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: COLUMN_WIDTH },
 }));

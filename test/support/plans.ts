@@ -45,6 +45,9 @@ export function recordsFrom(plans, fields = {}) {
   return records;
 }
 
+/** A flat plan of "Task 0", "Task 1" and so on. */
+export const numbered = (count) => Array.from({ length: count }, (_, index) => `Task ${index}`).join('\n');
+
 /** A list as lines in the form that `recordsFrom` reads. */
 export const planOf = (tree, listId) =>
   visibleRows(tree.lists.get(listId).children).map(

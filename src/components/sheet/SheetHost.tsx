@@ -1,5 +1,5 @@
 import { t } from '@/i18n';
-import { COLUMN_WIDTH, makeStyles, motion, radius, space, TOUCH_TARGET, useTheme } from '@/theme';
+import { COLUMN_WIDTH, makeStyles, motion, radius, TOUCH_TARGET, useTheme } from '@/theme';
 import { Fragment, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Platform, Pressable, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -13,6 +13,7 @@ import { useSheetFocus } from './useSheetFocus';
 const SLIDE = { duration: motion.reflow, easing: Easing.out(Easing.cubic) };
 const CLOSING_PULL = 90;
 const CLOSING_SPEED = 800;
+const MESSAGE_ROOM = 44;
 
 // The panel slides itself, on the UI thread, so that a pull on its handle can take over at any point.
 const IN_PLACE = { from: { opacity: 1 }, to: { opacity: 1 } };
@@ -110,7 +111,7 @@ export function SheetHost({ children }: { children: ReactNode }) {
           useNativeDriver={Platform.OS !== 'web'}
           onBackdropPress={sheet.close}
           onBackButtonPress={sheet.back}
-          style={[styles.modal, { paddingTop: top + space.sm }]}
+          style={[styles.modal, { paddingTop: top + MESSAGE_ROOM }]}
         >
           <Panel open={open} pageKey={page.key}>
             {page.content}

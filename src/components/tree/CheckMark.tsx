@@ -38,7 +38,7 @@ export const CheckMark = memo(function CheckMark({
   const flip = wave && wave.from.task.done !== done ? wave : null;
   // Until the ink arrives, the ring stays as it was.
   const ringed = flip && done ? flip.from.doneChildren : doneChildren;
-  const tick = <Icon name="checkmark-sharp" size={15} tone="onColor" />;
+  const tick = <Icon name="checkmark-sharp" size={17} tone="onColor" />;
 
   if (done && !flip) return <View style={[styles.circle, { backgroundColor: color }]}>{tick}</View>;
   return (

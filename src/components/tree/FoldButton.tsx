@@ -29,7 +29,7 @@ export function FoldButton({ title, expanded, onPress, testID = 'task-collapse',
       style={target}
     >
       {children}
-      <Icon name={expanded ? 'chevron-down' : 'chevron-forward'} size={18} />
+      <Icon name={expanded ? 'chevron-down' : 'chevron-forward'} size={16} />
     </Pressable>
   );
 }
@@ -41,8 +41,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    gap: space.sm,
-    paddingRight: 12,
+    gap: 6,
+    paddingRight: space.sm,
   },
   pressed: { opacity: 0.6 },
 });

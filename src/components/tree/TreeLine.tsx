@@ -1,13 +1,13 @@
 import { useTheme } from '@/theme';
 import { memo, type ReactElement } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { Platform, View, type ViewStyle } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
 import { CHECK_SIZE, columnX, CORNER_RADIUS, ROW_HEIGHT } from './geometry';
 import type { InkWave } from './inkWave';
 import { LEAD_IN, STEM } from './rowLook';
 
-const OPEN_WIDTH = 1.5;
-const INKED_WIDTH = 2.5;
+// Browsers round a border down, which would leave the open line faint.
+const [OPEN_WIDTH, INKED_WIDTH] = Platform.OS === 'web' ? [2, 3] : [1.5, 2.5];
 const MIDDLE = ROW_HEIGHT / 2;
 const RIM = CHECK_SIZE / 2 - 0.5;
 // Reaches into the next row, so that rounding leaves no gap between the two.

@@ -105,7 +105,7 @@ export const TreeRow = memo(function TreeRow({ look, setting, wave, opacity }: P
 
 const styles = StyleSheet.create({
   content: { flexDirection: 'row', paddingRight: space.sm },
-  middle: { flex: 1, paddingRight: 6 },
+  middle: { flex: 1, paddingRight: space.xs },
   text: { minHeight: ROW_HEIGHT, paddingBottom: space.sm },
   pressed: { opacity: 0.6 },
   tagBelow: { marginTop: -18, marginBottom: -4 },

@@ -11,7 +11,7 @@ export const CORNER_RADIUS = 10;
 const NARROW_STEP = 18;
 const WIDE_STEPS = 3;
 const TITLE_WIDTH = 140;
-const CONTROLS_WIDTH = 80;
+const CONTROLS_WIDTH = 64;
 const TAG_WIDTH = 60;
 
 /** The centre of the checkboxes in a column, and of the line that drops from them. */

@@ -36,7 +36,12 @@ export async function drive(page) {
       id('list-card')
         .filter({ has: page.getByText(name, { exact: true }) })
         .tap(),
-    saved: async () => JSON.parse((await dataFilesIn(page))[FILE_NAMES.main] ?? 'null'),
+
+    /** The stored document, which halfway through a save is still under its temporary name. */
+    async saved() {
+      const files = await dataFilesIn(page);
+      return JSON.parse(files[FILE_NAMES.main] ?? files[FILE_NAMES.next] ?? 'null');
+    },
 
     /** Starts on a device that holds these records, or these raw files, or nothing. */
     async start({ records, files, now = NOW } = {}) {

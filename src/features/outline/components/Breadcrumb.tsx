@@ -43,7 +43,7 @@ export function Breadcrumb({ listName, focusId, color, onFocus }: Props) {
           >
             {index === 1 && ancestors.length > NAMED_ANCESTORS ? '…' : title}
           </Txt>
-          <Icon name="chevron-forward" size={12} />
+          {index < ancestors.length && <Icon name="chevron-forward" size={12} />}
         </Touchable>
       ))}
     </View>

@@ -4,13 +4,13 @@ import { useState, type ComponentProps } from 'react';
 import type { ViewStyle } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
 import { useStore } from 'zustand';
-import { GAP_HEIGHT } from '../reshape/DropMarker';
+import { GAP_ABOVE, GAP_HEIGHT } from '../reshape/DropMarker';
 import type { HandState } from '../reshape/hand';
 import { useOutline } from './outlineContext';
 
 function shiftForDrop({ grip, drop }: HandState, index: number): number {
   if (!drop || isRefusal(drop) || drop.gap === grip?.row.index) return 0;
-  return (index < drop.gap ? -GAP_HEIGHT : GAP_HEIGHT) / 2;
+  return (index < drop.gap ? 0 : GAP_HEIGHT) - GAP_ABOVE;
 }
 
 type Props = ComponentProps<typeof Animated.View> & { index: number; style: ViewStyle };

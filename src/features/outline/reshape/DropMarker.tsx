@@ -16,8 +16,10 @@ import type { Grip } from './hand';
 import { cardLeft } from './HeldRow';
 import { boxOf } from './rowBoxes';
 
-/** Rows part by this much, half each way, to make room for a drop. */
+/** Rows part by this much to make room for a drop. */
 export const GAP_HEIGHT = ROW_HEIGHT;
+/** The share of that given by the rows above, which must stay clear of the screen's title. */
+export const GAP_ABOVE = 10;
 
 interface Props {
   grip: Grip;
@@ -35,7 +37,7 @@ export function DropMarker({ grip, drop: { gap, depth, parent }, setting }: Prop
   const { list, rows } = grip;
   const { color, lastColumn } = setting;
   const { height: screenHeight } = useWindowDimensions();
-  const parted = gap === grip.row.index ? 0 : GAP_HEIGHT / 2;
+  const parted = gap === grip.row.index ? 0 : GAP_ABOVE;
   const top = (boxOf(list, gap)?.top ?? boxOf(list, gap - 1)?.bottom ?? 0) - parted;
   const below = rows[gap];
   const left = cardLeft(depth, setting) + 6;
@@ -44,7 +46,10 @@ export function DropMarker({ grip, drop: { gap, depth, parent }, setting }: Prop
   const lineTop = Math.max((parentTop ?? 0) - parted + (ROW_HEIGHT + CHECK_SIZE) / 2, top - screenHeight);
   const drop = top + GAP_HEIGHT / 2 - lineTop;
   const x = columnX(Math.min(parent?.depth ?? 0, lastColumn));
-  const turn = `V${drop - CORNER_RADIUS}q0 ${CORNER_RADIUS} ${CORNER_RADIUS} ${CORNER_RADIUS}h10`;
+  const ringLeft = columnX(Math.min(depth, lastColumn)) - CHECK_SIZE / 2;
+  const bend = Math.min(CORNER_RADIUS, ringLeft - x);
+  const turn =
+    bend > 0 ? `V${drop - bend}q0 ${bend} ${bend} ${bend}H${ringLeft}` : `V${drop - CHECK_SIZE / 2}`;
 
   return (
     <>
@@ -64,6 +69,12 @@ export function DropMarker({ grip, drop: { gap, depth, parent }, setting }: Prop
         style={[
           styles.slot,
           { top: top + 2, left, borderColor: color, backgroundColor: withAlpha(color, 0.1) },
+        ]}
+      />
+      <View
+        style={[
+          styles.ring,
+          { top: top + (GAP_HEIGHT - CHECK_SIZE) / 2, left: ringLeft, borderColor: color },
         ]}
       />
       {parent && (
@@ -91,6 +102,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     borderWidth: 1.5,
     borderStyle: 'dashed',
+  },
+  ring: {
+    position: 'absolute',
+    width: CHECK_SIZE,
+    height: CHECK_SIZE,
+    borderRadius: CHECK_SIZE / 2,
+    borderWidth: 2,
   },
   line: { position: 'absolute', left: 0 },
 });

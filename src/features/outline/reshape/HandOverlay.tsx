@@ -1,4 +1,4 @@
-import { ROW_HEIGHT, type TreeSetting } from '@/components';
+import type { TreeSetting } from '@/components';
 import { excerpt, t } from '@/i18n';
 import { motion } from '@/theme';
 import { isRefusal } from '@/tree';
@@ -12,7 +12,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useStore } from 'zustand';
-import { DropMarker } from './DropMarker';
+import { DropMarker, GAP_ABOVE } from './DropMarker';
 import { EdgeScroller, type Viewport } from './EdgeScroller';
 import type { Grip, Hand, HandState } from './hand';
 import { HeldRow } from './HeldRow';
@@ -21,7 +21,7 @@ import type { Finger } from './useReshapeGesture';
 
 const SHAKE = [6, -6, 4, 0];
 /** Keeps a dragged card off the dotted line. */
-const LIFT_ASIDE = 14;
+const LIFT_ASIDE = 52;
 
 interface Props {
   hand: Hand;
@@ -64,7 +64,7 @@ function Held({ hand, finger, viewport, setting, grip }: Props & { grip: Grip })
   const withFinger = useAnimatedStyle(() => {
     const resting = home - scrollY.get();
     const x = dx.get() + (dragged ? LIFT_ASIDE : 0);
-    const y = dragged ? startY.get() + dy.get() - ROW_HEIGHT / 2 - resting : 0;
+    const y = dragged ? startY.get() + dy.get() - GAP_ABOVE - resting : 0;
     return {
       transform: [{ translateX: x * away.get() + shake.get() }, { translateY: resting + y * away.get() }],
     };

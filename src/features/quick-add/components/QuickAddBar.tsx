@@ -31,6 +31,8 @@ export function QuickAddBar({ place, color, chosenParent, onDropParent, onOutlin
     if (chosenParent) input.current?.focus();
   }, [chosenParent]);
 
+  const typeOn = () => input.current?.focus();
+
   const change = (text: string) => {
     if (!LINE_BREAK.test(text.trim())) return entry.type(LINE_BREAK.test(text) ? text.trim() : text);
     entry.type('');
@@ -66,7 +68,10 @@ export function QuickAddBar({ place, color, chosenParent, onDropParent, onOutlin
         reading={entry.reading}
         remind={entry.remind}
         color={color}
-        onRemove={entry.removeChip}
+        onRemove={(kind) => {
+          entry.removeChip(kind);
+          typeOn();
+        }}
         onToggleReminder={entry.toggleReminder}
       />
       {entry.hint !== null && <Hint quiet={entry.unfinished}>{entry.hint}</Hint>}
@@ -93,7 +98,7 @@ export function QuickAddBar({ place, color, chosenParent, onDropParent, onOutlin
           disabled={!entry.ready}
           onPress={() => {
             entry.submit();
-            input.current?.focus();
+            typeOn();
           }}
           style={[styles.submit, entry.ready && { backgroundColor: color, borderColor: color }]}
         />
