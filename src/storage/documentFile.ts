@@ -34,9 +34,9 @@ export function openDocumentFile(files: DataFiles, now: () => Date) {
     }
   }
 
-  async function continueFrom(good: string | null): Promise<void> {
+  async function continueFrom(good: string | null, bad = unreadable): Promise<void> {
     const stamp = now().getTime();
-    owedRenames = unreadable.map((name) => [name, `unreadable-${stamp}-${name}`]);
+    owedRenames = bad.map((name) => [name, `unreadable-${stamp}-${name}`]);
     if (good && good !== MAIN) owedRenames.push([good, MAIN]);
     hasMain = good !== null;
     try {
@@ -68,13 +68,13 @@ export function openDocumentFile(files: DataFiles, now: () => Date) {
       return { records: NO_RECORDS, fromCopy: false };
     },
 
-    /** One at a time, and only after a load that gave records. After a failure, load again. */
+    /** One at a time, and only after a load that gave records. A failure leaves the old document: load again. */
     async save(text: string): Promise<void> {
       await settleRenames();
       await files.write(NEXT, text);
       if (hasMain) await files.rename(MAIN, PREVIOUS);
-      await files.rename(NEXT, MAIN);
-      hasMain = true;
+      // From here on a load finds the new text, so the save has succeeded even if the last rename fails.
+      await continueFrom(NEXT, []);
     },
 
     /** Moves the files that the last load could not read out of the way, and keeps them. */

@@ -1,4 +1,5 @@
 import { AFTER_PAINT_MS } from '../../../src/state/workQueue';
+import { FILE_NAMES } from '../../../src/storage';
 import { addOutline, addTask, completeTask, deleteTask, moveTask, reopenTask } from '../../../src/tree';
 import { topOf } from '../../support/checkedEdits';
 import { failAt, foldsIn, holdWrites, planIn, storeGiven, WITH_UNDO } from '../../support/storeChecks';
@@ -81,6 +82,18 @@ test('scenario: two pasted parents with the same name keep their own children af
     ),
   );
   expect(planIn(await store.restart())).toBe(typed.join('\n'));
+});
+
+test('a save that is on disk but for its last rename counts as saved, and can still be undone', async () => {
+  const store = await storeGiven('A\nB');
+  store.files.onStep = async (step, name) => {
+    if (step === 'rename' && name === FILE_NAMES.next) throw new Error('Busy');
+  };
+  store.commit(deleteTask('A'), WITH_UNDO);
+  expect([await store.flush(), store.notices, planIn(store)]).toEqual([true, [], 'B']);
+  failAt(store.files, 'rename', 0);
+  store.undo();
+  expect(planIn(await store.restart())).toBe('A\nB');
 });
 
 describe('a failed write', () => {

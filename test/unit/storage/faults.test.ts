@@ -63,33 +63,31 @@ async function recover(device) {
   return startStore(device.storage, device.now);
 }
 
-function expectOneOf(documents, store) {
-  expect(store.getState().status).toBe('ready');
-  expect(documents).toContain(documentIn(store));
+function expectDocument(document, store) {
+  expect([store.getState().status, documentIn(store)]).toEqual(['ready', document]);
   expect(brokenInvariants(store.getState().tree)).toEqual([]);
 }
 
 /** Saves changes until a fault strikes one. Returns the store that is running afterwards. */
 async function sufferFault(device, store) {
   const kind = device.random.pick(['crash', 'crash', ...Object.keys(KINDS)]);
-  let oldAndNew;
-  for (let saved = true; saved;) {
-    const before = documentIn(store);
-    store.commit(anyChange(store, device.random), WITH_UNDO);
-    oldAndNew = [before, documentIn(store)];
-    store.notices.length = 0;
-    const fault = arm(device, kind);
-    saved = await store.flush();
-    expect(saved).toBe(!fault.struck);
-  }
+  const before = documentIn(store);
+  store.commit(anyChange(store, device.random), WITH_UNDO);
+  const after = documentIn(store);
+  store.notices.length = 0;
+  const fault = arm(device, kind);
+  const saved = await store.flush();
+  expect(saved || fault.struck).toBe(true);
+  if (!fault.struck) return sufferFault(device, store);
 
+  const promised = saved ? after : before;
   if (kind !== 'crash') {
-    expectOneOf(oldAndNew, store);
-    expect([store.notices.at(-1), store.getState().offer]).toEqual(['saveFailed', null]);
+    expectDocument(promised, store);
+    expect([store.notices.includes('saveFailed'), store.getState().offer === null]).toEqual([!saved, !saved]);
     if (device.random.chance(0.5)) return store;
   }
   const restarted = await recover(device);
-  expectOneOf(kind === 'crash' ? oldAndNew : [documentIn(store)], restarted);
+  expectDocument(promised, restarted);
   return restarted;
 }
 
@@ -105,7 +103,7 @@ async function sufferPowerCut(device, store) {
   }
   const torn = contents.get(main).slice(0, -device.random.between(1, 99));
   contents.set(main, torn);
-  expectOneOf([before], await recover(device));
+  expectDocument(before, await recover(device));
   expect([...contents.values()]).toContain(torn);
 }
 
