@@ -9,11 +9,14 @@ export function createWorkQueue(work: () => Promise<boolean>) {
 
   async function drain(): Promise<boolean> {
     let succeeded = true;
-    while (wanted) {
-      wanted = false;
-      if (!(await work())) succeeded = false;
+    try {
+      while (wanted) {
+        wanted = false;
+        if (!(await work())) succeeded = false;
+      }
+    } finally {
+      running = undefined;
     }
-    running = undefined;
     return succeeded;
   }
 

@@ -107,6 +107,19 @@ describe('a failed write', () => {
     expect(planIn(await store.restart())).toBe('A\n[x] B');
   });
 
+  test('does not stop later saves when a listener throws at the reload', async () => {
+    const store = await storeGiven('A');
+    failAt(store.files, 'write', 1);
+    store.commit(deleteTask('A'));
+    const unsubscribe = store.subscribe(() => {
+      throw new Error('Broken listener');
+    });
+    await expect(store.flush()).rejects.toThrow('Broken listener');
+    unsubscribe();
+    store.commit(completeTask('A'));
+    expect(planIn(await store.restart())).toBe('[x] A');
+  });
+
   test('drops the saves queued behind it', async () => {
     const { store, write } = await watched('A\nB');
     const release = holdWrites(store.files);
