@@ -24,6 +24,7 @@ test.each([
   ['cycle', { A: { parentId: 'C' } }, 'Home', 'A\n  B\n    C'],
   ['missingList', { D: { listId: 'X' } }, 'X', 'D'],
   ['missingRepeat', { D: { repeatId: 'X' } }, 'Work', 'D'],
+  ['missingRepeat', { D: { repeatId: 'X', done: true } }, 'Work', '[x] D'],
   ['repeatedId', { D: { id: 'A' } }, 'Work', 'D'],
 ])('%s, from %j, is mended with a notice and costs no task', async (fault, fields, listId, plan) => {
   const records = recordsWith(fields);
