@@ -22,10 +22,10 @@ export const dataFiles: DataFiles = {
     return null;
   },
 
-  async write(name, text) {
+  async write(name, utf8) {
     folder().create({ intermediates: true, idempotent: true });
     // Synchronous in Expo 57, a promise from 58.
-    await fileNamed(name).write(text);
+    await fileNamed(name).write(utf8);
   },
 
   async rename(from, to) {

@@ -7,6 +7,9 @@ const RELOAD_GRACE_MS = 1000;
 
 const folder = createStore(dataFolder.name, 'files');
 
+/** Spares `replace` a read. The lock keeps anyone else from changing the files. */
+const lastSeen = new Map<string, Blob | undefined>();
+
 let lock: Promise<void> | undefined;
 
 const lockUntilPageCloses = () =>
@@ -31,11 +34,23 @@ export const dataFiles: DataFiles = {
 
   async read(name) {
     const blob = await get<Blob>(name, folder);
+    lastSeen.set(name, blob);
     return blob ? blob.text() : null;
   },
 
   // IndexedDB hands a Blob over by reference, so renaming never brings its text into the page.
-  write: async (name, text) => set(name, new Blob([text]), folder),
+  write: async (name, utf8) => set(name, new Blob([utf8]), folder),
+
+  replace: async (name, utf8, keepOldAs) =>
+    folder('readwrite', async (files) => {
+      const blob = new Blob([utf8]);
+      if (lastSeen.get(name)) files.put(lastSeen.get(name), keepOldAs);
+      files.put(blob, name);
+      // Committed without waiting for an answer, so that it completes even if the page is closing.
+      files.transaction.commit();
+      await promisifyRequest(files.transaction);
+      lastSeen.set(name, blob);
+    }),
 
   rename: async (from, to) =>
     folder('readwrite', async (files) => {
@@ -44,5 +59,6 @@ export const dataFiles: DataFiles = {
       files.delete(from);
       files.put(blob, to);
       await promisifyRequest(files.transaction);
+      lastSeen.set(to, blob).delete(from);
     }),
 };

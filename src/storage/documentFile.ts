@@ -1,6 +1,6 @@
 import { NO_RECORDS, type Records } from '@/tree';
 import { decodeDocument } from './format';
-import type { DataFiles } from './interfaces';
+import type { Bytes, DataFiles } from './interfaces';
 
 export const FILE_NAMES = { main: 'tasks.json', next: 'tasks.tmp.json', previous: 'tasks.bak.json' } as const;
 const { main: MAIN, next: NEXT, previous: PREVIOUS } = FILE_NAMES;
@@ -69,9 +69,10 @@ export function openDocumentFile(files: DataFiles, now: () => Date) {
     },
 
     /** One at a time, and only after a load that gave records. A failure leaves the old document: load again. */
-    async save(text: string): Promise<void> {
+    async save(document: Bytes): Promise<void> {
       await settleRenames();
-      await files.write(NEXT, text);
+      if (files.replace) return files.replace(MAIN, document, PREVIOUS);
+      await files.write(NEXT, document);
       if (hasMain) await files.rename(MAIN, PREVIOUS);
       // From here on a load finds the new text, so the save has succeeded even if the last rename fails.
       await continueFrom(NEXT, []);

@@ -1,27 +1,68 @@
-import type { Records, Tree } from '@/tree';
+import { recordsOf, type Records, type Tree } from '@/tree';
+import type { Bytes } from './interfaces';
 
 const FORMAT = 'sprigline';
 export const DOCUMENT_VERSION = 1;
 
-// Records never change, so the text of one cannot go stale.
-const encoded = new WeakMap<object, string>();
+const LONGEST_RUN = 128;
 
-function encodeAll<Item>(items: Map<string, Item>, recordOf: (item: Item) => object): string {
-  const texts: string[] = [];
-  items.forEach((item) => {
-    const record = recordOf(item);
-    let text = encoded.get(record);
-    if (text === undefined) encoded.set(record, (text = JSON.stringify(record)));
-    texts.push(text);
-  });
-  return texts.join(',');
+const encoder = new TextEncoder();
+const COMMA = encoder.encode(',');
+
+/** Neighbouring records, and their JSON. */
+interface Run {
+  readonly records: readonly object[];
+  readonly bytes: Uint8Array;
 }
 
-export function encodeDocument(tree: Tree): string {
-  const lists = encodeAll(tree.lists, (node) => node.list);
-  const tasks = encodeAll(tree.tasks, (node) => node.task);
-  const repeats = encodeAll(tree.repeats, (rule) => rule);
-  return `{"format":"${FORMAT}","version":${DOCUMENT_VERSION},"lists":[${lists}],"repeats":[${repeats}],"tasks":[${tasks}]}`;
+// Filed under their first record. Records never change, so a run cannot go stale.
+const runs = new WeakMap<object, Run>();
+
+function isAt({ records }: Run, all: readonly object[], start: number): boolean {
+  let offset = records.length - 1;
+  while (offset >= 0 && records[offset] === all[start + offset]) offset--;
+  return offset < 0;
+}
+
+/** The run that begins at `start`, encoded again only if its records are no longer the ones there. */
+function runAt(all: readonly object[], start: number): Run {
+  const known = runs.get(all[start]!);
+  if (known && isAt(known, all, start)) return known;
+
+  // Ending where another run begins keeps that one usable after a delete.
+  const limit = Math.min(all.length, start + LONGEST_RUN);
+  let end = start + 1;
+  while (end < limit && !runs.has(all[end]!)) end++;
+  const records = all.slice(start, end);
+  const run = { records, bytes: encoder.encode(JSON.stringify(records)).subarray(1, -1) };
+  runs.set(all[start]!, run);
+  return run;
+}
+
+/** The document as UTF-8. Only the neighbourhood of a changed record is encoded; the rest is copied. */
+export function encodeDocument(tree: Tree): Bytes {
+  const records = recordsOf(tree);
+  const parts: Uint8Array[] = [encoder.encode(`{"format":"${FORMAT}","version":${DOCUMENT_VERSION}`)];
+  for (const kind of ['lists', 'repeats', 'tasks'] as const) {
+    parts.push(encoder.encode(`,"${kind}":[`));
+    let start = 0;
+    while (start < records[kind].length) {
+      const run = runAt(records[kind], start);
+      if (start > 0) parts.push(COMMA);
+      parts.push(run.bytes);
+      start += run.records.length;
+    }
+    parts.push(encoder.encode(']'));
+  }
+  parts.push(encoder.encode('}'));
+
+  const document = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
+  let filled = 0;
+  for (const part of parts) {
+    document.set(part, filled);
+    filled += part.length;
+  }
+  return document;
 }
 
 type Unchecked = Partial<Record<string, unknown>> | null;

@@ -1,3 +1,5 @@
+export type Bytes = Uint8Array<ArrayBuffer>;
+
 /** The app's own data folder. Every call rejects when it fails. */
 export interface DataFiles {
   /** Resolves once no other copy of the app can write here; calls `onWait` if one still can. */
@@ -5,7 +7,9 @@ export interface DataFiles {
   /** Null only when there is no such file. */
   read(name: string): Promise<string | null>;
   /** Overwrites in place, so an interruption can leave part of the text. */
-  write(name: string, text: string): Promise<void>;
+  write(name: string, utf8: Bytes): Promise<void>;
+  /** Where the storage can do it in one step that cannot half happen: writes, and keeps the old file. */
+  replace?(name: string, utf8: Bytes, keepOldAs: string): Promise<void>;
   /** Deletes `to`, then renames, and can be interrupted in between. */
   rename(from: string, to: string): Promise<void>;
 }

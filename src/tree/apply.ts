@@ -11,9 +11,6 @@ interface Traffic {
 
 const compareNodes = (a: TaskNode, b: TaskNode): number => comparePositions(a.task, b.task);
 
-const isScheduled = (task: Task | null): boolean =>
-  task !== null && (task.dueDate !== null || task.reminderAt !== null) && !task.done;
-
 const isSameSlot = (a: Task, b: Task): boolean =>
   a.parentId === b.parentId && a.position === b.position && a.listId === b.listId;
 
@@ -36,16 +33,14 @@ function applyTasks(tree: Tree, revisions: Change['tasks']): boolean {
   const placed: TaskNode[] = [];
   let list: ListNode | undefined;
 
-  /** Adds a task to its list's and its parent's counters, or takes it off. Returns that parent. */
-  const count = ({ task, parent }: TaskNode, by: 1 | -1): Fork => {
+  /** Adds to the counters of a task's list and parent. Returns that parent. */
+  const count = (node: TaskNode, open: number, done: number): Fork => {
+    const { task } = node;
     if (list?.list.id !== task.listId) list = tree.lists.get(task.listId)!;
-    const fork = parent ?? list;
-    if (task.done) {
-      list.doneCount += by;
-      fork.doneChildren += by;
-    } else {
-      list.openCount += by;
-    }
+    const fork = node.parent ?? list;
+    list.openCount += open;
+    list.doneCount += done;
+    fork.doneChildren += done;
     return fork;
   };
 
@@ -55,33 +50,39 @@ function applyTasks(tree: Tree, revisions: Change['tasks']): boolean {
     return found;
   };
 
-  for (const { before, after } of revisions) {
-    const stays = before !== null && after !== null && isSameSlot(before, after);
-    let node: TaskNode;
-    if (before) {
-      node = tree.tasks.get(before.id)!;
-      const fork = count(node, -1);
-      if (!stays) (trafficAt(fork).leaving ??= new Set()).add(node);
-      if (after) node.task = after;
-      else tree.tasks.delete(before.id);
+  revisions.forEach(({ before, after }) => {
+    const node: TaskNode = before
+      ? tree.tasks.get(before.id)!
+      : { task: after!, parent: null, children: [], doneChildren: 0 };
+    if (before && after && isSameSlot(before, after)) {
+      if (before.done !== after.done) count(node, after.done ? -1 : 1, after.done ? 1 : -1);
     } else {
-      node = { task: after!, parent: null, children: [], doneChildren: 0 };
-      tree.tasks.set(node.task.id, node);
+      if (before) {
+        const fork = before.done ? count(node, 0, -1) : count(node, -1, 0);
+        (trafficAt(fork).leaving ??= new Set()).add(node);
+      } else {
+        tree.tasks.set(node.task.id, node);
+      }
+      if (after) placed.push(node);
+      else tree.tasks.delete(node.task.id);
     }
-    if (stays) count(node, 1);
-    else if (after) placed.push(node);
+    if (after) node.task = after;
 
-    if (isScheduled(after)) tree.scheduled.add(node);
-    else if (isScheduled(before)) tree.scheduled.delete(node);
-  }
+    if (after && !after.done && (after.dueDate || after.reminderAt)) tree.scheduled.add(node);
+    else if (before && (before.dueDate || before.reminderAt)) tree.scheduled.delete(node);
+  });
 
   // Linked only now, because a change may name a child before its parent.
-  for (const node of placed) {
-    node.parent = parentAt(tree, node.task);
-    trafficAt(count(node, 1)).arriving.push(node);
-  }
+  placed.forEach((node) => {
+    const { task } = node;
+    node.parent = parentAt(tree, task);
+    const fork = task.done ? count(node, 0, 1) : count(node, 1, 0);
+    const last = fork.children.at(-1);
+    const goesLast = !traffic.has(fork) && (!last || last.task.position < task.position);
+    (goesLast ? fork.children : trafficAt(fork).arriving).push(node);
+  });
   traffic.forEach((moves, fork) => resettle(fork.children, moves));
-  return traffic.size > 0;
+  return traffic.size + placed.length > 0;
 }
 
 /** The only code that writes to a tree. Returns whether any task came, went or moved. */

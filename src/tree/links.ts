@@ -30,13 +30,13 @@ export function findBrokenLinks({ lists, tasks, repeats }: Records): BrokenLink[
   const listIds = new Set(lists.map((list) => list.id));
   const repeatIds = new Set(repeats.map((rule) => rule.id));
   const indexById = new Map<Id, number>();
-  tasks.forEach(({ id }, index) => {
-    if (indexById.has(id)) broken.push({ fault: 'repeatedId', index });
-    else indexById.set(id, index);
-  });
+  // Backwards, so that a repeated id means its first task.
+  for (let index = tasks.length - 1; index >= 0; index--) indexById.set(tasks[index]!.id, index);
+  const idsRepeat = indexById.size < tasks.length;
 
   const parents = new Int32Array(tasks.length).fill(NO_PARENT);
-  tasks.forEach(({ listId, parentId, repeatId }, index) => {
+  tasks.forEach(({ id, listId, parentId, repeatId }, index) => {
+    if (idsRepeat && indexById.get(id) !== index) broken.push({ fault: 'repeatedId', index });
     if (!listIds.has(listId)) broken.push({ fault: 'missingList', index });
     if (repeatId !== null && !repeatIds.has(repeatId)) broken.push({ fault: 'missingRepeat', index });
     if (parentId === null) return;

@@ -28,22 +28,23 @@ export function visibleRows(
   let parent = null as Row | null;
   let siblings = roots;
   let at = 0;
-  while (rows.length < limit) {
+  let depth = 0;
+  for (let index = 0; index < limit;) {
     if (at === siblings.length) {
       if (!parent) break;
       parent = parent.parent;
       siblings = parent ? parent.node.children : roots;
-      at = resumeAt.pop()!;
+      at = resumeAt[--depth]!;
       continue;
     }
     const node = siblings[at++]!;
     let rails = parent ? parent.rails : 0;
-    if (parent && at < siblings.length) rails |= 1 << Math.min(parent.depth, DEEPEST_COLUMN);
+    if (parent && at < siblings.length) rails |= 1 << (depth > DEEPEST_COLUMN ? DEEPEST_COLUMN : depth - 1);
     const expanded = node.children.length > 0 && !collapsed?.has(node.task.id);
-    const row: Row = { node, index: rows.length, depth: resumeAt.length, parent, rails, expanded };
-    rows.push(row);
+    const row: Row = { node, index, depth, parent, rails, expanded };
+    rows[index++] = row;
     if (expanded) {
-      resumeAt.push(at);
+      resumeAt[depth++] = at;
       parent = row;
       siblings = node.children;
       at = 0;

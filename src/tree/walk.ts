@@ -39,7 +39,7 @@ export const listsInOrder = (tree: Tree): ListNode[] =>
   Array.from(tree.lists.values()).sort((a, b) => comparePositions(a.list, b.list));
 
 export const recordsOf = (tree: Tree): Records => ({
-  lists: Array.from(tree.lists.values(), (node) => node.list),
-  tasks: Array.from(tree.tasks.values(), (node) => node.task),
+  lists: Array.from(tree.lists.values()).map((node) => node.list),
+  tasks: Array.from(tree.tasks.values()).map((node) => node.task),
   repeats: Array.from(tree.repeats.values()),
 });

@@ -1,11 +1,12 @@
 import { text } from 'node:stream/consumers';
-import { encodeDocument, FILE_NAMES } from '../../src/storage';
+import { FILE_NAMES } from '../../src/storage';
 import { buildTree } from '../../src/tree';
+import { documentText } from '../support/memoryStorage';
 import { recordsFrom } from '../support/plans';
 import { drive, expect, test } from './support/app';
 import { dataFilesIn } from './support/dataFiles';
 
-const whole = encodeDocument(buildTree(recordsFrom({ Home: 'A\n  B' })));
+const whole = documentText(buildTree(recordsFrom({ Home: 'A\n  B' })));
 const truncated = whole.slice(0, 200);
 
 test('a failed write shows the error and goes back to what was saved', async ({ app, page }) => {

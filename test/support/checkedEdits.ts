@@ -1,5 +1,6 @@
-import { decodeDocument, encodeDocument } from '../../src/storage';
+import { decodeDocument } from '../../src/storage';
 import { applyChange, buildTree, isRefusal, reversed } from '../../src/tree';
+import { documentText } from './memoryStorage';
 import { brokenInvariants, snapshotOf } from './invariants';
 import { NOW, planOf, recordsFrom } from './plans';
 
@@ -31,7 +32,7 @@ export function checkedTree(records) {
     applyChange(tree, outcome);
     const after = snapshotOf(tree);
     expect(brokenInvariants(tree)).toEqual([]);
-    expectSound(buildTree(decodeDocument(encodeDocument(tree))), after);
+    expectSound(buildTree(decodeDocument(documentText(tree))), after);
     applyChange(tree, reversed(outcome));
     expectSound(tree, before);
     applyChange(tree, outcome);

@@ -1,3 +1,9 @@
+import { encodeDocument } from '../../src/storage';
+
+const textOf = (utf8) => Buffer.from(utf8).toString();
+
+export const documentText = (tree) => textOf(encodeDocument(tree));
+
 /**
  * Files in memory that fail as a phone's do: a write can stop halfway, and a rename can stop
  * after deleting its destination. `onStep` runs at each such point, and may throw or wait.
@@ -12,7 +18,8 @@ export function memoryFiles(initial = {}) {
       return files.contents.get(name) ?? null;
     },
 
-    async write(name, text) {
+    async write(name, utf8) {
+      const text = textOf(utf8);
       await files.onStep('write', name);
       files.contents.set(name, text.slice(0, text.length >> 1));
       await files.onStep('half written', name);

@@ -1,14 +1,14 @@
 import { createTaskStore } from '../../src/state/store';
-import { encodeDocument, FILE_NAMES } from '../../src/storage';
+import { FILE_NAMES } from '../../src/storage';
 import { buildTree } from '../../src/tree';
-import { memoryFiles, memoryKeyValues } from './memoryStorage';
+import { documentText, memoryFiles, memoryKeyValues } from './memoryStorage';
 import { NOW } from './plans';
 
 let idsIssued = 0;
 
 /** A device's storage, empty or with these records saved. */
 export const storageWith = (records = null) => ({
-  files: memoryFiles(records ? { [FILE_NAMES.main]: encodeDocument(buildTree(records)) } : {}),
+  files: memoryFiles(records ? { [FILE_NAMES.main]: documentText(buildTree(records)) } : {}),
   keyValues: memoryKeyValues(),
 });
 

@@ -1,7 +1,8 @@
 import { test as base, expect } from '@playwright/test';
 import { sampleDetails, samplePlans } from '../../../dev/samplePlans';
-import { encodeDocument, FILE_NAMES } from '../../../src/storage';
+import { FILE_NAMES } from '../../../src/storage';
 import { buildTree } from '../../../src/tree';
+import { documentText } from '../../support/memoryStorage';
 import { recordsFrom } from '../../support/plans';
 import { dataFilesIn } from './dataFiles';
 import { fingerOn } from './finger';
@@ -13,13 +14,15 @@ export const sampleRecords = () => recordsFrom(samplePlans, sampleDetails);
 /** Tuesday 3 March 2026, 10:00 in the browser's zone. The clock runs on from there. */
 const NOW = '2026-03-03T10:00:00Z';
 
+const exactly = (text) => new RegExp(`^${text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&')}$`);
+
 /** The app as a person uses it. Covered screens stay in the page, so only what is visible counts. */
 export async function drive(page) {
   const finger = await fingerOn(page);
   const id = (testId) => page.getByTestId(testId).filter({ visible: true });
   const row = (title) =>
     id('task-row').filter({
-      has: page.getByTestId('task-title').and(page.getByText(title, { exact: true })),
+      has: page.getByTestId('task-title').filter({ hasText: exactly(title) }),
     });
 
   const app = {
@@ -37,18 +40,14 @@ export async function drive(page) {
         .filter({ has: page.getByText(name, { exact: true }) })
         .tap(),
 
-    /** The stored document, which halfway through a save is still under its temporary name. */
-    async saved() {
-      const files = await dataFilesIn(page);
-      return JSON.parse(files[FILE_NAMES.main] ?? files[FILE_NAMES.next] ?? 'null');
-    },
+    saved: async () => JSON.parse((await dataFilesIn(page))[FILE_NAMES.main] ?? 'null'),
 
     /** Starts on a device that holds these records, or these raw files, or nothing. */
     async start({ records, files, now = NOW } = {}) {
       if (now) await page.clock.install({ time: now });
       if (records || files) {
         await page.goto('/metadata.json');
-        await dataFilesIn(page, files ?? { [FILE_NAMES.main]: encodeDocument(buildTree(records)) });
+        await dataFilesIn(page, files ?? { [FILE_NAMES.main]: documentText(buildTree(records)) });
       }
       await page.goto('/');
     },

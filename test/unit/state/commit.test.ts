@@ -45,6 +45,14 @@ test('changes within one frame share a save', async () => {
   expect(write).toHaveBeenCalledTimes(1);
 });
 
+test('appending a task renews the shape', async () => {
+  const store = await storeGiven('A');
+  const { shape } = store.getState();
+  store.commit(addTask({ listId: 'Home', parentId: null }, { title: 'B' }));
+  expect(store.getState().shape).not.toBe(shape);
+  await store.flush();
+});
+
 test('a tick keeps the shape, a fold keeps the tree, and a delete renews both', async () => {
   const store = await storeGiven('A\n  B');
   const renewed = [];

@@ -1,4 +1,4 @@
-import { decodeDocument, encodeDocument } from '../../../src/storage';
+import { decodeDocument } from '../../../src/storage';
 import {
   applyChange,
   buildTree,
@@ -12,7 +12,7 @@ import frozen from '../../cases/document-v1.json';
 import { expectSame } from '../../support/checkedEdits';
 import { generateRecords, SHAPES } from '../../support/generateRecords';
 import { brokenInvariants } from '../../support/invariants';
-import { memoryFiles, memoryKeyValues } from '../../support/memoryStorage';
+import { documentText, memoryFiles, memoryKeyValues } from '../../support/memoryStorage';
 import { NOW } from '../../support/plans';
 import { seededRandom } from '../../support/random';
 import { foldsIn, planIn } from '../../support/storeChecks';
@@ -51,7 +51,7 @@ test.each([
 });
 
 test('a document cut off anywhere is damaged', () => {
-  const text = encodeDocument(buildTree(frozen));
+  const text = documentText(buildTree(frozen));
   const outcomes = Array.from({ length: text.length }, (_, length) => decodeDocument(text.slice(0, length)));
   expect(new Set(outcomes)).toEqual(new Set(['damaged']));
 });
@@ -66,7 +66,7 @@ test.each(Object.keys(SHAPES))('the text of a large %s document never goes stale
     const change = random.pick(edits)(random.pick(records.tasks).id)(tree, { now: NOW });
     for (const step of [change, reversed(change)]) {
       applyChange(tree, step);
-      expectSame(decodeDocument(encodeDocument(tree)), recordsOf(tree));
+      expectSame(decodeDocument(documentText(tree)), recordsOf(tree));
     }
   }
 });

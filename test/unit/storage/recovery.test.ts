@@ -1,12 +1,12 @@
-import { DOCUMENT_VERSION, encodeDocument, FILE_NAMES } from '../../../src/storage';
+import { DOCUMENT_VERSION, FILE_NAMES } from '../../../src/storage';
 import { addList, buildTree } from '../../../src/tree';
-import { memoryFiles, memoryKeyValues } from '../../support/memoryStorage';
+import { documentText, memoryFiles, memoryKeyValues } from '../../support/memoryStorage';
 import { recordsFrom } from '../../support/plans';
 import { failAt, planIn, recordsIn } from '../../support/storeChecks';
 import { startStore } from '../../support/testStore';
 
 const { main, next, previous } = FILE_NAMES;
-const [OLD, NEW] = ['Old', 'New'].map((Home) => encodeDocument(buildTree(recordsFrom({ Home }))));
+const [OLD, NEW] = ['Old', 'New'].map((Home) => documentText(buildTree(recordsFrom({ Home }))));
 const CUT = NEW.slice(0, 90);
 const addGarden = addList({ name: 'Garden', color: '#123456' });
 

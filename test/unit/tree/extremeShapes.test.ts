@@ -1,5 +1,6 @@
-import { decodeDocument, encodeDocument } from '../../../src/storage';
+import { decodeDocument } from '../../../src/storage';
 import * as engine from '../../../src/tree';
+import { documentText } from '../../support/memoryStorage';
 import { topOf, under } from '../../support/checkedEdits';
 import { brokenInvariants } from '../../support/invariants';
 import { NOW, recordsFrom } from '../../support/plans';
@@ -93,7 +94,7 @@ describe.each([
         engine.applyChange(tree, change);
         return change;
       });
-      const saved = decodeDocument(encodeDocument(tree));
+      const saved = decodeDocument(documentText(tree));
       const broken = [brokenInvariants(tree), engine.findBrokenLinks(saved)];
       for (const change of changes.reverse()) engine.applyChange(tree, engine.reversed(change));
       const altered = records.tasks.filter((task) => tree.tasks.get(task.id)?.task !== task);
