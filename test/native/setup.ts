@@ -16,3 +16,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 700 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 48 }),
 }));
+
+// A mounted scroll view has a native tag, which Reanimated needs in order to follow it.
+jest.requireActual('react-native').ScrollView.prototype.getScrollableNode = () => 1;
