@@ -17,6 +17,8 @@ export interface Notifier {
   pending(): Promise<{ taskId: Id; notificationId: string }[]>;
   permission(): Promise<Permission>;
   requestPermission(): Promise<Permission>;
+  /** Where permission can change while the app stays in front. */
+  onPermissionChange?(listener: () => void): () => void;
   /** Also reports, once, the tap that started the app. */
   onTap(listener: (taskId: Id) => void): () => void;
   /** Takes the user to where notifications are allowed. */

@@ -1,8 +1,9 @@
-import { createWorkQueue, type TaskStore } from '@/state';
+import type { TaskStore } from '@/state/store';
+import { createWorkQueue } from '@/state/workQueue';
 import type { Change, Id } from '@/tree';
 import { createStore } from 'zustand/vanilla';
 import type { Notifier, Permission } from './notifier';
-import { isAhead, upcomingReminders, type Upcoming } from './upcoming';
+import { mayStillRing, ringsAt, upcomingReminders, type Upcoming } from './upcoming';
 
 export interface ReminderStatus {
   readonly permission: Permission;
@@ -12,12 +13,17 @@ export interface ReminderStatus {
 
 interface Booking {
   readonly notificationId: string;
-  /** Null for one that was found pending, and cannot be trusted to ring. */
-  readonly reminder: Upcoming | null;
+  /** Unknown for one that an earlier run of the app booked. */
+  readonly reminder?: Upcoming;
+  /** Being listed as pending is no proof: Android lists alarms that it has dropped. */
+  readonly trusted: boolean;
 }
 
-const isSame = (a: Upcoming, b: Upcoming | null): boolean =>
-  a.date.getTime() === b?.date.getTime() && a.title === b.title && a.body === b.body;
+const covers = ({ reminder, trusted }: Booking, { date, title, body }: Upcoming): boolean =>
+  trusted &&
+  reminder?.date.getTime() === date.getTime() &&
+  reminder.title === title &&
+  reminder.body === body;
 
 const setsReminder = ({ tasks }: Change): boolean =>
   tasks.some(({ before, after }) => after?.reminderAt && !after.done && !before?.reminderAt);
@@ -28,7 +34,7 @@ export type ReminderScheduler = ReturnType<typeof createReminderScheduler>;
 export function createReminderScheduler(store: TaskStore, notifier: Notifier, now = () => new Date()) {
   const status = createStore<ReminderStatus>(() => ({ permission: 'undetermined', failed: new Set() }));
   const queue = createWorkQueue(reconcile);
-  const booked = new Map<Id, Booking>();
+  let booked = new Map<Id, Booking>();
   let mustAskSystem = true;
 
   async function askSystem(): Promise<void> {
@@ -36,19 +42,54 @@ export function createReminderScheduler(store: TaskStore, notifier: Notifier, no
     try {
       status.setState({ permission: await notifier.permission() });
       const pending = await notifier.pending();
-      booked.clear();
-      for (const { taskId, notificationId } of pending)
-        booked.set(taskId, { notificationId, reminder: null });
+      booked = new Map(
+        pending.map(({ taskId, notificationId }) => [
+          taskId,
+          { notificationId, reminder: booked.get(taskId)?.reminder, trusted: false },
+        ]),
+      );
     } catch {
       mustAskSystem = true;
     }
   }
 
-  /** Its time has come or is about to, but Android may still be holding it back. */
-  function isLate(taskId: Id, { reminder }: Booking): boolean {
+  /** When the task's reminder rings, unless this booking is known to be for another time. */
+  function rightTimeOf(taskId: Id, { reminder }: Booking): Date | null {
     const task = store.getState().tree.tasks.get(taskId)?.task;
-    if (!task?.reminderAt || task.done || (reminder && reminder.reminderAt !== task.reminderAt)) return false;
-    return !isAhead(task.reminderAt, now());
+    if (!task?.reminderAt || task.done) return null;
+    const date = ringsAt(task.reminderAt);
+    return reminder && reminder.date.getTime() !== date.getTime() ? null : date;
+  }
+
+  /** One at the right time is never cancelled first, so a failure to replace it silences nothing. */
+  async function cancelUnwanted(wanted: ReadonlySet<Id>): Promise<void> {
+    for (const [taskId, booking] of Array.from(booked)) {
+      const date = rightTimeOf(taskId, booking);
+      if (date && (wanted.has(taskId) || mayStillRing(date, now()))) continue;
+      try {
+        await notifier.cancel(booking.notificationId);
+        booked.delete(taskId);
+      } catch {
+        // It stays in `booked`, so the next pass tries again.
+      }
+    }
+  }
+
+  /** Resolves to the tasks whose reminder the system refused. */
+  async function book(upcoming: readonly Upcoming[]): Promise<Set<Id>> {
+    const failed = new Set<Id>();
+    for (const reminder of upcoming) {
+      const { taskId, date, title, body } = reminder;
+      const booking = booked.get(taskId);
+      if (booking && covers(booking, reminder)) continue;
+      try {
+        const notificationId = await notifier.schedule(taskId, date, { title, body });
+        booked.set(taskId, { notificationId, reminder, trusted: true });
+      } catch {
+        failed.add(taskId);
+      }
+    }
+    return failed;
   }
 
   async function reconcile(): Promise<boolean> {
@@ -57,29 +98,8 @@ export function createReminderScheduler(store: TaskStore, notifier: Notifier, no
     if (store.getState().status !== 'ready') return false;
     const allowed = status.getState().permission === 'granted';
     const upcoming = allowed ? upcomingReminders(store.getState().tree, now()) : [];
-    const wanted = new Map(upcoming.map((reminder) => [reminder.taskId, reminder]));
-    const failed = new Set<Id>();
-
-    for (const [taskId, booking] of Array.from(booked)) {
-      const reminder = wanted.get(taskId);
-      if (reminder ? isSame(reminder, booking.reminder) : isLate(taskId, booking)) {
-        wanted.delete(taskId);
-        continue;
-      }
-      await notifier.cancel(booking.notificationId).then(
-        () => booked.delete(taskId),
-        () => failed.add(taskId),
-      );
-    }
-
-    for (const [taskId, reminder] of wanted) {
-      const { date, title, body } = reminder;
-      await notifier.schedule(taskId, date, { title, body }).then(
-        (notificationId) => booked.set(taskId, { notificationId, reminder }),
-        () => failed.add(taskId),
-      );
-    }
-
+    await cancelUnwanted(new Set(upcoming.map(({ taskId }) => taskId)));
+    const failed = await book(upcoming);
     if (failed.size + status.getState().failed.size > 0) status.setState({ failed });
     return failed.size === 0;
   }
@@ -108,11 +128,16 @@ export function createReminderScheduler(store: TaskStore, notifier: Notifier, no
     /** Follows the store until the returned function is called. */
     start(): () => void {
       void refresh();
-      return store.onTreeChange(({ last }) => {
+      const stopWatching = notifier.onPermissionChange?.(() => void refresh());
+      const stopFollowing = store.onTreeChange(({ last }) => {
         queue.request();
         const unasked = status.getState().permission === 'undetermined';
         if (unasked && last && !last.undone && setsReminder(last.change)) void askPermission();
       });
+      return () => {
+        stopWatching?.();
+        stopFollowing();
+      };
     },
   };
 }

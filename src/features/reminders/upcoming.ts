@@ -8,35 +8,44 @@ export const MOST_PENDING = 60;
 // iOS rejects a time that passes while it is being scheduled.
 const MARGIN_MS = 2000;
 
+const HOUR_MS = 3_600_000;
+
 export interface Upcoming extends NotificationText {
   readonly taskId: Id;
-  readonly reminderAt: string;
   readonly date: Date;
 }
 
-const dateOf = (reminderAt: string): Date => instantOf(readReminder(reminderAt));
+/** When a reminder rings: at its wall-clock time, in the device's present zone. */
+export const ringsAt = (reminderAt: string): Date => instantOf(readReminder(reminderAt));
 
-export const isAhead = (reminderAt: string, now: Date): boolean =>
-  dateOf(reminderAt).getTime() > now.getTime() + MARGIN_MS;
+const isAhead = (date: Date, now: Date): boolean => date.getTime() > now.getTime() + MARGIN_MS;
 
-/** The soonest reminders of open tasks, at their wall-clock times in the device's present zone. */
+/** Too near to book, or up to an hour ago, which is how long Android may hold an alarm back. */
+export const mayStillRing = (date: Date, now: Date): boolean =>
+  !isAhead(date, now) && date.getTime() >= now.getTime() - HOUR_MS;
+
+const textFor = (tree: Tree, { task, parent }: TaskNode): NotificationText => ({
+  title: task.title,
+  body: [tree.lists.get(task.listId)?.list.name, parent?.task.title].filter(Boolean).join(' › '),
+});
+
+/** The soonest reminders of open tasks. */
 export function upcomingReminders(tree: Tree, now: Date): Upcoming[] {
-  const { day, time } = wallClockOf(now);
-  const thisMinute = `${day}T${time}:59`;
-  const ahead: TaskNode[] = [];
+  // Text compares fast, but only instants are right around a clock change, hence the spare hour.
+  const { day, time } = wallClockOf(new Date(now.getTime() - HOUR_MS));
+  const earliest = `${day}T${time}`;
+  const candidates: { reminderAt: string; node: TaskNode }[] = [];
   tree.scheduled.forEach((node) => {
     const { reminderAt } = node.task;
-    if (reminderAt !== null && reminderAt > thisMinute) ahead.push(node);
+    if (reminderAt !== null && reminderAt > earliest) candidates.push({ reminderAt, node });
   });
-  ahead.sort((a, b) => compareText(a.task.reminderAt!, b.task.reminderAt!));
+  candidates.sort((a, b) => compareText(a.reminderAt, b.reminderAt));
 
-  const soonest = ahead.slice(0, MOST_PENDING).map(({ task, parent }) => ({
-    taskId: task.id,
-    reminderAt: task.reminderAt!,
-    date: dateOf(task.reminderAt!),
-    title: task.title,
-    body: [tree.lists.get(task.listId)?.list.name, parent?.task.title].filter(Boolean).join(' › '),
-  }));
-  // When clocks go back, a time that looks ahead may already have come once.
-  return soonest.filter(({ reminderAt }) => isAhead(reminderAt, now));
+  const soonest: Upcoming[] = [];
+  for (const { reminderAt, node } of candidates) {
+    const date = ringsAt(reminderAt);
+    if (isAhead(date, now)) soonest.push({ taskId: node.task.id, date, ...textFor(tree, node) });
+    if (soonest.length === MOST_PENDING) break;
+  }
+  return soonest;
 }
