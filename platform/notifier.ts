@@ -20,17 +20,25 @@ Notifications.setNotificationHandler({
   }),
 });
 
-async function ensureChannel(): Promise<void> {
-  if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL, {
+/** Android needs the channel both to prompt and to schedule. Resolves to whether the user has left it on. */
+async function ensureChannel(): Promise<boolean> {
+  if (Platform.OS !== 'android') return true;
+  const channel = await Notifications.setNotificationChannelAsync(CHANNEL, {
     name: t('reminders.channel'),
     importance: Notifications.AndroidImportance.HIGH,
   });
+  return channel?.importance !== Notifications.AndroidImportance.NONE;
 }
 
-// Android 13 says "denied" before it has ever asked, so the status itself is no guide.
-const toPermission = ({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): Permission =>
-  granted ? 'granted' : canAskAgain ? 'undetermined' : 'denied';
+async function readPermission(
+  ask: () => Promise<Notifications.NotificationPermissionsStatus>,
+): Promise<Permission> {
+  const channelOn = await ensureChannel();
+  const { status, granted, canAskAgain } = await ask();
+  if (status === Notifications.PermissionStatus.GRANTED) return channelOn ? 'granted' : 'denied';
+  // Android 13 says "denied" before it has ever asked, and may set `granted` with notifications off.
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
+}
 
 const openSettings = () => void Linking.openSettings();
 const openAlarmSettings = () =>
@@ -53,12 +61,11 @@ export const notifier: Notifier = {
     return requests.map((request) => ({ taskId: taskIdOf(request), notificationId: request.identifier }));
   },
 
-  // Always the first call, and Android needs the channel both to prompt and to schedule.
-  permission: () => ensureChannel().then(Notifications.getPermissionsAsync).then(toPermission),
+  permission: () => readPermission(Notifications.getPermissionsAsync),
 
   requestPermission: () =>
-    Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true }, android: {} }).then(
-      toPermission,
+    readPermission(() =>
+      Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true }, android: {} }),
     ),
 
   onTap(listener) {

@@ -14,10 +14,16 @@ const toPermission = (state: NotificationPermission): Permission =>
 function ring(taskId: string, { title, body }: NotificationText): void {
   timers.delete(taskId);
   toast.say(t('reminders.due', { title }));
-  new Notification(title, { body, tag: taskId }).onclick = () => {
-    window.focus();
-    tapListeners.forEach((listener) => listener(taskId));
-  };
+  try {
+    const notification = new Notification(title, { body, tag: taskId });
+    notification.onclick = () => {
+      notification.close();
+      window.focus();
+      tapListeners.forEach((listener) => listener(taskId));
+    };
+  } catch {
+    // Chrome on Android lets only a service worker notify, so the toast is all there is.
+  }
 }
 
 export const notifier: Notifier = {
@@ -44,6 +50,17 @@ export const notifier: Notifier = {
   permission: async () => ('Notification' in window ? toPermission(Notification.permission) : 'denied'),
 
   requestPermission: async () => toPermission(await Notification.requestPermission()),
+
+  onPermissionChange(listener) {
+    const watching = new AbortController();
+    navigator.permissions
+      ?.query({ name: 'notifications' })
+      .then((state) => state.addEventListener('change', listener, { signal: watching.signal }))
+      .catch(() => {
+        // Such a browser is asked again when the page next comes to the front.
+      });
+    return () => watching.abort();
+  },
 
   onTap(listener) {
     tapListeners.add(listener);
