@@ -1,21 +1,13 @@
-import { weekdayOf, type Day } from '@/calendar';
 import { isOverdue, sheet, Txt } from '@/components';
 import { cardSection, TaskCardsScreen, TaskSheet } from '@/features/task';
-import { formatDay, formatTime, formatWeekday, t } from '@/i18n';
+import { formatDay, t } from '@/i18n';
 import { useToday, useTree } from '@/state';
 import { useTheme } from '@/theme';
 import type { Task } from '@/tree';
 import { useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { listAgenda, SECTIONS } from '../agenda';
-
-/** Only what the section's heading does not already say. */
-function when({ dueDate, dueTime }: Task, today: Day): string {
-  const other = dueDate !== null && dueDate !== today;
-  const day =
-    other && (dueDate < today ? formatDay(dueDate, today, 'short') : formatWeekday(weekdayOf(dueDate)));
-  return [day, dueTime && formatTime(dueTime)].filter(Boolean).join('\n');
-}
+import { describeWhen } from '../describeWhen';
 
 const openSheet = ({ id }: Task) => sheet.show(<TaskSheet id={id} />);
 
@@ -35,13 +27,17 @@ export function TodayScreen() {
   }, [tree, today]);
 
   const slotsFor = useCallback(
-    (task: Task) => ({
-      trailing: when(task, today) !== '' && (
-        <Txt variant="counter" tone={isOverdue(task, today) ? 'danger' : 'inkSoft'} style={styles.when}>
-          {when(task, today)}
-        </Txt>
-      ),
-    }),
+    (task: Task) => {
+      const when = describeWhen(task, today);
+      const tone = isOverdue(task, today) ? 'danger' : 'inkSoft';
+      return {
+        trailing: when !== '' && (
+          <Txt testID="task-when" variant="counter" tone={tone} style={styles.when}>
+            {when}
+          </Txt>
+        ),
+      };
+    },
     [today],
   );
 
