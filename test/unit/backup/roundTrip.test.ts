@@ -19,9 +19,12 @@ async function storeWith({ records, folded }) {
 
 const forAnyTwoStores = (check) =>
   fc.assert(
-    fc.asyncProperty(anyDocument, anyDocument, async (one, other) =>
-      check(await storeWith(one), await storeWith(other)),
-    ),
+    fc.asyncProperty(anyDocument, anyDocument, async (one, other) => {
+      const stores = await Promise.all([one, other].map(storeWith));
+      await check(...stores);
+      // A pending save would keep every run's stores in memory.
+      await Promise.all(stores.map((store) => store.flush()));
+    }),
     RUNS,
   );
 
