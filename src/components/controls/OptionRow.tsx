@@ -20,7 +20,7 @@ export function OptionRow({ icon, title, caption, value, tone, color, accessory,
   return (
     <Pressable
       role="button"
-      aria-label={[title, value, caption].filter(Boolean).join(', ')}
+      aria-label={[title, caption, value].filter(Boolean).join(', ')}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       {...props}
     >

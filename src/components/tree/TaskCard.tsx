@@ -3,7 +3,9 @@ import { GUTTER, makeStyles, radius, space, useTheme } from '@/theme';
 import type { TaskList } from '@/tree';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { Highlights, type HighlightsProps } from '../Highlights';
 import { Icon } from '../Icon';
+import { Txt } from '../Txt';
 import { Checkbox } from './Checkbox';
 import { describeTask } from './describeTask';
 import { Path } from './Path';
@@ -13,9 +15,9 @@ import { TaskTitle } from './TaskTitle';
 
 export interface TaskCardSlots {
   /** In place of the plain title. */
-  title?: ReactNode;
-  /** Between the title and the path. */
-  detail?: ReactNode;
+  title?: HighlightsProps;
+  /** Part of the notes, between the title and the path. */
+  snippet?: HighlightsProps | null;
   trailing?: ReactNode;
   /** Shows the repeat icon although the task has no rule of its own. */
   comesBack?: boolean;
@@ -34,7 +36,7 @@ interface Props extends TaskCardSlots, Pick<RowLook, 'task' | 'doneChildren' | '
 
 /** A task away from its tree, with the path to it. */
 export function TaskCard(props: Props) {
-  const { task, list, trail, today, first, last, doneChildren, childCount } = props;
+  const { task, title, snippet, list, trail, today, first, last, doneChildren, childCount } = props;
   const styles = useStyles();
   const progress = { doneChildren, childCount, color: useTheme().shade(list.color) };
   return (
@@ -43,23 +45,25 @@ export function TaskCard(props: Props) {
       <Checkbox label={task.title} done={task.done} onPress={props.onToggle} {...progress} />
       <Pressable
         role="button"
-        aria-label={describeTask(props, list.name + trail, today)}
+        aria-label={describeTask(props, today, [snippet?.text, list.name + trail])}
         onPress={props.onOpen}
         style={({ pressed }) => [styles.body, pressed && styles.pressed]}
       >
-        <View style={styles.text}>
-          <View style={styles.titleLine}>
-            <TaskTitle done={task.done}>{props.title ?? task.title}</TaskTitle>
-            {(task.repeatId !== null || props.comesBack) && <Icon name="repeat" size={14} />}
-            {task.reminderAt !== null && !task.done && <Icon name="notifications-outline" size={13} />}
-          </View>
-          {props.detail}
-          <Path list={list} trail={trail} />
+        <View style={styles.titleLine}>
+          <TaskTitle done={task.done}>{title ? <Highlights {...title} /> : task.title}</TaskTitle>
+          {(task.repeatId !== null || props.comesBack) && <Icon name="repeat" size={14} />}
+          {task.reminderAt !== null && !task.done && <Icon name="notifications-outline" size={13} />}
         </View>
-        <View style={styles.trailing}>
-          {props.trailing}
-          <Progress {...progress} />
-        </View>
+        {snippet && (
+          <Txt testID="search-snippet" variant="caption" tone="inkSoft" numberOfLines={2}>
+            <Highlights {...snippet} />
+          </Txt>
+        )}
+        <Path list={list} trail={trail} />
+      </Pressable>
+      <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={props.onOpen} style={styles.trailing}>
+        {props.trailing}
+        <Progress {...progress} />
       </Pressable>
     </View>
   );
@@ -100,15 +104,17 @@ const useStyles = makeStyles((colors) => ({
   },
   body: {
     flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
     paddingVertical: 10,
     paddingLeft: 2,
-    paddingRight: space.md,
+    paddingRight: 10,
   },
   pressed: { opacity: 0.6 },
-  text: { flex: 1 },
+
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  trailing: { alignItems: 'flex-end' },
+  trailing: {
+    alignSelf: 'stretch',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: space.md,
+  },
 }));

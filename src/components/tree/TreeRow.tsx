@@ -78,7 +78,7 @@ export const TreeRow = memo(function TreeRow({ look, setting, wave, opacity }: P
         <View style={styles.middle}>
           <Pressable
             role="button"
-            aria-label={describeTask(look, t('common.row.level', { level }), today)}
+            aria-label={describeTask(look, today)}
             accessibilityActions={on?.actions}
             onAccessibilityAction={({ nativeEvent }) => on?.act(task, nativeEvent.actionName)}
             disabled={!on}
@@ -94,7 +94,11 @@ export const TreeRow = memo(function TreeRow({ look, setting, wave, opacity }: P
         </View>
         {!tagBelow && tag}
         {childCount > 0 && (
-          <FoldButton title={task.title} expanded={expanded} onPress={on && (() => on.fold(task, expanded))}>
+          <FoldButton
+            title={`${task.title}, ${doneChildren}/${childCount}`}
+            expanded={expanded}
+            onPress={on && (() => on.fold(task, expanded))}
+          >
             <Progress {...progress} />
           </FoldButton>
         )}

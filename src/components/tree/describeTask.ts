@@ -6,21 +6,25 @@ import type { RowLook } from './rowLook';
 export const isOverdue = ({ done, dueDate }: Task, today: Day): boolean =>
   !done && dueDate !== null && dueDate < today;
 
-/** What a screen reader says for a row. `where` is its level or its path. */
+type Described = Pick<RowLook, 'task' | 'doneChildren' | 'childCount'> & { depth?: number };
+
+/**
+ * What a screen reader says for a row. It opens with the words on screen, in their order, since
+ * those are what someone using voice control will say. `lines` are any shown under the title.
+ */
 export const describeTask = (
-  { task, doneChildren, childCount }: Pick<RowLook, 'task' | 'doneChildren' | 'childCount'>,
-  where: string,
+  { task, depth, doneChildren, childCount }: Described,
   today: Day,
+  lines: (string | undefined)[] = [],
 ): string =>
   [
     task.title,
-    where,
+    ...lines,
+    task.dueDate && formatDue(task.dueDate, task.dueTime, today),
+    isOverdue(task, today) && t('common.row.overdue'),
+    depth !== undefined && t('common.row.level', { level: depth + 1 }),
     t(task.done ? 'common.row.done' : 'common.row.open'),
     childCount > 0 && t('common.row.progress', { done: doneChildren, total: childCount }),
-    task.dueDate &&
-      t(isOverdue(task, today) ? 'common.row.overdue' : 'common.row.due', {
-        when: formatDue(task.dueDate, task.dueTime, today),
-      }),
     task.repeatId && t('common.row.repeats'),
     task.reminderAt && t('common.row.reminder'),
     task.notes && t('common.row.notes'),

@@ -1,4 +1,4 @@
-import { EmptyState, Field, GlyphButton, Highlights, NavBar, Screen, SKETCHES, Txt } from '@/components';
+import { EmptyState, Field, GlyphButton, NavBar, Screen, SKETCHES } from '@/components';
 import { cardSection, TaskCards, type CardItem } from '@/features/task';
 import { t } from '@/i18n';
 import { useTree } from '@/state';
@@ -33,12 +33,8 @@ export function SearchScreen() {
     (task: Task) => {
       const inNotes = snippet(task.notes, words);
       return {
-        title: <Highlights {...mark(task.title, words)} color={color} />,
-        detail: inNotes && (
-          <Txt testID="search-snippet" variant="caption" tone="inkSoft" numberOfLines={2}>
-            <Highlights {...inNotes} color={color} />
-          </Txt>
-        ),
+        title: { ...mark(task.title, words), color },
+        snippet: inNotes && { ...inNotes, color },
       };
     },
     [words, color],

@@ -29,7 +29,10 @@ interface DestinationProps {
 
 interface ChoiceProps extends DestinationProps {
   name: string;
-  label: string;
+  /** Spoken after the name. */
+  level: string;
+  /** The level as it is shown, past the indent's end. */
+  tag?: string;
   indent: number;
   foldable: boolean;
   children: ReactNode;
@@ -37,7 +40,8 @@ interface ChoiceProps extends DestinationProps {
 
 function Choice({
   name,
-  label,
+  level,
+  tag,
   indent,
   foldable,
   current,
@@ -53,7 +57,7 @@ function Choice({
       <Pressable
         testID="move-target"
         role="button"
-        aria-label={current ? `${label}, ${t('task.picker.here')}` : label}
+        aria-label={[name, tag, current && t('task.picker.here'), level].filter(Boolean).join(', ')}
         disabled={disabled}
         onPress={onChoose}
         style={({ pressed }) => [
@@ -81,7 +85,7 @@ export function ListDestination({ node, ...props }: DestinationProps & { node: L
     <View style={styles.list}>
       <Choice
         name={name}
-        label={t('task.picker.toTopLevel', { name })}
+        level={t('task.picker.topLevel')}
         indent={GUTTER}
         foldable={node.children.length > 0}
         {...props}
@@ -101,12 +105,14 @@ export function TaskDestination({ row, next, ...props }: DestinationProps & { ro
   const { task, depth, strokes, inked, childCount, doneChildren } = rowLook(row, next, lastColumn);
   const color = shade(useList(task.listId)?.color ?? colors.rail);
   const level = depth + 1;
+  const tag = depth > lastColumn ? t('common.row.levelTag', { level }) : undefined;
   return (
     <View>
       <TreeLine depth={depth} lastColumn={lastColumn} strokes={strokes} inked={inked} color={color} />
       <Choice
         name={task.title}
-        label={t('task.picker.under', { title: task.title, level })}
+        level={t('common.row.level', { level })}
+        tag={tag}
         indent={columnX(Math.min(depth, lastColumn)) - CHECK_SIZE / 2}
         foldable={childCount > 0}
         {...props}
@@ -115,7 +121,7 @@ export function TaskDestination({ row, next, ...props }: DestinationProps & { ro
         <TaskTitle testID="move-title" done={task.done} numberOfLines={1}>
           {task.title}
         </TaskTitle>
-        {depth > lastColumn && <Tag text={t('common.row.levelTag', { level })} color={color} />}
+        {tag !== undefined && <Tag text={tag} color={color} />}
       </Choice>
     </View>
   );
