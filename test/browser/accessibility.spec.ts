@@ -7,9 +7,13 @@ async function findBarriers() {
   const serious = violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
     .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`));
-  const controls = document.querySelectorAll('button, textarea, [role=checkbox], [role=radio], [role=switch]');
+  const controls = document.querySelectorAll(
+    'button, textarea, [role=checkbox], [role=radio], [role=switch]',
+  );
   const small = Array.from(controls)
-    .filter((control) => control.checkVisibility() && Math.min(control.offsetWidth, control.offsetHeight) < 44)
+    .filter(
+      (control) => control.checkVisibility() && Math.min(control.offsetWidth, control.offsetHeight) < 44,
+    )
     .map((control) => `small target: ${control.ariaLabel}`);
   return [...serious, ...small];
 }

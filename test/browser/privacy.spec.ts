@@ -12,7 +12,11 @@ function watchRequests(page, baseURL) {
   return others;
 }
 
-test('acceptance 1: a fresh install shows the empty state, and sends nothing', async ({ app, page, baseURL }) => {
+test('acceptance 1: a fresh install shows the empty state, and sends nothing', async ({
+  app,
+  page,
+  baseURL,
+}) => {
   const sent = watchRequests(page, baseURL);
   await app.start();
   await expect(app.button('Create your first list')).toBeVisible();

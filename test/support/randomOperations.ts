@@ -1,6 +1,10 @@
+import { mergeWith } from '../../src/features/backup/restore/merge';
+import { replaceWith } from '../../src/features/backup/restore/replace';
+import { clearFinished } from '../../src/features/completed/finished';
 import * as edits from '../../src/tree';
+import { exported, importInto, read } from './backups';
 import { expectSame } from './checkedEdits';
-import { snapshotOf } from './invariants';
+import { brokenInvariants, snapshotOf } from './invariants';
 import * as inputs from './randomInputs';
 
 /** Makes one edit on both sides. `mirror` is given the ids that the store chose for new records. */
@@ -65,6 +69,23 @@ function undo({ store, reference, beforeOffer }) {
   reference.undo();
 }
 
+function clearAll(run) {
+  const withSteps = run.random.chance(0.5);
+  commit(run, clearFinished(withSteps), () => run.reference.clearFinished(withSteps));
+}
+
+/** Merges an export and undoes that, then replaces everything with it. Neither may leave a trace. */
+function backupRoundTrip({ store, reference }) {
+  const text = exported(store.getState().shape);
+  importInto(store, mergeWith(read(text)));
+  expect(brokenInvariants(store.getState().tree)).toEqual([]);
+  expect(store.getState().tree.tasks.size).toBe(2 * reference.tasks.length);
+  if (reference.lists.length > 0) store.undo();
+  importInto(store, replaceWith(read(text)));
+  store.endOffer(store.getState().offer);
+  reference.offer = null;
+}
+
 async function restart(run) {
   const { store } = run;
   run.store = await store.restart();
@@ -106,5 +127,7 @@ export const OPERATIONS = [
   { name: 'delete a list', weight: 1, perform: onAnyList(edits.deleteList, 'deleteList') },
   { name: 'fold', weight: 8, perform: fold },
   { name: 'undo', weight: 12, perform: undo },
+  { name: 'clear all', weight: 1, perform: clearAll },
+  { name: 'backup round trip', weight: 2, perform: backupRoundTrip },
   { name: 'restart', weight: 2, perform: restart },
 ];

@@ -167,6 +167,12 @@ export class Reference {
     this.tasks = this.tasks.filter((other) => !branch.includes(other));
   }
 
+  clearFinished(withSteps) {
+    const comesBack = (task) => this.lineage(task).some(({ repeat, done }) => repeat && !done);
+    const goes = (task) => task.doneAt !== null && (withSteps || !comesBack(task));
+    this.tasks = this.tasks.filter((task) => !this.lineage(task).some(goes));
+  }
+
   move(task, { listId, parentId, beforeId }) {
     const place = { listId, parentId };
     const branch = this.branch(task);

@@ -63,6 +63,7 @@ function describeCause(problem: Problem): string {
   switch (problem.fault) {
     case 'empty':
     case 'notJson':
+    case 'garbled':
     case 'otherFormat':
       return t(`backup.cause.${problem.fault}`);
     case 'newer':

@@ -14,7 +14,11 @@ export async function visitEveryScreen(app, visit) {
   await app.id('list-name-input').fill('Garden');
   await enter('list-save', 'empty-list');
   await enter('paste-open', 'empty-paste');
-  await app.id('paste-input').fill('- Beds\n  - Dig over\n    - [x] Borrow a fork\n    - [ ] Order compost\n  - Sow beans\n- Mend the gate');
+  await app
+    .id('paste-input')
+    .fill(
+      '- Beds\n  - Dig over\n    - [x] Borrow a fork\n    - [ ] Order compost\n  - Sow beans\n- Mend the gate',
+    );
   await visit('paste');
   await enter('paste-confirm', 'hint');
   await tap('back');

@@ -5,7 +5,7 @@ import { deleteList, NO_RECORDS } from '../../../src/tree';
 import { snapshotOf } from '../../support/invariants';
 import { NOW, planOf } from '../../support/plans';
 import { storeGiven } from '../../support/storeChecks';
-import { contentsOf, exported, read } from './files';
+import { contentsOf, exported, read } from '../../support/backups';
 
 // People hold files like this one. It must import for ever, so never edit it.
 const FROZEN = readFileSync(require.resolve('../../cases/backup-v1.json'), 'utf8');

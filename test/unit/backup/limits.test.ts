@@ -8,7 +8,7 @@ import { applyChange, buildTree, LIMITS, NO_RECORDS } from '../../../src/tree';
 import { generateRecords } from '../../support/generateRecords';
 import { recordsFrom } from '../../support/plans';
 import { amount } from '../../support/stress';
-import { contentsOf, CONTEXT, exported, read, readEdited } from './files';
+import { contentsOf, CONTEXT, exported, read, readEdited } from '../../support/backups';
 
 jest.mock('../../../src/i18n/dates', () => ({}));
 

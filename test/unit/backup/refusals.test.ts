@@ -3,7 +3,7 @@ import { explainProblem } from '../../../src/features/backup/phrases';
 import frozen from '../../cases/backup-v1.json';
 import { brokenInvariants, snapshotOf } from '../../support/invariants';
 import { amount } from '../../support/stress';
-import { exported, read, readEdited } from './files';
+import { exported, read, readEdited } from '../../support/backups';
 
 jest.mock('../../../src/i18n/dates', () => ({}));
 

@@ -2,7 +2,7 @@ import { readReminder, wallClockOf } from '../../../src/calendar';
 import { repeatOf } from '../../../src/tree';
 import { brokenInvariants, snapshotOf } from '../../support/invariants';
 import { EARLIER, planOf } from '../../support/plans';
-import { exported, read, readEdited } from './files';
+import { exported, read, readEdited } from '../../support/backups';
 
 /** Also checks that the result obeys every rule, and that a second trip changes nothing more. */
 function repaired(edit) {

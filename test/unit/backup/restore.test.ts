@@ -4,7 +4,7 @@ import { deleteList, deleteTask, listsInOrder } from '../../../src/tree';
 import { recordsFrom } from '../../support/plans';
 import { failAt, foldsIn, planIn, recordsIn, storeGiven } from '../../support/storeChecks';
 import { startStore, storageWith } from '../../support/testStore';
-import { contentsOf, exported, importInto, read } from './files';
+import { contentsOf, exported, importInto, read } from '../../support/backups';
 
 const backupOf = (store) => read(exported(store.getState().shape));
 const listsIn = (store) => listsInOrder(store.getState().tree).map(({ list }) => list);

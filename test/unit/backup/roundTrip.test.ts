@@ -7,7 +7,7 @@ import { foldsIn, recordsIn } from '../../support/storeChecks';
 import { amount } from '../../support/stress';
 import { startStore, storageWith } from '../../support/testStore';
 import { anyDocument } from './anyDocument';
-import { exported, importInto, read } from './files';
+import { exported, importInto, read } from '../../support/backups';
 
 const RUNS = { seed: 10, numRuns: amount({ slice: 60, full: 6000 }) };
 

@@ -3,6 +3,9 @@ import type { BrokenLink, Id, Records, Tree } from '@/tree';
 export const BACKUP_FORMAT = 'todo-tree';
 export const BACKUP_VERSION = 1;
 
+/** What decoding leaves in place of bytes that are not text. An export writes it only as an escape. */
+export const LOST_CHARACTER = '\ufffd';
+
 /** As a phone's file manager counts it. */
 export const MEGABYTE = 1_000_000;
 export const MAX_BACKUP_BYTES = 100 * MEGABYTE;
@@ -30,7 +33,7 @@ export interface Culprit {
 
 /** Why a file is refused. */
 export type Problem =
-  | { readonly fault: 'empty' | 'notJson' | 'otherFormat' }
+  | { readonly fault: 'empty' | 'notJson' | 'garbled' | 'otherFormat' }
   | { readonly fault: 'newer'; readonly version: number }
   | { readonly fault: 'tooLarge'; readonly bytes: number }
   | { readonly fault: 'tooManyTasks'; readonly count: number }

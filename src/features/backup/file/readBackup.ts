@@ -6,6 +6,7 @@ import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
   isProblem,
+  LOST_CHARACTER,
   type Backup,
   type Culprit,
   type Problem,
@@ -41,6 +42,8 @@ function parseFile(bytes: Uint8Array): v.InferOutput<typeof BODY> | Problem {
     return { fault: /\S/.test(text) ? 'notJson' : 'empty' };
   }
   if (file?.format !== BACKUP_FORMAT) return { fault: 'otherFormat' };
+
+  if (text.includes(LOST_CHARACTER)) return { fault: 'garbled' };
 
   // The version comes first, because a newer one may lay out everything else differently.
   const header = v.safeParse(HEADER, file, FIRST_ISSUE);

@@ -1,6 +1,6 @@
 import { listsInOrder, repeatOf, walk, type Records, type RepeatRule, type Task } from '@/tree';
 import { RECORDS_PER_STEP, type Steps } from '../steps';
-import { BACKUP_FORMAT, BACKUP_VERSION, MAX_BACKUP_BYTES, type Contents } from './format';
+import { BACKUP_FORMAT, BACKUP_VERSION, LOST_CHARACTER, MAX_BACKUP_BYTES, type Contents } from './format';
 
 /** Writes records as the items of one of the file's arrays. */
 type Layout = (records: readonly object[]) => string;
@@ -64,7 +64,7 @@ function* layOut(records: Records, now: Date, layout: Layout): Steps<string | nu
     for (let start = 0; start < length; start += RECORDS_PER_STEP) {
       const batch = records[section].slice(start, start + RECORDS_PER_STEP);
       append(start === 0 ? '\n' : ',\n');
-      append(layout(batch));
+      append(layout(batch).replaceAll(LOST_CHARACTER, '\\ufffd'));
       if (bytes > MAX_BACKUP_BYTES) return null;
       yield (written += batch.length) / total;
     }

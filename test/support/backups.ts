@@ -1,9 +1,9 @@
-import { readBackup } from '../../../src/features/backup/file/readBackup';
-import { writeBackup } from '../../../src/features/backup/file/writeBackup';
-import { commitImport } from '../../../src/features/backup/restore/plan';
-import { runAtOnce } from '../../../src/features/backup/steps';
-import { buildTree } from '../../../src/tree';
-import { NOW, recordsFrom } from '../../support/plans';
+import { readBackup } from '../../src/features/backup/file/readBackup';
+import { writeBackup } from '../../src/features/backup/file/writeBackup';
+import { commitImport } from '../../src/features/backup/restore/plan';
+import { runAtOnce } from '../../src/features/backup/steps';
+import { buildTree } from '../../src/tree';
+import { NOW, recordsFrom } from './plans';
 
 let idsIssued = 0;
 
