@@ -109,7 +109,9 @@ export function SheetHost({ children }: { children: ReactNode }) {
           animationOut={IN_PLACE}
           animationOutTiming={2 * SLIDE.duration}
           useNativeDriver={Platform.OS !== 'web'}
-          onBackdropPress={sheet.close}
+          customBackdrop={
+            <Pressable aria-hidden tabIndex={-1} onPress={sheet.close} style={styles.backdrop} />
+          }
           onBackButtonPress={sheet.back}
           style={[styles.modal, { paddingTop: top + MESSAGE_ROOM }]}
         >
@@ -126,6 +128,7 @@ const HANDLE_OVERLAP = 24;
 
 const useStyles = makeStyles((colors) => ({
   fill: { flex: 1 },
+  backdrop: { flex: 1, backgroundColor: 'black' },
   modal: { margin: 0, justifyContent: 'flex-end', alignItems: 'center' },
   slider: { width: '100%', maxWidth: COLUMN_WIDTH, flexShrink: 1 },
   // A second tap on the way out must not act again.

@@ -58,7 +58,8 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-around',
     gap: 4,
   },
-  title: { flexGrow: 1, flexShrink: 1, textAlign: 'center' },
+  title: { flexShrink: 1, textAlign: 'left' },
 });

@@ -1,12 +1,16 @@
 import { motion, useTheme } from '@/theme';
 import { isRefusal } from '@/tree';
 import { useState, type ComponentProps } from 'react';
-import type { ViewStyle } from 'react-native';
-import Animated, { css } from 'react-native-reanimated';
+import { Platform, type ViewStyle } from 'react-native';
+import Animated, { css, LinearTransition } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { GAP_ABOVE, GAP_HEIGHT } from '../reshape/DropMarker';
 import type { HandState } from '../reshape/hand';
 import { useOutline } from './outlineContext';
+
+// A browser glides by a transition of `top`. On a phone, that value would stick once the transition is removed.
+const IN_BROWSER = Platform.OS === 'web';
+const GLIDE = LinearTransition.duration(motion.reflow);
 
 function shiftForDrop({ grip, drop }: HandState, index: number): number {
   if (!drop || isRefusal(drop) || drop.gap === grip?.row.index) return 0;
@@ -29,7 +33,9 @@ export function OutlineCell({ index, style, ...props }: Props) {
 
   return (
     <Animated.View
-      role="list"
+      // A row may only state its level inside a list. Phones are told the level in words.
+      role={IN_BROWSER ? 'list' : undefined}
+      layout={glides && !IN_BROWSER ? GLIDE : undefined}
       style={[
         style,
         { backgroundColor: colors.canvas, transform: [{ translateY }] },
@@ -45,5 +51,5 @@ const timing = { transitionDuration: motion.reflow, transitionTimingFunction: 'e
 const styles = css.create({
   parting: { ...timing, transitionProperty: 'transform' },
   // Above new rows, which are uncovered as it slides away.
-  gliding: { ...timing, transitionProperty: ['transform', 'top'], zIndex: 1 },
+  gliding: { ...timing, transitionProperty: IN_BROWSER ? ['transform', 'top'] : 'transform', zIndex: 1 },
 });

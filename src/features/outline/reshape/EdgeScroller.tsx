@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import {
   clamp,
   scrollTo,
@@ -31,8 +32,8 @@ export function edgePull(y: number, dy: number, height: number): number {
 }
 
 /** While mounted, scrolls the list from the UI thread when the finger is near an edge. */
-export function EdgeScroller({ finger: { startY, dy }, viewport }: { finger: Finger; viewport: Viewport }) {
-  const { scroller, scrollY, height, contentHeight } = viewport;
+export const EdgeScroller = memo(function EdgeScroller(props: Finger & Viewport) {
+  const { startY, dy, scroller, scrollY, height, contentHeight } = props;
   const heldMs = useSharedValue(0);
 
   useFrameCallback(({ timeSincePreviousFrame }) => {
@@ -46,4 +47,4 @@ export function EdgeScroller({ finger: { startY, dy }, viewport }: { finger: Fin
   });
 
   return null;
-}
+});

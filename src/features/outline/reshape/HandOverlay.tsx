@@ -94,7 +94,7 @@ function Held({ hand, finger, viewport, setting, grip }: Props & { grip: Grip })
           label={describeDrop(drop)}
         />
       </Animated.View>
-      {dragged && !returning && <EdgeScroller finger={finger} viewport={viewport} />}
+      {dragged && !returning && <EdgeScroller {...finger} {...viewport} />}
     </View>
   );
 }
