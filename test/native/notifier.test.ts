@@ -1,13 +1,8 @@
-import { RemindersProvider } from '@/features/reminders';
-import { ScheduleFields } from '@/features/schedule';
-import { StoreProvider } from '@/state';
-import { ThemeProvider } from '@/theme';
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { EventEmitter } from 'node:events';
-import { createElement } from 'react';
 import { AppState, Linking, Platform } from 'react-native';
-import { recordsFrom } from '../support/plans';
-import { startStore, storageWith } from '../support/testStore';
+import { FILE_NAMES } from '../../src/storage';
+import { press, rowButton, startInList, wait } from './phone';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 
@@ -139,27 +134,27 @@ test('the settings link opens the app’s page in the system settings', () => {
   expect(open).toHaveBeenCalledTimes(1);
 });
 
-test('scenario: when scheduling throws the field says so, until a return to the app books it', async () => {
+test('scenario: when scheduling throws, the reminder is saved with a hint, and booked on return', async () => {
   permissions.getPermissionsAsync.mockResolvedValue(GRANTED);
   scheduler.getAllScheduledNotificationsAsync.mockResolvedValue([]);
-  scheduler.scheduleNotificationAsync.mockRejectedValueOnce(new Error('Too many alarms'));
-  const records = recordsFrom({ Home: 'A' }, { A: { reminderAt: '2999-01-01T09:00:00+00:00' } });
-  const providers = [
-    [StoreProvider, { store: await startStore(storageWith(records)) }],
-    [ThemeProvider, { choice: 'light', system: { accent: () => null, follow() {} } }],
-    [RemindersProvider, { notifier }],
-  ];
-  const fields = createElement(ScheduleFields, { id: 'A' });
-  render(providers.reduceRight((child, [type, props]) => createElement(type, props, child), fields));
+  scheduler.scheduleNotificationAsync.mockRejectedValue(new Error('Too many alarms'));
+  const { files } = await startInList('A', { notifier });
+  await press(rowButton('A'));
+  for (const testId of ['field-reminder', 'day-2026-03-05', 'hour-18', 'sheet-back']) await press(testId);
+  await wait(100);
 
   const hint = 'Couldn’t schedule this reminder';
-  const patience = { timeout: 30_000 };
-  await screen.findByText(hint, {}, patience);
+  expect(screen.getByText(hint)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  expect(files.contents.get(FILE_NAMES.main)).toContain('2026-03-05T18:00');
 
+  scheduler.scheduleNotificationAsync.mockClear().mockResolvedValue('task/A');
   await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
-  await waitFor(() => expect(screen.queryByText(hint)).not.toBeOnTheScreen(), patience);
-  expect(scheduler.scheduleNotificationAsync).toHaveBeenCalledTimes(2);
+  await wait(100);
+  expect(screen.queryByText(hint)).not.toBeOnTheScreen();
+  expect(scheduler.scheduleNotificationAsync.mock.calls).toMatchObject([
+    ['task/A', { title: 'A' }, { timestamp: new Date(2026, 2, 5, 18).getTime() }],
+  ]);
 });
 
 test.each([30, 31])('at version %d, the exact alarm setting is offered only from Android 12', (version) => {
