@@ -82,6 +82,23 @@ test.describe('Due', () => {
     await expect(app.id('field-repeat')).toHaveAccessibleName('Repeat, Monthly');
   });
 
+  test('a double tap on Done does not reach Delete beneath it', async ({ app, page }) => {
+    await openSheet(app);
+    await app.id('task-delete').tap({ trial: true });
+    const { x, y, width, height } = await app.id('task-delete').boundingBox();
+    const tapThere = () => page.touchscreen.tap(x + width / 2, y + height - 15);
+    await tap(app, 'field-due');
+    await page.clock.pauseAt('2026-03-03T11:00:00Z');
+    await tapThere();
+    await expect(app.id('field-due')).toBeVisible();
+    await tapThere();
+    await page.clock.resume();
+    await app.expectPlan('Rent');
+
+    await tap(app, 'task-delete');
+    await app.expectPlan();
+  });
+
   for (const [locale, firstCell, hour, shown] of [
     ['en-GB', /^Monday,? 23 February/, '15', /Today, 15:00/],
     ['en-US', /^Sunday, March 1/, '3', /Today, 3:00\sPM/],

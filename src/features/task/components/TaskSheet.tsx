@@ -1,20 +1,39 @@
-import { Checkbox, Field, GrowingInput, Hint, Path, Progress, SheetPage } from '@/components';
+import { Checkbox, Field, GrowingInput, Hint, Path, Progress, SheetPage, useSheet } from '@/components';
 import { ScheduleFields } from '@/features/schedule';
 import { t } from '@/i18n';
 import { useTaskStore } from '@/state';
 import { space, textStyles, useTheme } from '@/theme';
 import type { Id } from '@/tree';
+import { useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { toggleTask } from '../actions';
 import { useTaskSummary, type TaskSummary } from '../useTaskSummary';
 import { useTaskText } from '../useTaskText';
 import { TaskDiscs } from './TaskDiscs';
 
+const DOUBLE_TAP_MS = 400;
+
+let lastPageKey: number | undefined;
+
+/** True for a moment after a page goes back to this one. Its Done button lies right over Delete. */
+function useJustReturned(): boolean {
+  const pageKey = useSheet(({ pages }) => pages[0]?.key);
+  const [justReturned, setJustReturned] = useState(pageKey === lastPageKey);
+  useEffect(() => {
+    lastPageKey = pageKey;
+    if (!justReturned) return;
+    const timer = setTimeout(() => setJustReturned(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [pageKey, justReturned]);
+  return justReturned;
+}
+
 function TaskForm({ task, list, trail, doneChildren, childCount }: TaskSummary) {
   const store = useTaskStore();
   const color = useTheme().shade(list.color);
   const title = useTaskText(task, 'title');
   const notes = useTaskText(task, 'notes');
+  const justReturned = useJustReturned();
   const progress = { doneChildren, childCount, color };
 
   const toggle = () => {
@@ -62,7 +81,9 @@ function TaskForm({ task, list, trail, doneChildren, childCount }: TaskSummary) 
       />
       {notes.hint !== null && <Hint>{notes.hint}</Hint>}
       <ScheduleFields id={task.id} />
-      <TaskDiscs task={task} />
+      <View style={justReturned && styles.untouchable}>
+        <TaskDiscs task={task} />
+      </View>
     </SheetPage>
   );
 }
@@ -74,6 +95,7 @@ export function TaskSheet({ id }: { id: Id }) {
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', marginLeft: -11 },
+  untouchable: { pointerEvents: 'none' },
   fill: { flex: 1 },
   title: { ...textStyles.heading, paddingTop: 10, paddingBottom: 10 },
   progress: { paddingTop: 15, paddingLeft: space.sm },
