@@ -69,14 +69,13 @@ export const unlessDescribing: Guard = (around) => {
   const { lead, next, opens } = around;
   if (!anywhere(around)) return false;
   if (isLinked(around) || (opens && lead !== '')) return true;
-  return (opens || (lead !== '' && lead !== 'for')) && !NAMED_AFTER_TIMES.has(next) && !UNITS.has(next);
+  return (opens || lead !== '') && !NAMED_AFTER_TIMES.has(next) && !UNITS.has(next);
 };
 
 /** For words that often mean something else, so their neighbours must speak for them: "sat", "4/5". */
 export const withSupport: Guard = (around) => {
   const { lead, before, next, following, opens } = around;
-  if (!anywhere(around) || lead === 'for' || (!lead && (CONTINUING.has(before) || isNumbering(around))))
-    return false;
+  if (!anywhere(around) || (!lead && (CONTINUING.has(before) || isNumbering(around)))) return false;
   if (next === '' || LINKS.has(next)) return true;
   if (WEAK_LINKS.has(next)) return (lead !== '' || !opens) && !/^\d/.test(following[1] ?? '');
   return opens

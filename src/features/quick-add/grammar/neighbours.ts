@@ -4,7 +4,7 @@ const wordSet = (words: string): ReadonlySet<string> => new Set(words.trim().spl
 
 /** Before a phrase, these make it some other time than the due one: "photos from Saturday". */
 export const OTHER_TIME = wordSet(`
-  of to from since until till til through thru after before between about last past previous every each`);
+  of to for from since until till til through thru after before between about last past previous every each`);
 
 /** "The 3pm slot", "my Monday list". */
 export const ARTICLES = wordSet('the my our your his their');

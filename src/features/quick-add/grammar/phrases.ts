@@ -2,6 +2,7 @@ import { dayOf } from '@/calendar';
 import { findCandidates, type Candidate } from './candidates';
 import type { DateStyle } from './dateStyle';
 import { isLinked, type Surroundings } from './guards';
+import { OTHER_TIME } from './neighbours';
 import type { Meaning, Setting } from './rule';
 import { REPEATS } from './rules/repeats';
 import { overlap, type Span } from './span';
@@ -17,7 +18,7 @@ export interface Phrase extends Span {
 
 // The sticky lookbehinds read leftwards from a phrase, so they cost the same however long the text is.
 const LEAD =
-  /(?<=(?:^|[\s([,;—])((?:(?:due|starting|beginning)\s+)?(on|at|by|for|from)\s+|(due|starting|beginning):?\s+|@\s*(?=\d)))/y;
+  /(?<=(?:^|[\s([,;—])((?:(?:due|starting|beginning)\s+)?(on|at|by|from)\s+|(due|starting|beginning):?\s+|@\s*(?=\d)))/y;
 const WORDS_BEFORE = /(?<=(?:^|(\S{0,30})\s+)(\S{0,30}[^\s.,;:!?([—–-])\s+)/y;
 const WORDS_AFTER = /(?:\s+[^\s.,;:!?()[\]—–#@\u2600-\u27bf\ud800-\udfff-]+){1,3}/y;
 const QUOTATION = /["“„«](?<![^\s([].)[^"“”„«»]*["”“»]|['‘](?<![^\s([].)[^'‘’]*['’](?![a-z])/g;
@@ -131,6 +132,9 @@ export function findPhrases(text: string, kept: readonly Span[], now: Date, date
     const meaning = endsRange || isRangeEndNext ? null : meaningOf(candidate, around, setting);
     if (meaning)
       phrases.push({ start, end, words: around.typed.phrase, meaning, isKept: candidate.isKept, opens });
+    // In "move it to Friday at 3" the time is Friday's, so it stays with it.
+    else if (isPhraseNext && OTHER_TIME.has(around.before) && phrases.at(-1)?.meaning.kind === 'time')
+      phrases.pop();
     isPhraseNext = meaning !== null && adjoins;
     isRangeEndNext = endsRange;
   }

@@ -47,7 +47,7 @@ const isDayOfMonth: Guard = (around) => {
   if (!lead && opens && !isLinked(around)) return withSupport(around) && ARTICLES.has(following[1] ?? '');
   if (!lead)
     return atClauseEnd(around) && !/['’]s$|^(?:her|this|that|it)$/.test(before) && !MONARCHS.has(before);
-  return lead !== 'at' && (withSupport(around) || (lead !== 'for' && asOpening(around) && !RANKED.has(next)));
+  return lead !== 'at' && (withSupport(around) || (asOpening(around) && !RANKED.has(next)));
 };
 
 const dayOfMonth: Rule['read'] = ([date], { today }) => onDay(nextDayOfMonth(Number(date), today));

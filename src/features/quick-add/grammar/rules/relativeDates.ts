@@ -51,7 +51,7 @@ function later(today: Day, count: number, period: string): Day {
 /** "Sat", "sun" and "wed" are words as well, and "SAT" among lower-case words is the exam. */
 const isShortWeekday: Guard = (around) => {
   const { lead, typed } = around;
-  if (lead === 'at' || lead === 'for' || (typed.phrase === 'SAT' && /[a-z]/.test(typed.text))) return false;
+  if (lead === 'at' || (typed.phrase === 'SAT' && /[a-z]/.test(typed.text))) return false;
   if (lead || !/^(?:sat|sun|wed)$/i.test(typed.phrase))
     return withSupport(around) || (asOpening(around) && (lead !== '' || !isCapitalised(typed.next)));
   if (BEFORE_SUN.has(around.before) && typed.phrase === 'sun') return false;
