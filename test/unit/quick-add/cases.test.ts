@@ -1,10 +1,11 @@
 import { readFileSync } from 'node:fs';
 import fresh from '../../cases/quick-add-fresh.json';
+import regressions from '../../cases/quick-add-regressions.json';
 import cases from '../../cases/quick-add.json';
 import { read, summary } from './reading';
 
-// Both sets are model-labelled.
-test.each([...cases, ...fresh])('$kind: $text ($locale)', ({ text, now, locale, want }) => {
+// All three sets are model-labelled.
+test.each([...cases, ...fresh, ...regressions])('$kind: $text ($locale)', ({ text, now, locale, want }) => {
   expect(read(text, { now: new Date(now), locale })).toMatchObject(want);
 });
 

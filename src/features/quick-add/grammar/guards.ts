@@ -48,9 +48,11 @@ const startsTask: Guard = ({ next, following }) =>
 /** "Watch Tomorrow Never Dies", "Today Show tickets". */
 const startsName: Guard = (around) =>
   (!around.opens || NAMED_AFTER_TIMES.has(around.next)) &&
-  !isLinked(around) &&
   isCapitalised(around.typed.phrase) &&
   isCapitalised(around.typed.next);
+
+/** "Read USA Today article". */
+const endsName: Guard = ({ typed }) => /^[A-Z]{2}/.test(typed.before) && isCapitalised(typed.phrase);
 
 const isNumbering: Guard = ({ before, earlier, typed }) =>
   NUMBERED.has(before) && !ARTICLES.has(earlier) && /^\d/.test(typed.phrase);
@@ -61,7 +63,7 @@ export const anywhere: Guard = (around) => {
   if (next === 'of') return false;
   if (lead) return true;
   if (OTHER_TIME.has(before) || ARTICLES.has(before)) return false;
-  return isLinked(around) || !(POSSIBLE_ARTICLES.has(before) || startsName(around));
+  return isLinked(around) || !(POSSIBLE_ARTICLES.has(before) || startsName(around) || endsName(around));
 };
 
 /** For words that also describe things: "Sunday roast", "2 weeks notice". */

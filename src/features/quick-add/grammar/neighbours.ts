@@ -20,7 +20,8 @@ export const CONTINUING = wordSet(`
 /** Before a number, these say what it counts: "chapter 3/4", though not "the chapter 3/4". */
 export const NUMBERED = wordSet(`
   page pages chapter ch section part step item question exercise episode season level grade size in
-  room flat apt unit gate version ver v release build score ratio scale odds`);
+  room flat apt unit gate version ver v release build score ratio scale odds
+  ep pg pp vol volume module round`);
 
 /** "Plant in sun", "morning sun". */
 export const BEFORE_SUN = wordSet('in morning afternoon evening winter summer midday midnight');
@@ -41,7 +42,7 @@ export const BEFORE_OTHER_AT = wordSet(`
 
 /** After a phrase, these begin a new part of the sentence, so the phrase describes no noun. */
 export const LINKS = wordSet(`
-  about re regarding with without at for before after outside near via then if so because when unless
+  about re regarding with w/ w without at for before after outside near via then if so because when unless
   please pls sharp latest asap instead during while until inside over downtown upstairs downstairs online
   early first again too behind beside opposite across around through onto into under using
   but once whether that what how where why the my our i we you he she they`);
@@ -76,9 +77,22 @@ export const STREETS = wordSet(`
   street st road rd avenue ave lane ln drive way close court place square terrace crescent
   boulevard blvd gardens floor`);
 
+/** Their "in" belongs to the verb, so it says nothing about what follows: "check in 14:00". */
+export const VERBS_WITH_IN = wordSet('check log sign clock dial hand turn move drop pop weigh');
+
+/** Verbs that are seldom nouns, so they begin a new clause: "Monday ask", unlike "Monday call". */
+export const PLAIN_VERBS = wordSet(`
+  add ask bring buy cancel collect confirm fetch get give make prepare put remind renew see send submit
+  take tell write remember don't don’t`);
+
+/** After a verb, these can make a noun of it: "Friday take out", "Saturday send off". */
+export const PARTICLES = wordSet('together out off up ups home away on ons in down back and');
+
 /** What a task starts with when its date comes first: "Fri call the bank". */
-export const TASK_VERBS = wordSet(`
-  add ask back bake book bring buy call cancel change check clean collect confirm cook do drop email
-  feed fetch file finish fix get give go leave mail make meet move mow order pack pay phone pick plan
-  post prepare print put read remind renew reply return review ring run see send sign start submit take
-  tell text update visit walk wash watch water write`);
+export const TASK_VERBS: ReadonlySet<string> = new Set([
+  ...PLAIN_VERBS,
+  ...wordSet(`
+    back bake book call change check clean cook do drop email feed file finish fix go leave mail meet move
+    mow order pack pay phone pick plan post print read reply return review ring run sign start text update
+    visit walk wash watch water`),
+]);

@@ -1,5 +1,6 @@
 import { dayOf } from '@/calendar';
 import { findCandidates, type Candidate } from './candidates';
+import { isAfterthought, matchAt, NOTHING_BEFORE, wordsAfter, wordsBefore } from './clause';
 import type { DateStyle } from './dateStyle';
 import { isLinked, type Surroundings } from './guards';
 import { OTHER_TIME } from './neighbours';
@@ -16,11 +17,9 @@ export interface Phrase extends Span {
   opens: boolean;
 }
 
-// The sticky lookbehinds read leftwards from a phrase, so they cost the same however long the text is.
+// A sticky lookbehind reads leftwards from a phrase, so it costs the same however long the text is.
 const LEAD =
   /(?<=(?:^|[\s([,;—])((?:(?:due|starting|beginning)\s+)?(on|at|by|from)\s+|(due|starting|beginning):?\s+|@\s*(?=\d)))/y;
-const WORDS_BEFORE = /(?<=(?:^|(\S{0,30})\s+)(\S{0,30}[^\s.,;:!?([—–-])\s+)/y;
-const WORDS_AFTER = /(?:\s+[^\s.,;:!?()[\]—–#@\u2600-\u27bf\ud800-\udfff-]+){1,3}/y;
 const QUOTATION = /["“„«](?<![^\s([].)[^"“”„«»]*["”“»]|['‘](?<![^\s([].)[^'‘’]*['’](?![a-z])/g;
 const ONLY_PUNCTUATION = /^[\s,;:([—–-]*$/;
 const RANGE_WORD = /^\s+(?:to|or|and|&|until|till|through)\s+$/;
@@ -30,11 +29,6 @@ const RANGE_DASH = /^\s+[-–]\s+$/;
 function lowerCased(text: string): string {
   const lowerText = text.toLowerCase();
   return lowerText.length === text.length ? lowerText : text.replace(/İ/g, 'I').toLowerCase();
-}
-
-function matchAt(regex: RegExp, text: string, index: number): RegExpExecArray | null {
-  regex.lastIndex = index;
-  return regex.exec(text);
 }
 
 function outsideQuotations(lowerText: string, candidates: Candidate[]): Candidate[] {
@@ -96,18 +90,19 @@ function surroundingsOf(
   { dateStyle }: Setting,
 ): Surroundings {
   const { candidate, start, end, lead, adjoins, opens } = placed;
-  const preceding = adjoins ? null : matchAt(WORDS_BEFORE, text, start);
-  const before = preceding?.[2] ?? '';
-  const after = (isPhraseNext ? null : matchAt(WORDS_AFTER, text, end))?.[0].trim().split(/\s+/) ?? [];
-  const following = after.map((word) => word.toLowerCase());
+  const { before, earlier } = adjoins ? NOTHING_BEFORE : wordsBefore(text, start);
+  const after = isPhraseNext ? [] : wordsAfter(text, end);
+  const phrase = text.slice(candidate.start, end);
+  const lowerAfter = after.map((word) => word.toLowerCase());
+  const following = !opens && isAfterthought(lowerAfter, phrase) ? [] : lowerAfter;
   return {
     lead,
     before: before.toLowerCase(),
-    earlier: preceding?.[1]?.toLowerCase() ?? '',
+    earlier: earlier.toLowerCase(),
     next: following[0] ?? '',
     following,
     opens,
-    typed: { before, phrase: text.slice(candidate.start, end), next: after[0] ?? '', text },
+    typed: { before, phrase, next: after[0] ?? '', text },
     dateStyle,
   };
 }

@@ -3,6 +3,7 @@ import {
   anywhere,
   asOpening,
   atClauseEnd,
+  followsName,
   isCapitalised,
   isLinked,
   unlessDescribing,
@@ -48,13 +49,21 @@ function later(today: Day, count: number, period: string): Day {
   return addDays(today, count * (period === 'fortnight' ? 14 : period === 'week' ? 7 : 1));
 }
 
-/** "Sat", "sun" and "wed" are words as well, and "SAT" among lower-case words is the exam. */
+/** "The Day After Tomorrow", "Around the World in 80 Days". */
+const isInTitleCase: Guard = ({ typed }) => /After|^in \S+ [A-Z][a-z]/.test(typed.phrase);
+
+/** "Where the cat sat". */
+const VERB_IN_CLAUSE = /\b(?:where|who|how|why) (?:\S+ ){0,3}(?:sat|wed)\b/;
+
+/** "Sat", "sun" and "wed" are words as well, "Li Sun" is a name, and "SAT" in lower-case text the exam. */
 const isShortWeekday: Guard = (around) => {
   const { lead, typed } = around;
   if (lead === 'at' || (typed.phrase === 'SAT' && /[a-z]/.test(typed.text))) return false;
   if (lead || !/^(?:sat|sun|wed)$/i.test(typed.phrase))
     return withSupport(around) || (asOpening(around) && (lead !== '' || !isCapitalised(typed.next)));
   if (BEFORE_SUN.has(around.before) && typed.phrase === 'sun') return false;
+  if (typed.phrase === 'Sun' && followsName(around) && typed.text.trimEnd().endsWith('Sun')) return false;
+  if (VERB_IN_CLAUSE.test(typed.text)) return false;
   const looksLikeDay = around.opens ? !isLinked(around) : isCapitalised(typed.phrase);
   return looksLikeDay ? withSupport(around) : atClauseEnd(around);
 };
@@ -70,14 +79,13 @@ export const RELATIVE_DATES: readonly Rule[] = [
   {
     starts: ['the', 'day'],
     pattern: `(?:the )?day after ${TOMORROW}`,
-    // In title case it is the film.
-    when: (around) => anywhere(around) && !around.typed.phrase.includes('After'),
+    when: (around) => anywhere(around) && !isInTitleCase(around),
     read: daysAhead(2),
   },
   {
     starts: ['in'],
     pattern: `in (?:a(?! day)|(${COUNT})) (day|week|fortnight|month|year)s?(?:['’]?s? time)?`,
-    when: unlessDescribing,
+    when: (around) => unlessDescribing(around) && !isInTitleCase(around),
     read: ([count = '1', period = ''], { today }) => onDay(later(today, countNamed(count), period)),
   },
   {

@@ -41,6 +41,8 @@ const isVerseOrRatio: Guard = ({ lead, before, typed }) =>
 const namesEvent: Guard = ({ lead, opens, next }) => !lead && !opens && EVENTS.has(next);
 
 export const TIMES: readonly Rule[] = [
+  // "Tyres at 2 for 1" is an offer.
+  { starts: ['#'], pattern: '2 for 1|3 for 2', when: anywhere, read: () => null },
   // "3 to 4pm" names no single time.
   {
     starts: ['#'],
