@@ -30,8 +30,9 @@ export function wordsAfter(text: string, index: number): string[] {
 /** People leave out the comma before one: "Costco Saturday get towels", "Pay Jo Sunday £15". */
 export function isAfterthought(words: readonly string[], phrase: string): boolean {
   const [first, second] = words;
-  if (!first || ADJECTIVE.test(phrase)) return false;
-  return PLAIN_VERBS.has(first)
+  if (!first) return false;
+  const startsAnew = PLAIN_VERBS.has(first)
     ? second !== undefined && !PARTICLES.has(second)
     : PRICE_OR_ROOM.test(words.join(' '));
+  return startsAnew && !ADJECTIVE.test(phrase);
 }
