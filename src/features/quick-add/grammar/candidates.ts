@@ -23,6 +23,14 @@ for (const rule of [...RELATIVE_DATES, ...CALENDAR_DATES, ...NUMERIC_DATES, ...T
   }
 }
 
+// Most start words, "the" above all, begin no phrase, and one joint test says so sooner than each rule.
+const ANY_RULE_BY_START = new Map(
+  Array.from(RULES_BY_START, ([start, rules]) => [
+    start,
+    new RegExp(rules.map(({ regex }) => regex.source).join('|'), 'y'),
+  ]),
+);
+
 // One pass finds the few places where a rule could match, so most keystrokes try none.
 const START_WORDS = Array.from(RULES_BY_START.keys()).filter((start) => !start.startsWith('#'));
 const FIRST_LETTERS = START_WORDS.map((word) => word[0]).join('');
@@ -32,10 +40,16 @@ const ANY_START = new RegExp(
   'g',
 );
 
-function longestAt(text: string, { 0: word, 1: afterNumber, index: start }: RegExpExecArray): Candidate {
+function anyRuleFits(text: string, word: string, start: number): boolean {
+  const regex = ANY_RULE_BY_START.get(word);
+  if (!regex) return false;
+  regex.lastIndex = start;
+  return regex.test(text);
+}
+
+function longestAt(text: string, word: string, start: number): Candidate {
   const candidate: Candidate = { start, end: start + 1, fits: [], isKept: false };
-  for (const { rule, regex } of RULES_BY_START.get(afterNumber === undefined ? word : `#${afterNumber}`) ??
-    []) {
+  for (const { rule, regex } of RULES_BY_START.get(word) ?? []) {
     regex.lastIndex = start;
     const found = regex.exec(text);
     if (!found || regex.lastIndex < candidate.end) continue;
@@ -51,12 +65,14 @@ export function findCandidates(lowerText: string, kept: readonly Span[]): Candid
   const candidates: Candidate[] = [];
   ANY_START.lastIndex = 0;
   for (let hit = ANY_START.exec(lowerText); hit; hit = ANY_START.exec(lowerText)) {
-    let candidate = longestAt(lowerText, hit);
-    if (candidate.fits.length === 0) continue;
+    const word = hit[1] === undefined ? hit[0] : `#${hit[1]}`;
+    if (!anyRuleFits(lowerText, word, hit.index)) continue;
+    let candidate = longestAt(lowerText, word, hit.index);
     const keptSpan = kept.find((span) => overlap(span, candidate));
     if (keptSpan) {
       // What is typed after kept words is read without them: "Black Friday" and then "27 Nov".
-      if (keptSpan.end < candidate.end) candidate = longestAt(lowerText.slice(0, keptSpan.end), hit);
+      if (keptSpan.end < candidate.end)
+        candidate = longestAt(lowerText.slice(0, keptSpan.end), word, hit.index);
       candidate.isKept = true;
     }
     candidates.push(candidate);

@@ -29,10 +29,10 @@ export function wordsAfter(text: string, index: number): string[] {
 
 /** People leave out the comma before one: "Costco Saturday get towels", "Pay Jo Sunday £15". */
 export function isAfterthought(words: readonly string[], phrase: string): boolean {
-  const [first, second] = words;
+  const first = words[0];
   if (!first) return false;
   const startsAnew = PLAIN_VERBS.has(first)
-    ? second !== undefined && !PARTICLES.has(second)
+    ? words[1] !== undefined && !PARTICLES.has(words[1])
     : PRICE_OR_ROOM.test(words.join(' '));
   return startsAnew && !ADJECTIVE.test(phrase);
 }
