@@ -20,7 +20,8 @@ export const makeTime = (hour: number, minute: number): Time => `${twoDigits(hou
 
 export const minutesOf = (time: Time): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 
-const timeAfter = (minutes: number): Time => makeTime(Math.floor(minutes / 60), minutes % 60);
+/** That many minutes after midnight. */
+export const timeAfter = (minutes: number): Time => makeTime(Math.floor(minutes / 60), minutes % 60);
 
 export const wallClockOf = (instant: Date): WallClock => ({
   day: dayOf(instant),

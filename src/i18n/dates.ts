@@ -13,7 +13,11 @@ const A_SUNDAY: Day = '2023-01-01';
 function formatter(options: Intl.DateTimeFormatOptions): (utcMs: number) => string {
   let format: Intl.DateTimeFormat | undefined;
   return (utcMs) =>
-    (format ??= new Intl.DateTimeFormat(deviceLocale, { ...options, timeZone: 'UTC' })).format(utcMs);
+    (format ??= new Intl.DateTimeFormat(deviceLocale, {
+      ...options,
+      calendar: 'gregory',
+      timeZone: 'UTC',
+    })).format(utcMs);
 }
 
 const DAY_STYLES = {
@@ -33,6 +37,11 @@ const WEEKDAY_STYLES = {
   long: formatter({ weekday: 'long' }),
 };
 
+const MONTH_STYLES = {
+  short: formatter({ month: 'short' }),
+  withYear: formatter({ month: 'long', year: 'numeric' }),
+};
+
 const clock = formatter(
   uses24HourClock
     ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
@@ -45,6 +54,9 @@ export const formatDay = (day: Day, today: Day, style: keyof typeof DAY_STYLES =
 
 export const formatWeekday = (weekday: number, style: keyof typeof WEEKDAY_STYLES = 'short'): string =>
   WEEKDAY_STYLES[style](Date.parse(addDays(A_SUNDAY, weekday)));
+
+export const formatMonth = (day: Day, style: keyof typeof MONTH_STYLES = 'withYear'): string =>
+  MONTH_STYLES[style](Date.parse(day));
 
 export const formatTime = (time: Time): string => clock(minutesOf(time) * 60_000);
 

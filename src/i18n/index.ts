@@ -1,3 +1,4 @@
 export * from './dates';
+export * from './firstWeekday';
 export * from './phrases';
 export * from './setup';

@@ -73,7 +73,13 @@ export function openDocumentFile(files: DataFiles, now: () => Date) {
       await settleRenames();
       if (files.replace) return files.replace(MAIN, document, PREVIOUS);
       await files.write(NEXT, document);
-      if (hasMain) await files.rename(MAIN, PREVIOUS);
+      try {
+        if (hasMain) await files.rename(MAIN, PREVIOUS);
+      } catch (error) {
+        // Left whole, a save that was reported as failed could one day pass for the last good copy.
+        await files.write(NEXT, new Uint8Array());
+        throw error;
+      }
       // From here on a load finds the new text, so the save has succeeded even if the last rename fails.
       await continueFrom(NEXT, []);
     },

@@ -22,7 +22,7 @@ test('a blank or over-long name is refused with its cause, and the text stays', 
   await app.start();
   await app.id('new-list').tap();
   await app.id('list-save').tap();
-  await expect(app.text('Give the list a name.')).toBeVisible();
+  await expect(app.text('A list needs a name.')).toBeVisible();
   await app.id('list-name-input').fill('x'.repeat(61));
   await app.id('list-save').tap();
   await expect(app.text('The limit is 60 characters')).toBeVisible();

@@ -241,3 +241,11 @@ for (const colorScheme of ['light', 'dark']) {
     });
   });
 }
+
+test('a reminder set before there was a date stays put while the first date is picked', async ({ app }) => {
+  const reminderAt = '2026-03-06T18:00:00+00:00';
+  await app.startInList('A', { A: { reminderAt } });
+  await app.openTask('A');
+  for (const testId of ['field-due', 'day-2026-03-06', 'picker-time', 'hour-20']) await app.id(testId).tap();
+  await expect.poll(async () => (await app.saved()).tasks[0]).toMatchObject({ dueTime: '20:00', reminderAt });
+});

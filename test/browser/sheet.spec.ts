@@ -97,3 +97,12 @@ test('titles that look like markup or templates stay text in every message', asy
   await app.id('task-delete').tap();
   await expect(app.text(`Delete “${title}”?`)).toBeVisible();
 });
+
+test('the sheet closes when Undo takes its task away', async ({ app }) => {
+  await app.startInList('');
+  await app.id('quick-add-input').fill('A\nB');
+  await app.id('paste-confirm').tap();
+  await app.button('A, level 1, open').tap();
+  await app.id('undo').tap();
+  await expect(app.button('Close')).toHaveCount(0);
+});

@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 import { fileExchange } from '../../platform/fileExchange';
 import { readBackup } from '../../src/features/backup/file/readBackup';
-import { runAtOnce } from '../../src/features/backup/steps';
+import { runAtOnce } from '../support/backups';
 import frozen from '../cases/backup-v1.json';
 import { Directory, disk, File, Paths } from '../support/expoFileSystem';
 import { NOW } from '../support/plans';

@@ -1,13 +1,18 @@
 import { readBackup } from '../../src/features/backup/file/readBackup';
 import { writeBackup } from '../../src/features/backup/file/writeBackup';
 import { commitImport } from '../../src/features/backup/restore/plan';
-import { runAtOnce } from '../../src/features/backup/steps';
 import { buildTree } from '../../src/tree';
 import { NOW, recordsFrom } from './plans';
 
 let idsIssued = 0;
 
 export const CONTEXT = { now: NOW, newId: () => `copy-${++idsIssued}` };
+
+export function runAtOnce(steps) {
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
 
 export const contentsOf = (records, folded = []) => ({
   tree: buildTree(records),

@@ -2,6 +2,7 @@ import { mergeWith } from '../../src/features/backup/restore/merge';
 import { replaceWith } from '../../src/features/backup/restore/replace';
 import { clearFinished } from '../../src/features/completed/finished';
 import * as edits from '../../src/tree';
+import { nudgeTask } from './nudgeTask';
 import { exported, importInto, read } from './backups';
 import { expectSame } from './checkedEdits';
 import { brokenInvariants, snapshotOf } from './invariants';
@@ -35,7 +36,7 @@ const onAnyList = (edit, method, argumentFor) => (run) => {
 };
 
 const nudge = (direction) =>
-  onAnyTask(edits.nudgeTask, 'nudge', ({ random }, task) => [
+  onAnyTask(nudgeTask, 'nudge', ({ random }, task) => [
     direction,
     random.chance(0.1) ? task?.parentId : null,
   ]);

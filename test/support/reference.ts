@@ -168,7 +168,7 @@ export class Reference {
   }
 
   clearFinished(withSteps) {
-    const comesBack = (task) => this.lineage(task).some(({ repeat, done }) => repeat && !done);
+    const comesBack = (task) => this.lineage(task).some(({ repeat }) => repeat);
     const goes = (task) => task.doneAt !== null && (withSteps || !comesBack(task));
     this.tasks = this.tasks.filter((task) => !this.lineage(task).some(goes));
   }

@@ -1,6 +1,6 @@
 import { t } from '@/i18n';
 import { GUTTER, space } from '@/theme';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GlyphButton } from '../controls/GlyphButton';
 import { Txt } from '../Txt';
@@ -20,6 +20,16 @@ interface Props {
 export function SheetPage({ title, headless, tall, footer, children }: Props) {
   const nested = useSheet(({ pages }) => pages.length > 1);
   const { height } = useWindowDimensions();
+
+  // A page whose task has gone draws nothing, and must not leave the sheet open and empty.
+  useEffect(() => {
+    const showing = () => useSheet.getState().pages.at(-1);
+    const page = showing();
+    return () => {
+      if (showing() === page) sheet.close();
+    };
+  }, []);
+
   return (
     <View role="dialog" aria-label={title} style={[styles.page, tall && { height }]}>
       {!headless && (

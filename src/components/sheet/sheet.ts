@@ -33,6 +33,6 @@ export const sheet = {
     useSheet.setState({ open: false });
   },
 
-  /** Called at once when the showing page is about to go, before whatever the user does next. */
+  /** Called as the sheet closes or changes page, before the rest of the action that made it do so. */
   onLeavePage: (listener: () => void): (() => void) => useSheet.subscribe(listener),
 };

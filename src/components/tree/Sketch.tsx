@@ -1,3 +1,4 @@
+import { visibleRows, type Fork, type Id, type Task } from '@/tree';
 import { Fragment, memo } from 'react';
 import { Circle, Path, Svg } from 'react-native-svg';
 
@@ -8,7 +9,20 @@ export interface SketchRow {
   readonly length: number;
 }
 
-export const SKETCH_ROWS = 5;
+const MOST_ROWS = 5;
+const LONG_TITLE = 24;
+
+export const tasksToSketch = (list: Fork | undefined, collapsed?: ReadonlySet<Id>): Task[] =>
+  visibleRows(list?.children ?? [], collapsed, MOST_ROWS).map((row) => row.node.task);
+
+export function sketchOf(tasks: readonly Task[]): SketchRow[] {
+  const depths = new Map<Id | null, number>();
+  return tasks.map(({ id, parentId, done, title }) => {
+    const depth = (depths.get(parentId) ?? -1) + 1;
+    depths.set(id, depth);
+    return { depth, done, length: Math.min(title.length / LONG_TITLE, 1) };
+  });
+}
 
 const sketch = (...rows: [depth: number, length: number, done?: boolean][]): SketchRow[] =>
   rows.map(([depth, length, done = false]) => ({ depth, length, done }));

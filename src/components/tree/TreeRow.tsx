@@ -1,5 +1,4 @@
 import type { Day } from '@/calendar';
-import { t } from '@/i18n';
 import { space, TOUCH_TARGET } from '@/theme';
 import type { Task } from '@/tree';
 import { memo } from 'react';

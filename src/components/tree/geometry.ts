@@ -30,7 +30,7 @@ export interface TreeMetrics {
   readonly titleTop: number;
 }
 
-export function treeMetrics(windowWidth: number, fontScale: number): TreeMetrics {
+function treeMetrics(windowWidth: number, fontScale: number): TreeMetrics {
   const spare = (column: number) =>
     Math.min(windowWidth, COLUMN_WIDTH) - columnX(column) - TOUCH_TARGET / 2 - TITLE_WIDTH - CONTROLS_WIDTH;
   let lastColumn = DEEPEST_COLUMN;

@@ -9,12 +9,6 @@ const FRAME_MS = 16;
 
 export const wait = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
 
-export function runAtOnce<Result>(steps: Steps<Result>): Result {
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
-}
-
 /** Stops for a frame now and then, so that the screen can paint and take touches. */
 export async function runPaced<Result>(
   steps: Steps<Result>,

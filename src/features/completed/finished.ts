@@ -15,7 +15,7 @@ import {
 /** A paused repeat is done without having been finished, and has no `doneAt`. */
 const isFinished = ({ task }: TaskNode): boolean => task.doneAt !== null;
 
-/** The tops of a list's finished branches. `steps` are under an open repeat, and will come back. */
+/** The tops of a list's finished branches. `steps` are under a repeat that stays, and will come back. */
 function finishedBranches(list: ListNode): { oneOff: TaskNode[]; steps: TaskNode[] } {
   const oneOff: TaskNode[] = [];
   const steps: TaskNode[] = [];
@@ -25,7 +25,7 @@ function finishedBranches(list: ListNode): { oneOff: TaskNode[]; steps: TaskNode
     return !isFinished(node);
   };
   walk(list.doneCount > 0 ? list.children : [], (node) => {
-    if (node.task.done || node.task.repeatId === null) return gatherInto(oneOff, node);
+    if (node.task.repeatId === null) return gatherInto(oneOff, node);
     repeating.push(node);
     return false;
   });

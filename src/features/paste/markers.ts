@@ -41,6 +41,8 @@ const MARKERS = new RegExp(
   'u',
 );
 
+const BARE_COUNTER = /^\(?(?:\d{1,3}|[a-z]+)[.)]+$/i;
+
 /** A horizontal rule, a heading's underline or a code fence. */
 const DECORATION = /^(?:[-*_=—─][-*_=—─ ]+|(?:```|~~~)\w*)$/;
 
@@ -49,13 +51,18 @@ export function readMarkers(line: string, index: number): MarkedLine | null {
   const found = MARKERS.exec(line);
   if (!found) return null;
   const title = line.slice(found[0].length).trimEnd();
-  if (title === '' || DECORATION.test(title)) return null;
   const { 1: beforeLabel = '', 2: indent = '', 3: label, 4: ticked, 5: empty } = found;
+  const box = ticked ? 'ticked' : empty ? 'empty' : null;
+  // Alone on its line, "2.1.0" or "(2024)" is the title. A bare "3." is an empty item.
+  if (title === '' && label && !BARE_COUNTER.test(label)) {
+    return { index, indent, label: undefined, box, title: label, labelledTitle: label };
+  }
+  if (title === '' || DECORATION.test(title)) return null;
   return {
     index,
     indent,
     label,
-    box: ticked ? 'ticked' : empty ? 'empty' : null,
+    box,
     title,
     labelledTitle: label ? line.slice(beforeLabel.length).trimEnd() : title,
   };

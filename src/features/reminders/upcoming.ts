@@ -2,7 +2,7 @@ import { instantOf, readReminder, wallClockOf } from '@/calendar';
 import { compareText, type Id, type TaskNode, type Tree } from '@/tree';
 import type { NotificationText } from './notifier';
 
-/** iOS silently drops all but 64. The rest are booked as these pass. */
+/** iOS silently drops all but 64. The rest are booked at a later edit, start or return to the app. */
 export const MOST_PENDING = 60;
 
 // iOS rejects a time that passes while it is being scheduled.

@@ -2,11 +2,14 @@ import { dayOf, type Day, type Repeat } from '@/calendar';
 import { useList, useTask, useTaskState, useTaskStore, type CommitOptions } from '@/state';
 import { useTheme } from '@/theme';
 import { repeatOf, scheduleTask, type Id, type SchedulePatch, type Task } from '@/tree';
+import { useState } from 'react';
 import { useMinute } from './useMinute';
 
 export interface Schedule {
   task: Task;
   rule: Repeat | null;
+  /** It had no due date when this page opened. */
+  cameUndated: boolean;
   color: string;
   now: Date;
   today: Day;
@@ -22,13 +25,17 @@ export function useSchedule(id: Id): Schedule | null {
   const task = useTask(id);
   const list = useList(task?.listId ?? null);
   const rule = useTaskState(({ tree }) => (task ? repeatOf(tree, task) : null));
+  const [cameUndated] = useState(!task?.dueDate);
   if (!task || !list) return null;
+  // A reminder that was set before there was a date has no gap to keep, however many taps the date takes.
+  const fixed = cameUndated && { reminderAt: task.reminderAt };
   return {
     task,
     rule,
+    cameUndated,
     color: shade(list.color),
     now,
     today: dayOf(now),
-    change: (patch, options) => void store.commit(scheduleTask(id, patch), options),
+    change: (patch, options) => void store.commit(scheduleTask(id, { ...fixed, ...patch }), options),
   };
 }

@@ -7,6 +7,7 @@ export interface Marked {
 
 const BEFORE_MATCH = 24;
 const SNIPPET_LENGTH = 160;
+const HALF_A_CHARACTER = /(?<=^…)[\udc00-\udfff]|[\ud800-\udbff]$/g;
 
 /** Where the folded words stand in the text as it was written. */
 export function mark(text: string, words: readonly string[]): Marked {
@@ -38,18 +39,26 @@ export function mark(text: string, words: readonly string[]): Marked {
   return { text, spans };
 }
 
+/** Where a folded offset falls in the text. Notes are too long to fold a character at a time. */
+function unfoldOffset(text: string, foldedOffset: number): number {
+  let [low, high] = [0, text.length];
+  while (low < high) {
+    const middle = (low + high + 1) >> 1;
+    if (fold(text.slice(0, middle)).length <= foldedOffset) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}
+
 /** The part of the notes around their first match, on one line. Null if they have none. */
 export function snippet(notes: string, words: readonly string[]): Marked | null {
-  const first = mark(notes, words).spans[0];
-  if (!first) return null;
-  const before = Array.from(notes.slice(0, first.start));
-  const lead =
-    before.length > BEFORE_MATCH
-      ? `…${before
-          .slice(-BEFORE_MATCH)
-          .join('')
-          .replace(/^\S*\s/, '')}`
-      : before.join('');
-  const rest = Array.from(notes.slice(first.start)).slice(0, SNIPPET_LENGTH).join('');
-  return mark((lead + rest).replace(/\s+/g, ' '), words);
+  const folded = fold(notes);
+  const hits = words.map((word) => folded.indexOf(word)).filter((at) => at >= 0);
+  if (hits.length === 0) return null;
+  const start = unfoldOffset(notes, Math.min(...hits));
+  const lead = notes.slice(Math.max(start - BEFORE_MATCH, 0), start);
+  const text =
+    (start > BEFORE_MATCH ? `…${lead.replace(/^\S*\s/, '')}` : lead) +
+    notes.slice(start, start + SNIPPET_LENGTH);
+  return mark(text.replace(HALF_A_CHARACTER, '').replace(/\s+/g, ' '), words);
 }

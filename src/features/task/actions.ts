@@ -17,7 +17,7 @@ import {
   type Tree,
 } from '@/tree';
 
-export function showRefusal(refusal: Refusal): void {
+function showRefusal(refusal: Refusal): void {
   haptics.refuse();
   toast.say(explain(refusal));
 }
@@ -32,11 +32,11 @@ function describeTick({ kind, tasks }: Change, offered: boolean): string | null 
 }
 
 /** A single tick that stays in view is undone by ticking again. Any other is offered Undo. */
-export function toggleTask(store: TaskStore, id: Id, { leavesView = false } = {}): void {
+export function toggleTask(store: TaskStore, id: Id, { offerUndo = false } = {}): void {
   const node = store.getState().tree.tasks.get(id);
   if (!node) return;
   const { done } = node.task;
-  const offered = leavesView || (!done && node.children.length > 0);
+  const offered = offerUndo || (!done && node.children.length > 0);
   store.commit(done ? reopenTask(id) : completeTask(id), { undo: (change) => describeTick(change, offered) });
   if (!done) haptics.tap();
 }

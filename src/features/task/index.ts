@@ -1,4 +1,5 @@
-export { moveBranch, showRefusal, toggleTask } from './actions';
+export { moveBranch, toggleTask } from './actions';
 export * from './components/TaskCards';
 export * from './components/TaskSheet';
 export * from './components/TaskCardsScreen';
+export * from './useSheetText';

@@ -1,8 +1,8 @@
-import { isRefusal, makeChange, refuse, revised } from '../change';
+import { makeChange, refuse, revised } from '../change';
 import { forkAt, parentAt, type Edit } from '../nodes';
 import { makeRoom } from '../order';
 import type { Id } from '../records';
-import { moveProblem, nudgeSlot, type Nudge, type Slot } from '../slots';
+import { moveProblem, type Slot } from '../slots';
 import { walk } from '../walk';
 import { reopenUpwards } from './complete';
 import { onTask } from './onTask';
@@ -32,10 +32,4 @@ export const moveTask = (id: Id, slot: Slot): Edit =>
     }
     const reopened = node.task.done ? [] : reopenUpwards(parent, updatedAt);
     return makeChange('move', id, { tasks: moved.concat(renumbered, reopened) });
-  });
-
-export const nudgeTask = (id: Id, nudge: Nudge, topId: Id | null = null): Edit =>
-  onTask(id, (node, tree, context) => {
-    const slot = nudgeSlot(tree, node, nudge, topId);
-    return isRefusal(slot) ? slot : moveTask(id, slot)(tree, context);
   });

@@ -1,11 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { writeBackup } from '../../../src/features/backup/file/writeBackup';
-import { runAtOnce } from '../../../src/features/backup/steps';
 import { deleteList, NO_RECORDS } from '../../../src/tree';
 import { snapshotOf } from '../../support/invariants';
 import { NOW, planOf } from '../../support/plans';
 import { storeGiven } from '../../support/storeChecks';
-import { contentsOf, exported, read } from '../../support/backups';
+import { contentsOf, exported, read, runAtOnce } from '../../support/backups';
 
 // People hold files like this one. It must import for ever, so never edit it.
 const FROZEN = readFileSync(require.resolve('../../cases/backup-v1.json'), 'utf8');

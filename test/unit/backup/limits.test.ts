@@ -10,7 +10,7 @@ import { recordsFrom } from '../../support/plans';
 import { amount } from '../../support/stress';
 import { contentsOf, CONTEXT, exported, read, readEdited } from '../../support/backups';
 
-jest.mock('../../../src/i18n/dates', () => ({}));
+jest.mock('expo-localization', () => jest.requireActual('../../support/britishDevice'));
 
 function flatList(size, notes = '') {
   const records = recordsFrom({ Home: 'A' });

@@ -5,7 +5,7 @@ import { brokenInvariants, snapshotOf } from '../../support/invariants';
 import { amount } from '../../support/stress';
 import { exported, read, readEdited } from '../../support/backups';
 
-jest.mock('../../../src/i18n/dates', () => ({}));
+jest.mock('expo-localization', () => jest.requireActual('../../support/britishDevice'));
 
 const RUNS = { seed: 5, numRuns: amount({ slice: 500, full: 50_000 }) };
 

@@ -27,8 +27,10 @@ test('scenario: a paused repeat is not listed, but is counted and cleared with i
   expect([tree.tasks.size, tree.repeats.size]).toEqual([0, 0]);
 });
 
-test('a paused repeat under a reopened parent is kept', () => {
-  const { edit, plan } = given('P\n  [x] C\n  [x] D', { C: WEEKLY });
+test('a paused repeat under a reopened parent is kept, with its steps', () => {
+  const { edit, plan } = given('P\n  [x] C\n    [x] Step\n  [x] D', { C: WEEKLY });
+  edit(clearFinished(false));
+  expect(plan()).toBe('P\n  [x] C\n    [x] Step');
   edit(clearFinished(true));
   expect(plan()).toBe('P\n  [x] C');
 });

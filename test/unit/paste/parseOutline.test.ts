@@ -68,3 +68,14 @@ test('moves text past 500 characters to the notes, without splitting an emoji', 
 test('names the line that overflows its notes too', () => {
   expect(parseOutline(`A\r\n\r\n${'b'.repeat(5501)}`)).toEqual({ problem: 'lineTooLong', line: 3 });
 });
+
+test('a line that is only a version, an address or a price is a task; a bare counter is not', () => {
+  const { lines } = parseOutline('Patch\n  - 192.168.1.10\n  2.1.0\n    12.50\n(2024)\n3.');
+  expect(lines.map(({ depth, title }) => [depth, title])).toEqual([
+    [0, 'Patch'],
+    [1, '192.168.1.10'],
+    [1, '2.1.0'],
+    [2, '12.50'],
+    [0, '(2024)'],
+  ]);
+});

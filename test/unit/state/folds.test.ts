@@ -1,4 +1,5 @@
-import { addTask, deleteTask, moveTask, nudgeTask } from '../../../src/tree';
+import { addTask, deleteTask, moveTask } from '../../../src/tree';
+import { nudgeTask } from '../../support/nudgeTask';
 import { under } from '../../support/checkedEdits';
 import { foldsIn, storeGiven, WITH_UNDO } from '../../support/storeChecks';
 

@@ -1,12 +1,5 @@
-import {
-  completeTask,
-  deleteTask,
-  editList,
-  moveTask,
-  nudgeTask,
-  reopenTask,
-  rewriteTask,
-} from '../../../src/tree';
+import { completeTask, deleteTask, editList, moveTask, reopenTask, rewriteTask } from '../../../src/tree';
+import { nudgeTask } from '../../support/nudgeTask';
 import { topOf } from '../../support/checkedEdits';
 import { foldsIn, planIn, recordsIn, storeGiven, WITH_UNDO } from '../../support/storeChecks';
 

@@ -95,3 +95,12 @@ test('with no readable copy, the most text can be shared, and starting afresh ke
   expect(recordsIn(await saveTwice(store)).lists).toHaveLength(2);
   expect(Object.values(contentsOf(store))).toEqual(expect.arrayContaining(['{', CUT]));
 });
+
+test('a save that was reported as failed never comes back as the good copy', async () => {
+  const store = await startStore(device({ [main]: OLD, [previous]: OLD }));
+  failAt(store.files, 'rename', 1);
+  store.commit(addGarden);
+  expect(await store.flush()).toBe(false);
+  store.files.contents.set(main, CUT);
+  expect(recordsIn(await store.restart()).lists).toHaveLength(1);
+});

@@ -1,5 +1,6 @@
 import { decodeDocument } from '../../../src/storage';
 import * as engine from '../../../src/tree';
+import { nudgeTask } from '../../support/nudgeTask';
 import { documentText } from '../../support/memoryStorage';
 import { topOf, under } from '../../support/checkedEdits';
 import { brokenInvariants } from '../../support/invariants';
@@ -55,7 +56,7 @@ describe.each([
 ])('%s', (_shape, depthOf) => {
   const records = recordsWith(depthOf);
   const outline = Array.from({ length: SIZE }, (_, index) => ({ title: 'New', depth: depthOf(index) }));
-  const indent = engine.nudgeTask('Root', 'indent');
+  const indent = nudgeTask('Root', 'indent');
   const complete = engine.completeTask('Root');
 
   test.each([
@@ -75,11 +76,11 @@ describe.each([
       { last: { done: false, dueDate: '2026-03-02' } },
     ],
     ['catch up', [indent, engine.catchUpTask('Daily')], { last: { dueDate: '2026-03-03' }, top: 'Daily' }],
-    ['outdent', [engine.nudgeTask('T1', 'outdent')], { topLevel: ['Daily', 'Root', 'T1'] }],
-    ['up', [engine.nudgeTask('Root', 'up')], { topLevel: ['Root', 'Daily'] }],
+    ['outdent', [nudgeTask('T1', 'outdent')], { topLevel: ['Daily', 'Root', 'T1'] }],
+    ['up', [nudgeTask('Root', 'up')], { topLevel: ['Root', 'Daily'] }],
     [
       'drop, then down',
-      [engine.moveTask(LAST, under('Root', 'T1')), engine.nudgeTask(LAST, 'down')],
+      [engine.moveTask(LAST, under('Root', 'T1')), nudgeTask(LAST, 'down')],
       { second: LAST },
     ],
     ['move to a list', [engine.moveTask('Root', topOf('Work'))], { last: { listId: 'Work' }, rows: 1 }],

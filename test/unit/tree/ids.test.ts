@@ -1,4 +1,5 @@
 import * as edits from '../../../src/tree';
+import { nudgeTask } from '../../support/nudgeTask';
 import { checkedTree, given, topOf, under } from '../../support/checkedEdits';
 import { recordsFrom } from '../../support/plans';
 
@@ -12,7 +13,7 @@ test.each(
     'reopen a task': edits.reopenTask('X'),
     'catch up a task': edits.catchUpTask('X'),
     'delete a task': edits.deleteTask('X'),
-    'nudge a task': edits.nudgeTask('X', 'up'),
+    'nudge a task': nudgeTask('X', 'up'),
     'move a task': edits.moveTask('X', under('A')),
     'move under a task': edits.moveTask('A', under('X')),
     'move before a task': edits.moveTask('A', topOf('Work', 'X')),
@@ -27,7 +28,7 @@ test.each(
 
 test.each(['__proto__', 'constructor', 'toString', '0', 'null'])('%s is an id like any other', (id) => {
   const { edit, plan } = checkedTree(recordsFrom({ [id]: `${id}\nB`, Work: '' }));
-  edit(edits.nudgeTask('B', 'indent'));
+  edit(nudgeTask('B', 'indent'));
   edit(edits.completeTask(id));
   edit(edits.moveTask(id, topOf('Work')));
   edit(edits.deleteList(id));

@@ -1,4 +1,5 @@
-import { applyChange, buildTree, isRefusal, moveProblem, moveTask, nudgeTask } from '../../../src/tree';
+import { applyChange, buildTree, isRefusal, moveProblem, moveTask } from '../../../src/tree';
+import { nudgeTask } from '../../support/nudgeTask';
 import { expectSame, given, NO_CHANGE, topOf, under } from '../../support/checkedEdits';
 import { generateRecords } from '../../support/generateRecords';
 import { brokenInvariants } from '../../support/invariants';

@@ -1,24 +1,20 @@
 import { wallClockOf } from '@/calendar';
-import { Sketch, SKETCH_ROWS, Txt } from '@/components';
+import { Sketch, sketchOf, tasksToSketch, Txt } from '@/components';
 import { formatDay, formatTime, t } from '@/i18n';
 import { useToday } from '@/state';
 import { makeStyles, radius, space, useTheme, withAlpha } from '@/theme';
-import { listsInOrder, visibleRows, type ListNode } from '@/tree';
+import { listsInOrder, type ListNode } from '@/tree';
 import { View } from 'react-native';
 import type { Backup } from '../file/format';
 import { describeSize } from '../phrases';
 
 const LISTS_SHOWN = 3;
-const LONG_TITLE = 24;
 
-function ListTile({ node: { list, children } }: { node: ListNode }) {
+function ListTile({ node }: { node: ListNode }) {
+  const { list } = node;
   const styles = useStyles();
   const color = useTheme().shade(list.color);
-  const rows = visibleRows(children, undefined, SKETCH_ROWS).map(({ depth, node: { task } }) => ({
-    depth,
-    done: task.done,
-    length: Math.min(task.title.length / LONG_TITLE, 1),
-  }));
+  const rows = sketchOf(tasksToSketch(node));
   return (
     <View style={styles.tile}>
       <View style={[styles.art, { backgroundColor: withAlpha(color, 0.17) }]}>

@@ -1,8 +1,8 @@
-import { Confirmation, Group, Icon, OptionRow, sheet, SheetPage, useSheet } from '@/components';
+import { Confirmation, Group, Icon, OptionRow, sheet, SheetPage, useSteadyWhileClosing } from '@/components';
 import { t } from '@/i18n';
-import { useTaskStore } from '@/state';
+import { useTaskStore, useTree } from '@/state';
 import { countProblem, LIMITS, type Tree } from '@/tree';
-import { useEffect, useState } from 'react';
+import { useMemo } from 'react';
 import type { Backup } from '../file/format';
 import { describeSize } from '../phrases';
 import { countCopies, mergeWith } from '../restore/merge';
@@ -19,13 +19,8 @@ const compare = (tree: Tree, backup: Backup) => ({
 
 /** Follows an Undo tapped above the sheet, but not the import itself, which lands as the sheet slides away. */
 function useComparison(backup: Backup) {
-  const store = useTaskStore();
-  const open = useSheet((state) => state.open);
-  const [comparison, setComparison] = useState(() => compare(store.getState().tree, backup));
-  useEffect(() => {
-    if (open) return store.onTreeChange(({ tree }) => setComparison(compare(tree, backup)));
-  }, [store, backup, open]);
-  return comparison;
+  const tree = useTree();
+  return useSteadyWhileClosing(useMemo(() => compare(tree, backup), [tree, backup]));
 }
 
 function ReplaceConfirmation({ backup }: { backup: Backup }) {

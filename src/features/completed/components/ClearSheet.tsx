@@ -1,8 +1,8 @@
-import { CheckMark, Confirmation, Touchable, Txt } from '@/components';
+import { CheckMark, Confirmation, Touchable, Txt, useSteadyWhileClosing } from '@/components';
 import { t } from '@/i18n';
-import { useTaskStore } from '@/state';
+import { useTaskStore, useTree } from '@/state';
 import { makeStyles, radius, space, useTheme } from '@/theme';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { clearFinished, countFinished } from '../finished';
 
 export function ClearSheet() {
@@ -10,11 +10,10 @@ export function ClearSheet() {
   const store = useTaskStore();
   const { colors } = useTheme();
   const [withSteps, setWithSteps] = useState(false);
-  // Counted once, so that the question still reads the same as the sheet slides away.
-  const [{ oneOff, all }] = useState(() => {
-    const { tree } = store.getState();
-    return { oneOff: countFinished(tree, false), all: countFinished(tree, true) };
-  });
+  const tree = useTree();
+  const { oneOff, all } = useSteadyWhileClosing(
+    useMemo(() => ({ oneOff: countFinished(tree, false), all: countFinished(tree, true) }), [tree]),
+  );
   const { finished, paused } = withSteps ? all : oneOff;
   const steps = all.finished - oneOff.finished;
   const sentences = [

@@ -1,27 +1,26 @@
-import { GlyphButton, Icon, sheet, Sketch, SKETCH_ROWS, Touchable, Txt, type SketchRow } from '@/components';
+import {
+  GlyphButton,
+  Icon,
+  sheet,
+  Sketch,
+  sketchOf,
+  tasksToSketch,
+  Touchable,
+  Txt,
+  type SketchRow,
+} from '@/components';
 import { t } from '@/i18n';
 import { useList, useTaskState } from '@/state';
 import { makeStyles, radius, space, TOUCH_TARGET, useTheme, withAlpha } from '@/theme';
-import { visibleRows, type Id } from '@/tree';
+import type { Id } from '@/tree';
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { ListSheet } from './ListSheet';
 
-const LONG_TITLE = 24;
-
-/** The list's own first rows. */
+/** The list's own first rows. The card is drawn again only when one of those tasks changes. */
 function useSketchOf(id: Id): SketchRow[] {
-  const tasks = useTaskState(({ tree, shape }) =>
-    visibleRows(tree.lists.get(id)?.children ?? [], shape.collapsed, SKETCH_ROWS).map((row) => row.node.task),
-  );
-  return useMemo(() => {
-    const depths = new Map<Id | null, number>();
-    return tasks.map((task) => {
-      const depth = (depths.get(task.parentId) ?? -1) + 1;
-      depths.set(task.id, depth);
-      return { depth, done: task.done, length: Math.min(task.title.length / LONG_TITLE, 1) };
-    });
-  }, [tasks]);
+  const tasks = useTaskState(({ tree, shape }) => tasksToSketch(tree.lists.get(id), shape.collapsed));
+  return useMemo(() => sketchOf(tasks), [tasks]);
 }
 
 export const ListCard = memo(function ListCard({ id, onOpen }: { id: Id; onOpen: (id: Id) => void }) {

@@ -1,19 +1,19 @@
 import { Field, Hint, SectionLabel } from '@/components';
-import { explain, t } from '@/i18n';
+import { t } from '@/i18n';
 import { useTheme } from '@/theme';
-import type { ListDraft, Refusal } from '@/tree';
+import type { ListDraft } from '@/tree';
 import { StyleSheet } from 'react-native';
 import { HuePicker } from './HuePicker';
 
 interface Props extends ListDraft {
-  problem: Refusal | null;
+  hint: string | null;
   autoFocus?: boolean;
   onName: (name: string) => void;
   onColor: (color: string) => void;
   onSubmit: () => void;
 }
 
-export function ListFields({ name, color, problem, autoFocus, onName, onColor, onSubmit }: Props) {
+export function ListFields({ name, color, hint, autoFocus, onName, onColor, onSubmit }: Props) {
   const { shade } = useTheme();
   return (
     <>
@@ -28,11 +28,11 @@ export function ListFields({ name, color, problem, autoFocus, onName, onColor, o
         onChangeText={onName}
         onSubmit={onSubmit}
         enterKeyHint="done"
-        invalid={problem !== null}
+        invalid={hint !== null}
         color={shade(color)}
         maxHeight={92}
       />
-      {problem && <Hint>{explain(problem)}</Hint>}
+      {hint !== null && <Hint>{hint}</Hint>}
       <SectionLabel title={t('lists.colour')} />
       <HuePicker color={color} onPick={onColor} />
     </>

@@ -2,7 +2,7 @@ import { haptics, LIST_END_SPACE, Rise, SectionLabel } from '@/components';
 import { t } from '@/i18n';
 import { useTaskStore } from '@/state';
 import { GUTTER, space } from '@/theme';
-import { moveList, type Id } from '@/tree';
+import type { Id } from '@/tree';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,6 +11,7 @@ import Sortable, {
   type SortableGridDragEndParams,
   type SortableGridRenderItem,
 } from 'react-native-sortables';
+import { reorderList } from '../reorder';
 import { ListCard } from './ListCard';
 
 // The grid files its items in plain objects, where an imported id such as `__proto__` would be lost.
@@ -47,9 +48,7 @@ export function ListGrid({ ids, children }: { ids: Id[]; children: ReactNode }) 
 
   const drop = ({ data, toIndex }: SortableGridDragEndParams<Id>) => {
     setTimeout(() => (dragging.current = false));
-    store.commit(moveList(data[toIndex]!, toIndex), {
-      undo: ({ lists }) => t('lists.moved', { name: lists[0]?.after?.name }),
-    });
+    reorderList(store, data[toIndex]!, toIndex);
   };
 
   return (

@@ -1,18 +1,10 @@
 import { Button, Confirmation, Disc, SectionLabel, sheet, SheetPage } from '@/components';
+import { useSheetText } from '@/features/task';
 import { t } from '@/i18n';
 import { useTaskStore, useTree } from '@/state';
-import {
-  deleteList,
-  editList,
-  listsInOrder,
-  moveList,
-  nameProblem,
-  oneLine,
-  type Id,
-  type TaskList,
-} from '@/tree';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { deleteList, editList, listsInOrder, nameProblem, oneLine, type Id, type TaskList } from '@/tree';
 import { StyleSheet, View } from 'react-native';
+import { reorderList } from '../reorder';
 import { ListFields } from './ListFields';
 
 interface Props {
@@ -25,12 +17,19 @@ interface Props {
 function ListEditor({ list, taskCount, index, listCount }: Props) {
   const store = useTaskStore();
   const { id, color } = list;
-  const [typed, setTyped] = useState(list.name);
-  const problem = nameProblem(oneLine(typed));
-  const name = problem ? list.name : oneLine(typed);
+  const { text, hint, change, save } = useSheetText({
+    key: `name/${id}`,
+    saved: list.name,
+    problemOf: (typed) => nameProblem(oneLine(typed)),
+    edit: (typed) => editList(id, { name: typed, color }),
+  });
+  const name = hint === null ? oneLine(text) : list.name;
 
-  const save = useEffectEvent(() => store.commit(editList(id, { name, color })));
-  useEffect(() => sheet.onLeavePage(() => save()), []);
+  const moveTo = (place: number) => {
+    // Saved afterwards, the name would end this move's Undo.
+    save();
+    reorderList(store, id, place);
+  };
 
   const askToDelete = () =>
     sheet.show(
@@ -46,21 +45,16 @@ function ListEditor({ list, taskCount, index, listCount }: Props) {
     <SheetPage
       title={t('lists.edit')}
       footer={
-        <Button
-          testID="list-save"
-          label={t('common.done')}
-          disabled={problem !== null}
-          onPress={sheet.close}
-        />
+        <Button testID="list-save" label={t('common.done')} disabled={hint !== null} onPress={sheet.close} />
       }
     >
       <ListFields
-        name={typed}
+        name={text}
         color={color}
-        problem={problem}
-        onName={setTyped}
+        hint={hint}
+        onName={change}
         onColor={(picked) => store.commit(editList(id, { name, color: picked }))}
-        onSubmit={() => problem ?? sheet.close()}
+        onSubmit={() => hint ?? sheet.close()}
       />
       <SectionLabel title={t('lists.position', { position: index + 1, total: listCount })} />
       <View style={styles.discs}>
@@ -68,13 +62,13 @@ function ListEditor({ list, taskCount, index, listCount }: Props) {
           icon="arrow-up"
           label={t('lists.earlier')}
           disabled={index === 0}
-          onPress={() => store.commit(moveList(id, index - 1))}
+          onPress={() => moveTo(index - 1)}
         />
         <Disc
           icon="arrow-down"
           label={t('lists.later')}
           disabled={index === listCount - 1}
-          onPress={() => store.commit(moveList(id, index + 1))}
+          onPress={() => moveTo(index + 1)}
         />
         <Disc
           testID="list-delete"

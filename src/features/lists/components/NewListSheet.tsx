@@ -1,5 +1,5 @@
 import { Button, sheet, SheetPage } from '@/components';
-import { t } from '@/i18n';
+import { explain, t } from '@/i18n';
 import { useDraft, useTaskStore } from '@/state';
 import { HUES } from '@/theme';
 import { addList, isRefusal, nameProblem, oneLine, type Tree } from '@/tree';
@@ -40,7 +40,7 @@ export function NewListSheet() {
         autoFocus
         name={name}
         color={color}
-        problem={tried || problem?.refused === 'longName' ? problem : null}
+        hint={problem && (tried || problem.refused === 'longName') ? explain(problem) : null}
         onName={setName}
         onColor={setColor}
         onSubmit={create}

@@ -1,12 +1,10 @@
 import type { LooseRepeat } from '@/calendar';
 import { Icon, SectionLabel, SheetPage, Txt } from '@/components';
-import { formatWeekday, t } from '@/i18n';
+import { firstWeekday, formatWeekday, t } from '@/i18n';
 import { makeStyles, space } from '@/theme';
 import type { Id } from '@/tree';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { weekFrom } from '../days';
-import { firstWeekday } from '../deviceCalendar';
 import { Choice, ChoiceRow } from '../pickers/Choice';
 import {
   rhythmOf,
@@ -25,13 +23,11 @@ import { PageButtons } from './PageButtons';
 export function RepeatPage({ id }: { id: Id }) {
   const styles = useStyles();
   const schedule = useSchedule(id);
-  const [cameUndated] = useState(!schedule?.task.dueDate);
   if (!schedule) return null;
-  const { task, rule, color, today, change } = schedule;
+  const { task, rule, cameUndated, color, today, change } = schedule;
 
-  // A reminder that was set before there was a date stays where it is.
   const choose = (repeat: LooseRepeat | null) =>
-    change(cameUndated ? { ...startingFrom(today, repeat), reminderAt: task.reminderAt } : { repeat });
+    change(cameUndated ? startingFrom(today, repeat) : { repeat });
 
   const rhythmCell = (rhythm: Rhythm) => (
     <Choice

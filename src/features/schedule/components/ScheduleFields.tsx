@@ -4,6 +4,7 @@ import { ReminderNotice } from '@/features/reminders';
 import { describeRepeat, formatDue, t } from '@/i18n';
 import { makeStyles, space } from '@/theme';
 import type { Id } from '@/tree';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { nextWeek } from '../days';
 import { describeReminder } from '../reminderPhrases';
@@ -15,7 +16,7 @@ import { ReminderPage } from './ReminderPage';
 import { RepeatPage } from './RepeatPage';
 
 /** The task sheet's Due, Reminder and Repeat rows. */
-export function ScheduleFields({ id }: { id: Id }) {
+export const ScheduleFields = memo(function ScheduleFields({ id }: { id: Id }) {
   const styles = useStyles();
   const schedule = useSchedule(id);
   if (!schedule) return null;
@@ -78,7 +79,7 @@ export function ScheduleFields({ id }: { id: Id }) {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   fields: { marginTop: space.md, borderTopWidth: 1, borderColor: colors.edge },

@@ -1,11 +1,10 @@
 import { partsOf, type Day } from '@/calendar';
 import { Icon, Touchable, Txt } from '@/components';
-import { t } from '@/i18n';
+import { formatMonth, t } from '@/i18n';
 import { TOUCH_TARGET } from '@/theme';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { monthOf } from '../days';
-import { formatMonth } from '../deviceCalendar';
 import { DayGrid } from './DayGrid';
 import { MonthGrid } from './MonthGrid';
 import { PickerBar } from './PickerBar';

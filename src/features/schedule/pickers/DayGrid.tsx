@@ -1,10 +1,9 @@
 import { partsOf, type Day } from '@/calendar';
 import { Txt } from '@/components';
-import { formatDay, formatWeekday, t } from '@/i18n';
+import { firstWeekday, formatMonth, formatDay, formatWeekday, t } from '@/i18n';
 import { space, TOUCH_TARGET } from '@/theme';
 import { StyleSheet, View } from 'react-native';
 import { monthOf, weekFrom, weeksOf } from '../days';
-import { firstWeekday, formatMonth } from '../deviceCalendar';
 import { Choice, ChoiceRow, LARGEST_TEXT } from './Choice';
 
 interface Props {

@@ -1,7 +1,7 @@
 import { dayInMonth, type Day } from '@/calendar';
 import { StyleSheet, View } from 'react-native';
 import { monthOf, range } from '../days';
-import { formatMonth } from '../deviceCalendar';
+import { formatMonth } from '@/i18n';
 import { Choice, ChoiceRow } from './Choice';
 
 interface Props {

@@ -44,7 +44,7 @@ const LiveCard = memo(function LiveCard({ id, slotsFor, onOpen, ...props }: RowP
       {...summary}
       {...slotsFor(summary.task)}
       {...props}
-      onToggle={() => toggleTask(store, id, { leavesView: true })}
+      onToggle={() => toggleTask(store, id, { offerUndo: true })}
       onOpen={() => onOpen(summary.task)}
     />
   );

@@ -1,38 +1,39 @@
-import { Checkbox, Field, GrowingInput, Hint, Path, Progress, SheetPage, useSheet } from '@/components';
+import {
+  Checkbox,
+  Field,
+  GrowingInput,
+  Hint,
+  Path,
+  Progress,
+  SheetPage,
+  useJustReturned,
+} from '@/components';
 import { ScheduleFields } from '@/features/schedule';
 import { t } from '@/i18n';
 import { useTaskStore } from '@/state';
 import { space, textStyles, useTheme } from '@/theme';
-import type { Id } from '@/tree';
-import { useEffect, useState } from 'react';
+import { notesProblem, oneLine, rewriteTask, titleProblem, type Id } from '@/tree';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { toggleTask } from '../actions';
 import { useTaskSummary, type TaskSummary } from '../useTaskSummary';
-import { useTaskText } from '../useTaskText';
+import { useSheetText } from '../useSheetText';
 import { TaskDiscs } from './TaskDiscs';
-
-const DOUBLE_TAP_MS = 400;
-
-let lastPageKey: number | undefined;
-
-/** True for a moment after a page goes back to this one. Its Done button lies right over Delete. */
-function useJustReturned(): boolean {
-  const pageKey = useSheet(({ pages }) => pages[0]?.key);
-  const [justReturned, setJustReturned] = useState(pageKey === lastPageKey);
-  useEffect(() => {
-    lastPageKey = pageKey;
-    if (!justReturned) return;
-    const timer = setTimeout(() => setJustReturned(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [pageKey, justReturned]);
-  return justReturned;
-}
 
 function TaskForm({ task, list, trail, doneChildren, childCount }: TaskSummary) {
   const store = useTaskStore();
   const color = useTheme().shade(list.color);
-  const title = useTaskText(task, 'title');
-  const notes = useTaskText(task, 'notes');
+  const title = useSheetText({
+    key: `title/${task.id}`,
+    saved: task.title,
+    problemOf: (text) => titleProblem(oneLine(text)),
+    edit: (text) => rewriteTask(task.id, { title: text }),
+  });
+  const notes = useSheetText({
+    key: `notes/${task.id}`,
+    saved: task.notes,
+    problemOf: notesProblem,
+    edit: (text) => rewriteTask(task.id, { notes: text }),
+  });
   const justReturned = useJustReturned();
   const progress = { doneChildren, childCount, color };
 
@@ -40,7 +41,7 @@ function TaskForm({ task, list, trail, doneChildren, childCount }: TaskSummary) 
     // Saved afterwards, the text would end this tick's Undo.
     title.save();
     notes.save();
-    toggleTask(store, task.id);
+    toggleTask(store, task.id, { offerUndo: true });
   };
 
   return (
