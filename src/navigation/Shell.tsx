@@ -1,4 +1,4 @@
-import { SheetHost } from '@/components';
+import { DoubleTapGuard, ignoreSecondTap, SheetHost } from '@/components';
 import { ReminderTaps } from '@/features/reminders';
 import { COLUMN_WIDTH, makeStyles, useTheme } from '@/theme';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
@@ -20,16 +20,21 @@ export function Shell({ children }: { children: ReactNode }) {
   }, [scheme, colors]);
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }} onReady={() => setNavigable(true)}>
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onStateChange={ignoreSecondTap}
+      onReady={() => setNavigable(true)}
+    >
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       {/* Edge-to-edge Android does not resize for the keyboard. The offset gives back the home bar's space, which it covers. */}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.window}>
-        <View style={styles.fill}>
+        <DoubleTapGuard>
           <SheetHost>
             <View style={styles.column}>{children}</View>
           </SheetHost>
           <Messages />
-        </View>
+        </DoubleTapGuard>
       </KeyboardAvoidingView>
       {navigable && <ReminderTaps />}
     </NavigationContainer>
@@ -41,6 +46,5 @@ const CLIPPED = (Platform.OS === 'web' ? 'clip' : 'hidden') as 'hidden';
 
 const useStyles = makeStyles((colors) => ({
   window: { flex: 1, backgroundColor: colors.canvas, overflow: CLIPPED },
-  fill: { flex: 1 },
   column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: COLUMN_WIDTH },
 }));

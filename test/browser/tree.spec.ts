@@ -98,3 +98,20 @@ test('the gesture hint shows once', async ({ app, page }) => {
   await app.expectPlan('A', 'B');
   await expect(app.id('gesture-hint')).toHaveCount(0);
 });
+
+test('a new last row ends up clear of the snackbar, and Focus from there starts at the top', async ({
+  app,
+  page,
+}) => {
+  await app.startInList(numbered(60));
+  await app.add('New');
+  const clearance = async () => {
+    const [list, row] = await Promise.all([app.id('outline').boundingBox(), app.row('New').boundingBox()]);
+    return list.y + list.height - row.y - row.height;
+  };
+  await expect.poll(clearance).toBeGreaterThan(70);
+  await app.openTask('New');
+  await app.id('task-focus').tap();
+  await expect(app.text('No tasks yet')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'New' })).toHaveCount(1);
+});

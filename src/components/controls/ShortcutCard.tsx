@@ -44,6 +44,6 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.edge,
     backgroundColor: colors.panel,
   },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 6, marginRight: -10 },
   title: { flexShrink: 1 },
 }));

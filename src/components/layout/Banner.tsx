@@ -1,6 +1,6 @@
 import { COLUMN_WIDTH, motion, useTheme } from '@/theme';
 import { memo, useId } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Defs, LinearGradient, Path, Stop, Svg } from 'react-native-svg';
@@ -33,6 +33,7 @@ const DOTS = dotPath();
 export const Banner = memo(function Banner({ color, scrolled }: { color: string; scrolled: boolean }) {
   const { still } = useTheme();
   const id = useId();
+  const inset = useWindowDimensions().width > COLUMN_WIDTH;
   const height = HEIGHT + useSafeAreaInsets().top;
   return (
     <Animated.View
@@ -47,7 +48,7 @@ export const Banner = memo(function Banner({ color, scrolled }: { color: string;
         },
       ]}
     >
-      <View style={[styles.glow, { top: -height, height: 2 * height }]}>
+      <View style={[styles.glow, inset && styles.insetGlow, { top: -height, height: 2 * height }]}>
         <Glow color={color} opacity={0.3} />
       </View>
       <Svg width={COLUMN_WIDTH} height={height}>
@@ -66,4 +67,6 @@ export const Banner = memo(function Banner({ color, scrolled }: { color: string;
 const styles = StyleSheet.create({
   banner: { position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden', pointerEvents: 'none' },
   glow: { position: 'absolute', left: '5%', width: '135%' },
+  // Fades out before the column ends, where there is no screen edge to run off.
+  insetGlow: { left: 0, width: '100%' },
 });

@@ -1,5 +1,5 @@
 import { space } from '@/theme';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Rise } from '../Rise';
 import { Sketch, SKETCHES, type SketchRow } from '../tree/Sketch';
@@ -15,23 +15,35 @@ interface Props {
   children?: ReactNode;
 }
 
-export const EmptyState = ({ title, message, color, sketch = SKETCHES.underWay, children }: Props) => (
-  <ScrollView contentContainerStyle={styles.scroll} keyboardShouldPersistTaps="handled">
-    <Rise style={styles.block}>
-      <View aria-hidden style={styles.art}>
-        <Glow color={color} opacity={0.2} />
-        <Sketch rows={sketch} color={color} width={190} />
-      </View>
-      <Txt variant="heading" role="heading" aria-level={2} style={styles.text}>
-        {title}
-      </Txt>
-      <Txt tone="inkSoft" style={styles.text}>
-        {message}
-      </Txt>
-      {children !== undefined && <View style={styles.actions}>{children}</View>}
-    </Rise>
-  </ScrollView>
-);
+/** With less height than this, as above a keyboard, the words come before the drawing. */
+const ROOM_FOR_ART = 380;
+
+export function EmptyState({ title, message, color, sketch = SKETCHES.underWay, children }: Props) {
+  const [roomy, setRoomy] = useState(true);
+  return (
+    <ScrollView
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setRoomy(layout.height >= ROOM_FOR_ART)}
+      contentContainerStyle={styles.scroll}
+      keyboardShouldPersistTaps="handled"
+    >
+      <Rise style={styles.block}>
+        {roomy && (
+          <View aria-hidden style={styles.art}>
+            <Glow color={color} opacity={0.2} />
+            <Sketch rows={sketch} color={color} width={190} />
+          </View>
+        )}
+        <Txt variant="heading" role="heading" aria-level={2} style={styles.text}>
+          {title}
+        </Txt>
+        <Txt tone="inkSoft" style={styles.text}>
+          {message}
+        </Txt>
+        {children !== undefined && <View style={styles.actions}>{children}</View>}
+      </Rise>
+    </ScrollView>
+  );
+}
 
 const styles = StyleSheet.create({
   scroll: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 32, paddingBottom: 56 },

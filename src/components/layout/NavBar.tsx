@@ -1,7 +1,7 @@
 import { t } from '@/i18n';
 import { GUTTER, makeStyles, motion, space, TOUCH_TARGET } from '@/theme';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { GlyphButton } from '../controls/GlyphButton';
 import { Rise } from '../Rise';
@@ -14,18 +14,15 @@ const LARGE_TITLE_GONE_AT = 34;
  * Change `listKey` when that list is replaced, since the new one starts at its top.
  */
 export function useScrolledPastTitle(listKey: unknown) {
-  const [scrolled, setScrolled] = useState(false);
-  const [watched, setWatched] = useState(listKey);
-  if (watched !== listKey) {
-    setWatched(listKey);
-    setScrolled(false);
-  }
+  // A key that comes back is still a new list.
+  const list = useMemo(() => ({ listKey }), [listKey]);
+  const [scrolledList, setScrolledList] = useState<object | null>(null);
   const onScroll = useCallback(
     (event: NativeSyntheticEvent<NativeScrollEvent>) =>
-      setScrolled(event.nativeEvent.contentOffset.y > LARGE_TITLE_GONE_AT),
-    [],
+      setScrolledList(event.nativeEvent.contentOffset.y > LARGE_TITLE_GONE_AT ? list : null),
+    [list],
   );
-  return [scrolled, onScroll] as const;
+  return [scrolledList === list, onScroll] as const;
 }
 
 interface Props {

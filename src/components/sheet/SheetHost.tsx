@@ -7,6 +7,7 @@ import Modal from 'react-native-modal';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { ignoreSecondTap } from '../DoubleTapGuard';
 import { sheet, useSheet } from './sheet';
 import { useSheetFocus } from './useSheetFocus';
 
@@ -82,6 +83,7 @@ export function SheetHost({ children }: { children: ReactNode }) {
     const timer = setTimeout(() => useSheet.setState({ pages: [] }), duration);
     return () => clearTimeout(timer);
   }, [open, duration]);
+  useEffect(() => sheet.onPageChange(ignoreSecondTap), []);
   useEffect(() => () => useSheet.setState(useSheet.getInitialState()), []);
 
   return (

@@ -33,6 +33,7 @@ export const sheet = {
     useSheet.setState({ open: false });
   },
 
-  /** Called as the sheet closes or changes page, before the rest of the action that made it do so. */
-  onLeavePage: (listener: () => void): (() => void) => useSheet.subscribe(listener),
+  /** Called as the sheet opens, closes or changes page, before the rest of the action that made it do so. */
+  onPageChange: (listener: () => void): (() => void) =>
+    useSheet.subscribe((state, previous) => (state.open || previous.open) && listener()),
 };

@@ -54,6 +54,7 @@ export const Sketch = memo(function Sketch({ rows, color, width }: Props) {
       width={width}
       height={(width * HEIGHT) / WIDTH}
       viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+      style={{ maxWidth: '90%' }}
       fill="none"
       stroke={color}
       strokeWidth={1.8}

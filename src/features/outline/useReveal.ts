@@ -8,6 +8,9 @@ import { boxOf } from './reshape/rowBoxes';
 
 export const SPOTLIGHT_MS = 1400;
 
+/** Rows this close to the screen have been measured already. */
+const NEARBY = 250;
+
 /** A request to show a task. A new object asks again. */
 export interface Sought {
   readonly id: Id;
@@ -28,13 +31,25 @@ export function useSought(asked: Sought | undefined): { sought: Sought | null; f
   return { sought, found: useCallback(() => setSought(null), []) };
 }
 
-function scrollIntoView(list: FlashListRef<Row>, index: number, still: boolean): void {
+/** The least scrolling that shows a row clear of the snackbar. */
+function distanceTo(list: FlashListRef<Row>, index: number): number {
   const box = boxOf(list, index);
+  if (!box) return 0;
   const top = list.getAbsoluteLastScrollOffset();
-  const { height } = list.getWindowSize();
-  if (!box || (box.top >= top && box.bottom <= top + height - LIST_END_SPACE)) return;
-  const near = Math.abs(box.top - top) < 2 * height;
-  void list.scrollToIndex({ index, viewPosition: 0.5, animated: near && !still });
+  const bottom = top + list.getWindowSize().height - LIST_END_SPACE;
+  return Math.min(box.top - top, Math.max(box.bottom - bottom, 0));
+}
+
+async function scrollIntoView(list: FlashListRef<Row>, index: number, animated: boolean): Promise<void> {
+  // Only this measures the rows on a long way, but it stops short of the space after the last one.
+  if (Math.abs(distanceTo(list, index)) > NEARBY) await list.scrollToIndex({ index, viewPosition: 0.5 });
+  const distance = distanceTo(list, index);
+  if (distance === 0 || Math.abs(distance) > NEARBY) return;
+  list.scrollToOffset({
+    offset: list.getAbsoluteLastScrollOffset() + distance,
+    skipFirstItemOffset: true,
+    animated,
+  });
 }
 
 interface RevealOptions {
@@ -71,7 +86,7 @@ export function useReveal(
     if (!sought || !loaded) return;
     if (list.current && index >= 0 && scrolledTo.current !== sought) {
       scrolledTo.current = sought;
-      scrollIntoView(list.current, index, still);
+      void scrollIntoView(list.current, index, !still);
     }
     const timer = setTimeout(found, SPOTLIGHT_MS);
     return () => clearTimeout(timer);

@@ -1,5 +1,5 @@
 import { dayOf } from '@/calendar';
-import { haptics, toast } from '@/components';
+import { haptics, ignoreSecondTap, toast } from '@/components';
 import { excerpt, explain, formatDay, t } from '@/i18n';
 import type { TaskStore } from '@/state';
 import {
@@ -39,6 +39,8 @@ export function toggleTask(store: TaskStore, id: Id, { offerUndo = false } = {})
   const offered = offerUndo || (!done && node.children.length > 0);
   store.commit(done ? reopenTask(id) : completeTask(id), { undo: (change) => describeTick(change, offered) });
   if (!done) haptics.tap();
+  // A second tick would take the place of this one's Undo.
+  if (store.getState().offer) ignoreSecondTap();
 }
 
 function describeMove(tree: Tree, task: Task, slot: Slot): string {

@@ -45,7 +45,7 @@ export function useSheetText({ key, saved, problemOf, edit }: SheetText) {
   });
 
   useEffect(() => {
-    const stopListening = sheet.onLeavePage(() => leave());
+    const stopListening = sheet.onPageChange(() => leave());
     const foreground = AppState.addEventListener('change', () => saveToDisk());
     return () => {
       stopListening();

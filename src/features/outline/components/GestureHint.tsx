@@ -3,8 +3,8 @@ import { t } from '@/i18n';
 import { useRecord } from '@/state';
 import type { SmallRecord } from '@/storage';
 import { makeStyles, radius, space, TOUCH_TARGET } from '@/theme';
-import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { Keyboard, View } from 'react-native';
 import * as v from 'valibot';
 
 export const HINTS_SHOWN: SmallRecord<{ gestures: boolean }> = {
@@ -18,11 +18,22 @@ const TIPS = [
   ['move', 'outline.hint.drag'],
 ] as const;
 
+function watchKeyboard(onChange: () => void): () => void {
+  const watches = [
+    Keyboard.addListener('keyboardDidShow', onChange),
+    Keyboard.addListener('keyboardDidHide', onChange),
+  ];
+  return () => watches.forEach((watch) => watch.remove());
+}
+
 /** Teaches the two gestures, the first time a list has enough tasks to use them on. */
 export function GestureHint({ color }: { color: string }) {
   const styles = useStyles();
   const [shown, markShown] = useRecord(HINTS_SHOWN);
-  const [visible, setVisible] = useState(!shown.gestures);
+  const [wanted, setWanted] = useState(!shown.gestures);
+  // Above a keyboard it would leave no room for the tasks that it speaks of.
+  const typing = useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
+  const visible = wanted && !typing;
   useEffect(() => {
     if (visible) markShown({ gestures: true });
   }, [visible, markShown]);
@@ -40,7 +51,7 @@ export function GestureHint({ color }: { color: string }) {
           </View>
         ))}
       </View>
-      <Touchable label={t('outline.hint.dismiss')} onPress={() => setVisible(false)} style={styles.dismiss}>
+      <Touchable label={t('outline.hint.dismiss')} onPress={() => setWanted(false)} style={styles.dismiss}>
         <Txt variant="captionStrong" color={color}>
           {t('outline.hint.dismiss')}
         </Txt>

@@ -41,7 +41,7 @@ export function TaskDiscs({ task }: { task: Task }) {
         testID="task-add-under"
         icon="return-down-forward"
         label={t('task.addSubTask')}
-        onPress={() => showInList({ addUnder: { id } })}
+        onPress={() => showInList({ addUnder: { id }, reveal: { id } })}
       />
       <Disc
         testID="task-move"

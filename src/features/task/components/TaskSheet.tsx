@@ -1,13 +1,4 @@
-import {
-  Checkbox,
-  Field,
-  GrowingInput,
-  Hint,
-  Path,
-  Progress,
-  SheetPage,
-  useJustReturned,
-} from '@/components';
+import { Checkbox, Field, GrowingInput, Hint, Path, Progress, SheetPage } from '@/components';
 import { ScheduleFields } from '@/features/schedule';
 import { t } from '@/i18n';
 import { useTaskStore } from '@/state';
@@ -34,7 +25,6 @@ function TaskForm({ task, list, trail, doneChildren, childCount }: TaskSummary) 
     problemOf: notesProblem,
     edit: (text) => rewriteTask(task.id, { notes: text }),
   });
-  const justReturned = useJustReturned();
   const progress = { doneChildren, childCount, color };
 
   const toggle = () => {
@@ -82,9 +72,7 @@ function TaskForm({ task, list, trail, doneChildren, childCount }: TaskSummary) 
       />
       {notes.hint !== null && <Hint>{notes.hint}</Hint>}
       <ScheduleFields id={task.id} />
-      <View style={justReturned && styles.untouchable}>
-        <TaskDiscs task={task} />
-      </View>
+      <TaskDiscs task={task} />
     </SheetPage>
   );
 }
@@ -96,7 +84,6 @@ export function TaskSheet({ id }: { id: Id }) {
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', marginLeft: -11 },
-  untouchable: { pointerEvents: 'none' },
   fill: { flex: 1 },
   title: { ...textStyles.heading, paddingTop: 10, paddingBottom: 10 },
   progress: { paddingTop: 15, paddingLeft: space.sm },
