@@ -17,16 +17,19 @@ interface Props {
   children?: ReactNode;
 }
 
+let pagesDrawn = 0;
+
 export function SheetPage({ title, headless, tall, footer, children }: Props) {
   const nested = useSheet(({ pages }) => pages.length > 1);
   const { height } = useWindowDimensions();
 
   // A page whose task has gone draws nothing, and must not leave the sheet open and empty.
   useEffect(() => {
-    const showing = () => useSheet.getState().pages.at(-1);
-    const page = showing();
+    const { pages } = useSheet.getState();
+    pagesDrawn++;
     return () => {
-      if (showing() === page) sheet.close();
+      pagesDrawn--;
+      queueMicrotask(() => pagesDrawn === 0 && useSheet.getState().pages === pages && sheet.close());
     };
   }, []);
 

@@ -42,7 +42,8 @@ function distanceTo(list: FlashListRef<Row>, index: number): number {
 
 async function scrollIntoView(list: FlashListRef<Row>, index: number, animated: boolean): Promise<void> {
   // Only this measures the rows on a long way, but it stops short of the space after the last one.
-  if (Math.abs(distanceTo(list, index)) > NEARBY) await list.scrollToIndex({ index, viewPosition: 0.5 });
+  if (Math.abs(distanceTo(list, index)) > NEARBY)
+    await list.scrollToIndex({ index, viewPosition: 0.5, animated: false });
   const distance = distanceTo(list, index);
   if (distance === 0 || Math.abs(distance) > NEARBY) return;
   list.scrollToOffset({
