@@ -4,6 +4,7 @@ import { HINTS_SHOWN } from '@/features/outline';
 import { SETTINGS } from '@/features/settings';
 import { t } from '@/i18n';
 import { createTaskStore, type TaskStore } from '@/state';
+import { encodeAhead } from '@/storage';
 import { HUES, loadFonts } from '@/theme';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
@@ -16,6 +17,7 @@ async function start(store: TaskStore, { files }: Services, show: () => void): P
   await files.claim?.(() => void look.then(show));
   await Promise.all([look, store.load()]);
   show();
+  encodeAhead(store.getState().tree);
 }
 
 /** The store, once there is something to show: it has loaded, or is waiting for another tab to close. */

@@ -39,6 +39,15 @@ function runAt(all: readonly object[], start: number): Run {
   return run;
 }
 
+/** Encodes a loaded tree a little at a time, so that the first save costs no more than the rest. */
+export function encodeAhead(tree: Tree): void {
+  const { tasks } = recordsOf(tree);
+  const encodeFrom = (start: number) => {
+    if (start < tasks.length) setTimeout(() => encodeFrom(start + runAt(tasks, start).records.length));
+  };
+  encodeFrom(0);
+}
+
 /** The document as UTF-8. Only the neighbourhood of a changed record is encoded; the rest is copied. */
 export function encodeDocument(tree: Tree): Bytes {
   const records = recordsOf(tree);

@@ -4,6 +4,9 @@ import type { Ref } from 'react';
 /** Lets the last row scroll clear of a snackbar. */
 export const LIST_END_SPACE = 76;
 
+/** How far off screen rows are mounted. It is the phones' default; a browser's is twice this. */
+export const DRAW_DISTANCE = 250;
+
 const CONTENT = { paddingBottom: LIST_END_SPACE };
 // Left on, the list would chase its top row whenever that task moves.
 const FREE = { disabled: true };
@@ -11,6 +14,7 @@ const FREE = { disabled: true };
 export const VirtualList = <Item,>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) => (
   <FlashList
     keyboardShouldPersistTaps="handled"
+    drawDistance={DRAW_DISTANCE}
     maintainVisibleContentPosition={FREE}
     contentContainerStyle={CONTENT}
     {...props}

@@ -1,4 +1,4 @@
-import { LIST_END_SPACE } from '@/components';
+import { DRAW_DISTANCE, LIST_END_SPACE } from '@/components';
 import { useTaskState, useTaskStore } from '@/state';
 import { useTheme } from '@/theme';
 import { ancestorsOf, type Id, type Row } from '@/tree';
@@ -7,9 +7,6 @@ import { useCallback, useEffect, useMemo, useRef, useState, type RefObject } fro
 import { boxOf } from './reshape/rowBoxes';
 
 export const SPOTLIGHT_MS = 1400;
-
-/** Rows this close to the screen have been measured already. */
-const NEARBY = 250;
 
 /** A request to show a task. A new object asks again. */
 export interface Sought {
@@ -42,10 +39,10 @@ function distanceTo(list: FlashListRef<Row>, index: number): number {
 
 async function scrollIntoView(list: FlashListRef<Row>, index: number, animated: boolean): Promise<void> {
   // Only this measures the rows on a long way, but it stops short of the space after the last one.
-  if (Math.abs(distanceTo(list, index)) > NEARBY)
+  if (Math.abs(distanceTo(list, index)) > DRAW_DISTANCE)
     await list.scrollToIndex({ index, viewPosition: 0.5, animated: false });
   const distance = distanceTo(list, index);
-  if (distance === 0 || Math.abs(distance) > NEARBY) return;
+  if (distance === 0 || Math.abs(distance) > DRAW_DISTANCE) return;
   list.scrollToOffset({
     offset: list.getAbsoluteLastScrollOffset() + distance,
     skipFirstItemOffset: true,

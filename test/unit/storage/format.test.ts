@@ -1,4 +1,4 @@
-import { decodeDocument } from '../../../src/storage';
+import { decodeDocument, encodeAhead } from '../../../src/storage';
 import {
   applyChange,
   buildTree,
@@ -9,11 +9,11 @@ import {
   rewriteTask,
 } from '../../../src/tree';
 import frozen from '../../cases/document-v1.json';
-import { expectSame } from '../../support/checkedEdits';
+import { expectSame, given } from '../../support/checkedEdits';
 import { generateRecords, SHAPES } from '../../support/generateRecords';
 import { brokenInvariants } from '../../support/invariants';
 import { documentText, memoryFiles, memoryKeyValues } from '../../support/memoryStorage';
-import { NOW } from '../../support/plans';
+import { numbered, NOW } from '../../support/plans';
 import { seededRandom } from '../../support/random';
 import { foldsIn, planIn } from '../../support/storeChecks';
 import { startStore } from '../../support/testStore';
@@ -69,4 +69,15 @@ test.each(Object.keys(SHAPES))('the text of a large %s document never goes stale
       expectSame(decodeDocument(documentText(tree)), recordsOf(tree));
     }
   }
+});
+
+test('an edit made while a tree is being encoded ahead is in the next save', () => {
+  jest.useFakeTimers();
+  const { tree, edit } = given(numbered(400));
+  encodeAhead(tree);
+  jest.advanceTimersToNextTimer();
+  edit(deleteTask('Task 200'));
+  jest.runAllTimers();
+  jest.useRealTimers();
+  expectSame(decodeDocument(documentText(tree)), recordsOf(tree));
 });
