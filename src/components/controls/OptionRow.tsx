@@ -47,6 +47,6 @@ const useStyles = makeStyles(() => ({
   row: { minHeight: 50, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
   pressed: { opacity: 0.6 },
   text: { flexGrow: 1, paddingRight: space.xs },
-  wideText: { flex: 1 },
+  wideText: { flex: 1, minWidth: '52%' },
   value: { flexShrink: 1, fontSize: 13.5, textAlign: 'right' },
 }));

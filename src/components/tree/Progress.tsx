@@ -8,6 +8,9 @@ interface Props {
   testID?: string;
 }
 
+export const progressText = ({ doneChildren, childCount }: Omit<Props, 'color'>): string =>
+  childCount > 0 ? `${doneChildren}/${childCount}` : '';
+
 export const Progress = ({ doneChildren, childCount, color, testID = 'task-progress' }: Props) =>
   childCount > 0 && (
     <Txt
@@ -18,6 +21,6 @@ export const Progress = ({ doneChildren, childCount, color, testID = 'task-progr
       color={doneChildren === childCount ? color : undefined}
       maxFontSizeMultiplier={1.4}
     >
-      {`${doneChildren}/${childCount}`}
+      {progressText({ doneChildren, childCount })}
     </Txt>
   );

@@ -1,6 +1,6 @@
 import type { Day } from '@/calendar';
-import { formatDue } from '@/i18n';
-import type { Task } from '@/tree';
+import { excerpt, formatDue } from '@/i18n';
+import { oneLine, type Task } from '@/tree';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../Icon';
 import { Txt, type Tinted } from '../Txt';
@@ -10,6 +10,10 @@ const GLYPH = 13;
 
 export const hasBadges = (task: Task): boolean =>
   task.dueDate !== null || task.reminderAt !== null || task.notes !== '';
+
+/** The start of the notes, where no due date needs the room. */
+export const notesShown = ({ dueDate, notes }: Task): string =>
+  dueDate === null ? excerpt(oneLine(notes.slice(0, 200)), 60) : '';
 
 /** The due date, and an icon each for a repeat, a reminder and notes. */
 export function TaskBadges({ task, today, color }: { task: Task; today: Day; color: string }) {
@@ -22,18 +26,23 @@ export function TaskBadges({ task, today, color }: { task: Task; today: Day; col
     <View style={styles.row}>
       {dueDate !== null && <Icon name="calendar-clear-outline" size={GLYPH} {...due} />}
       {dueDate !== null && (
-        <Txt testID="task-due" variant="caption" style={styles.due} {...due}>
+        <Txt testID="task-due" variant="caption" style={styles.text} {...due}>
           {formatDue(dueDate, dueTime, today)}
         </Txt>
       )}
       {task.repeatId !== null && <Icon name="repeat" size={GLYPH + 1} />}
       {task.reminderAt !== null && <Icon name="notifications-outline" size={GLYPH} />}
       {task.notes !== '' && <Icon name="document-text-outline" size={GLYPH} />}
+      {task.notes !== '' && dueDate === null && (
+        <Txt variant="caption" tone="inkQuiet" numberOfLines={1} style={styles.text}>
+          {notesShown(task)}
+        </Txt>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { minHeight: 18, flexDirection: 'row', alignItems: 'center', gap: 5 },
-  due: { flexShrink: 1, marginRight: 2 },
+  text: { flexShrink: 1, marginRight: 2 },
 });

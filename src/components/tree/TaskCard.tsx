@@ -9,7 +9,7 @@ import { Txt } from '../Txt';
 import { Checkbox } from './Checkbox';
 import { describeTask } from './describeTask';
 import { Path } from './Path';
-import { Progress } from './Progress';
+import { Progress, progressText } from './Progress';
 import type { RowLook } from './rowLook';
 import { TaskTitle } from './TaskTitle';
 
@@ -45,12 +45,13 @@ export function TaskCard(props: Props) {
       <Checkbox label={task.title} done={task.done} onPress={props.onToggle} {...progress} />
       <Pressable
         role="button"
-        aria-label={describeTask(props, today, [snippet?.text, list.name + trail])}
+        aria-label={describeTask(props, today, [progressText(progress), snippet?.text, list.name + trail])}
         onPress={props.onOpen}
         style={({ pressed }) => [styles.body, pressed && styles.pressed]}
       >
         <View style={styles.titleLine}>
           <TaskTitle done={task.done}>{title ? <Highlights {...title} /> : task.title}</TaskTitle>
+          <Progress {...progress} />
           {(task.repeatId !== null || props.comesBack) && <Icon name="repeat" size={14} />}
           {task.reminderAt !== null && !task.done && <Icon name="notifications-outline" size={13} />}
         </View>
@@ -63,7 +64,6 @@ export function TaskCard(props: Props) {
       </Pressable>
       <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={props.onOpen} style={styles.trailing}>
         {props.trailing}
-        <Progress {...progress} />
       </Pressable>
     </View>
   );

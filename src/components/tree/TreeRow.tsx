@@ -9,9 +9,9 @@ import { FoldButton } from './FoldButton';
 import { columnX, ROW_HEIGHT, type TreeMetrics } from './geometry';
 import type { InkWave } from './inkWave';
 import { LevelTag } from './LevelTag';
-import { Progress } from './Progress';
+import { Progress, progressText } from './Progress';
 import type { RowLook } from './rowLook';
-import { hasBadges, TaskBadges } from './TaskBadges';
+import { hasBadges, notesShown, TaskBadges } from './TaskBadges';
 import { TaskTitle } from './TaskTitle';
 import { TreeLine } from './TreeLine';
 
@@ -77,7 +77,7 @@ export const TreeRow = memo(function TreeRow({ look, setting, wave, opacity }: P
         <View style={styles.middle}>
           <Pressable
             role="button"
-            aria-label={describeTask(look, today)}
+            aria-label={describeTask(look, today, [notesShown(task)])}
             accessibilityActions={on?.actions}
             onAccessibilityAction={({ nativeEvent }) => on?.act(task, nativeEvent.actionName)}
             disabled={!on}
@@ -94,7 +94,7 @@ export const TreeRow = memo(function TreeRow({ look, setting, wave, opacity }: P
         {!tagBelow && tag}
         {childCount > 0 && (
           <FoldButton
-            title={`${task.title}, ${doneChildren}/${childCount}`}
+            title={`${task.title}, ${progressText(progress)}`}
             expanded={expanded}
             onPress={on && (() => on.fold(task, expanded))}
           >

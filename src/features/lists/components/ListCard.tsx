@@ -11,7 +11,7 @@ import {
 } from '@/components';
 import { t } from '@/i18n';
 import { useList, useTaskState } from '@/state';
-import { makeStyles, radius, space, TOUCH_TARGET, useTheme, withAlpha } from '@/theme';
+import { makeStyles, radius, space, useTheme, withAlpha } from '@/theme';
 import type { Id } from '@/tree';
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
@@ -52,7 +52,7 @@ export const ListCard = memo(function ListCard({ id, onOpen }: { id: Id; onOpen:
           <Txt variant="subheading" numberOfLines={1} style={styles.name}>
             {list.name}
           </Txt>
-          <Txt variant="caption" tone="inkSoft" numberOfLines={1}>
+          <Txt variant="caption" tone="inkSoft" numberOfLines={1} style={styles.count}>
             {open}
           </Txt>
         </View>
@@ -78,7 +78,8 @@ const useStyles = makeStyles((colors) => ({
     overflow: 'hidden',
   },
   art: { height: 120, alignItems: 'center', justifyContent: 'center' },
-  caption: { paddingVertical: 11, paddingLeft: 12, paddingRight: TOUCH_TARGET - space.xs },
+  caption: { paddingVertical: 11, paddingHorizontal: 12 },
+  count: { paddingRight: space.xl },
   name: { textAlign: 'left' },
-  options: { position: 'absolute', right: 1, bottom: 10 },
+  options: { position: 'absolute', right: 2, bottom: 0 },
 }));
