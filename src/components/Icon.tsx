@@ -1,5 +1,6 @@
 import { useTheme } from '@/theme';
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import type { Tinted } from './Txt';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -10,7 +11,7 @@ interface Props extends Tinted {
 }
 
 /** Always decorative: whatever holds it carries the label. */
-export function Icon({ name, size = 20, tone = 'inkSoft', color }: Props) {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'inkSoft', color }: Props) {
   const { colors } = useTheme();
   return <Ionicons name={name} size={size} color={color ?? colors[tone]} aria-hidden />;
-}
+});
