@@ -18,8 +18,9 @@ export interface Phrase extends Span {
 }
 
 // A sticky lookbehind reads leftwards from a phrase, so it costs the same however long the text is.
+// What is "for tomorrow" is due by then, but a table "for Saturday" is booked before it.
 const LEAD =
-  /(?<=(?:^|[\s([,;—])((?:(?:due|starting|beginning)\s+)?(on|at|by|from)\s+|(due|starting|beginning):?\s+|@\s*(?=\d)))/y;
+  /(?<=(?:^|[\s([,;—])((?:(?:due|starting|beginning)\s+)?(on|at|by|from|for(?=\s+t(?:o[dmn]|mr)))\s+|(due|starting|beginning):?\s+|@\s*(?=\d)))/y;
 const QUOTATION = /["“„«](?<![^\s([].)[^"“”„«»]*["”“»]|['‘](?<![^\s([].)[^'‘’]*['’](?![a-z])/g;
 const ONLY_PUNCTUATION = /^[\s,;:([—–-]*$/;
 const RANGE_WORD = /^\s+(?:to|or|and|&|until|till|through)\s+$/;
