@@ -10,7 +10,11 @@ const materialYou = (shade: number) => PlatformColor(`@android:color/system_acce
 export const systemLook: SystemLook = {
   accent(scheme) {
     if (Platform.OS !== 'android')
-      return { action: PlatformColor('systemBlue'), actionInk: PlatformColor('link') };
+      return {
+        action: PlatformColor('systemBlue'),
+        actionInk: PlatformColor('link'),
+        actionShade: '#00000033',
+      };
     if (Platform.Version < FIRST_MATERIAL_YOU_API) return null;
     return { action: materialYou(600), actionInk: materialYou(scheme === 'dark' ? 200 : 600) };
   },

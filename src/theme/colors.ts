@@ -10,6 +10,8 @@ export type Scheme = 'light' | 'dark';
 export interface Accent {
   action: ColorValue;
   actionInk: ColorValue;
+  /** Laid over an `action` that is too bright for a white label. */
+  actionShade?: string;
 }
 
 const dark = {

@@ -1,4 +1,5 @@
 import { makeStyles, radius, space, TOUCH_TARGET } from '@/theme';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../Icon';
 import { Txt } from '../Txt';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -15,6 +16,7 @@ export function Button({ kind = 'primary', icon, style, ...props }: Props) {
   const tone = props.disabled ? 'inkQuiet' : INK[kind];
   return (
     <Touchable style={[styles.button, styles[props.disabled ? 'secondary' : kind], style]} {...props}>
+      {tone === 'onAction' && <View style={styles.shade} />}
       {icon && <Icon name={icon} tone={tone} />}
       <Txt variant="strong" tone={tone} numberOfLines={2} style={styles.label}>
         {props.label}
@@ -35,6 +37,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.md,
   },
   primary: { backgroundColor: colors.action },
+  shade: { ...StyleSheet.absoluteFill, borderRadius: radius.md, backgroundColor: colors.actionShade },
   secondary: { backgroundColor: colors.raised, borderWidth: 1, borderColor: colors.edge },
   danger: { backgroundColor: colors.danger },
   bar: {
