@@ -1,5 +1,5 @@
 import type { DataFiles } from '@/storage';
-import { createStore, get, promisifyRequest, set } from 'idb-keyval';
+import { createStore, get, promisifyRequest } from 'idb-keyval';
 import dataFolder from './dataFolder.json';
 
 // After a reload, the page that is going away can hold the lock a moment longer.
@@ -38,9 +38,6 @@ export const dataFiles: DataFiles = {
     return blob ? blob.text() : null;
   },
 
-  // IndexedDB hands a Blob over by reference, so renaming never brings its text into the page.
-  write: async (name, utf8) => set(name, new Blob([utf8]), folder),
-
   replace: async (name, utf8, keepOldAs) =>
     folder('readwrite', async (files) => {
       const blob = new Blob([utf8]);
@@ -52,6 +49,7 @@ export const dataFiles: DataFiles = {
       lastSeen.set(name, blob);
     }),
 
+  // IndexedDB hands a Blob over by reference, so renaming never brings its text into the page.
   rename: async (from, to) =>
     folder('readwrite', async (files) => {
       const blob = await promisifyRequest<Blob | undefined>(files.get(from));

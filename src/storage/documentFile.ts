@@ -71,7 +71,7 @@ export function openDocumentFile(files: DataFiles, now: () => Date) {
     /** One at a time, and only after a load that gave records. A failure leaves the old document: load again. */
     async save(document: Bytes): Promise<void> {
       await settleRenames();
-      if (files.replace) return files.replace(MAIN, document, PREVIOUS);
+      if ('replace' in files) return files.replace(MAIN, document, PREVIOUS);
       await files.write(NEXT, document);
       try {
         if (hasMain) await files.rename(MAIN, PREVIOUS);

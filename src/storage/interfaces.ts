@@ -1,18 +1,26 @@
 export type Bytes = Uint8Array<ArrayBuffer>;
 
-/** The app's own data folder. Every call rejects when it fails. */
-export interface DataFiles {
+interface Folder {
   /** Resolves once no other copy of the app can write here; calls `onWait` if one still can. */
   claim?(onWait: () => void): Promise<void>;
   /** Null only when there is no such file. */
   read(name: string): Promise<string | null>;
-  /** Overwrites in place, so an interruption can leave part of the text. */
-  write(name: string, utf8: Bytes): Promise<void>;
-  /** Where the storage can do it in one step that cannot half happen: writes, and keeps the old file. */
-  replace?(name: string, utf8: Bytes, keepOldAs: string): Promise<void>;
   /** Deletes `to`, then renames, and can be interrupted in between. */
   rename(from: string, to: string): Promise<void>;
 }
+
+interface WritesInPlace {
+  /** An interruption can leave part of the text. */
+  write(name: string, utf8: Bytes): Promise<void>;
+}
+
+interface ReplacesWhole {
+  /** Writes, and keeps the old file, in one step that cannot half happen. */
+  replace(name: string, utf8: Bytes, keepOldAs: string): Promise<void>;
+}
+
+/** The app's own data folder. Every call rejects when it fails. */
+export type DataFiles = Folder & (WritesInPlace | ReplacesWhole);
 
 /** For small records. */
 export interface KeyValueStore {
