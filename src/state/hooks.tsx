@@ -55,23 +55,21 @@ export function StoreProvider({ store, covered = false, children }: StoreProvide
 
 export const useTaskStore = (): TaskStore => useStoreContext().store;
 
-/** Renders again only when the selection changes, compared one level deep. Nodes never look changed. */
-export function useTaskState<T>(select: (state: TaskState) => T): T {
+function useSelection<T>(select: (state: TaskState) => T): T {
   const { store, subscribe } = useStoreContext();
-  const selectStable = useShallow(select);
-  return useSyncExternalStore(subscribe, () => selectStable(store.getState()));
+  return useSyncExternalStore(subscribe, () => select(store.getState()));
 }
 
-function useWrapper<Key extends 'tree' | 'shape'>(key: Key): TaskState[Key] {
-  const { store, subscribe } = useStoreContext();
-  return useSyncExternalStore(subscribe, () => store.getState()[key]);
+/** Renders again only when the selection changes, compared one level deep. Nodes never look changed. */
+export function useTaskState<T>(select: (state: TaskState) => T): T {
+  return useSelection(useShallow(select));
 }
 
 /** A new object after every change, to derive from with `useMemo`. */
-export const useTree = (): Tree => useWrapper('tree');
+export const useTree = (): Tree => useSelection((state) => state.tree);
 
 /** A new object after tasks come, go, move or fold. */
-export const useShape = (): TaskState['shape'] => useWrapper('shape');
+export const useShape = (): TaskState['shape'] => useSelection((state) => state.shape);
 
 export const useTask = (id: Id | null): Task | undefined =>
   useTaskState(({ tree }) => (id === null ? undefined : tree.tasks.get(id)?.task));

@@ -20,7 +20,7 @@ interface SheetText {
 export function useSheetText({ key, saved, problemOf, edit }: SheetText) {
   const store = useTaskStore();
   const waiting = draftsOf<string>(store);
-  const [typed, change] = useState(waiting.get(key));
+  const [typed, setTyped] = useState(waiting.get(key));
   const text = typed ?? saved;
   const problem = problemOf(text);
   const hint =
@@ -53,5 +53,5 @@ export function useSheetText({ key, saved, problemOf, edit }: SheetText) {
     };
   }, []);
 
-  return { text, hint, change: (next: string) => change(next), save };
+  return { text, hint, change: setTyped, save };
 }
