@@ -10,6 +10,13 @@ const phone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  // As the preset has it, with React Compiler, so that the tests run the code that ships.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
   testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
   setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
 });

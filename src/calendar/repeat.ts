@@ -1,10 +1,13 @@
-import { addDays, dayInMonth, partsOf, sinceMonday, weekdayOf, type Day } from './day';
+import { addDays, partsOf, weekdayOf, type Day } from './day';
 
 export const FREQUENCIES = ['daily', 'weekly', 'monthly', 'yearly', 'everyN'] as const;
 export const MAX_INTERVAL = 365;
+export const LAST_WEEK = -1;
+export const WEEKS_OF_MONTH = [1, 2, 3, 4, LAST_WEEK] as const;
 
 export type Frequency = (typeof FREQUENCIES)[number];
 
+/** The optional keys are absent unless they are in use. */
 export interface Repeat {
   readonly freq: Frequency;
   readonly interval: number;
@@ -12,75 +15,66 @@ export interface Repeat {
   readonly weekdays: readonly number[] | null;
   readonly anchorDay: number | null;
   readonly anchorMonth: number | null;
+  /** Puts a monthly rule on the first to fourth, or last, of its one weekday. */
+  readonly weekOfMonth?: number;
+  /** The rule's own date for the present occurrence, while that has been moved to another. */
+  readonly movedFrom?: Day;
 }
 
 export type LooseRepeat = Pick<Repeat, 'freq'> & Partial<Repeat>;
 
+/** Daily and every-N rules count on from wherever the task is due. */
+export const countsDays = ({ freq }: LooseRepeat): boolean => freq === 'daily' || freq === 'everyN';
+
+/** What a day can be called: the 24th of a 30-day month is both its fourth and its last such weekday. */
+export function weeksOfMonthOf(day: Day): number[] {
+  const { month, date } = partsOf(day);
+  const isLast = partsOf(addDays(day, 7)).month !== month;
+  return WEEKS_OF_MONTH.filter((week) => (week === LAST_WEEK ? isLast : week === Math.ceil(date / 7)));
+}
+
 /** Takes from `day` whatever the frequency needs and lacks, and drops what it does not use. */
 export function anchorRepeat(repeat: LooseRepeat, day: Day): Repeat {
-  const { freq, interval = 1, weekdays, anchorDay, anchorMonth } = repeat;
-  const { month, date } = partsOf(day);
+  const { freq, interval = 1, weekdays, anchorDay, anchorMonth, weekOfMonth } = repeat;
+  const movedFrom = countsDays(repeat) || repeat.movedFrom === day ? undefined : repeat.movedFrom;
+  const { month, date } = partsOf(movedFrom ?? day);
+  const onWeekday = freq === 'monthly' && weekOfMonth !== undefined;
+  const hasWeekdays = freq === 'weekly' || onWeekday;
   return {
     freq,
     interval,
-    weekdays: freq !== 'weekly' ? null : weekdays?.length ? weekdays : [weekdayOf(day)],
-    anchorDay: freq === 'monthly' || freq === 'yearly' ? (anchorDay ?? date) : null,
+    weekdays: !hasWeekdays ? null : weekdays?.length ? weekdays : [weekdayOf(movedFrom ?? day)],
+    anchorDay: hasWeekdays || countsDays(repeat) ? null : (anchorDay ?? date),
     anchorMonth: freq === 'yearly' ? (anchorMonth ?? month) : null,
+    ...(onWeekday && { weekOfMonth }),
+    ...(movedFrom && { movedFrom }),
   };
 }
 
-/** Follows a newly picked due date. A choice of several weekdays is the user's own, and stays. */
-export const reanchorRepeat = ({ freq, interval, weekdays }: Repeat, day: Day): Repeat =>
-  anchorRepeat({ freq, interval, weekdays: weekdays && weekdays.length > 1 ? weekdays : null }, day);
-
-function daysToNextWeekday({ weekdays, interval }: Repeat, due: Day): number {
-  const current = sinceMonday(weekdayOf(due));
-  const listed = weekdays?.map(sinceMonday) ?? [current];
-  const later = listed.filter((place) => place > current);
-  return (later.length > 0 ? Math.min(...later) : 7 * interval + Math.min(...listed)) - current;
-}
-
-function addPeriods({ freq, anchorDay, anchorMonth }: Repeat, from: Day, count: number): Day {
-  const { year, month, date } = partsOf(from);
-  return freq === 'yearly'
-    ? dayInMonth(year + count, anchorMonth ?? month, anchorDay ?? date)
-    : dayInMonth(year, month + count, anchorDay ?? date);
-}
-
-export function nextOccurrence(repeat: Repeat, due: Day): Day {
-  switch (repeat.freq) {
-    case 'daily':
-    case 'everyN':
-      return addDays(due, repeat.interval);
-    case 'weekly':
-      return addDays(due, daysToNextWeekday(repeat, due));
-    case 'monthly':
-    case 'yearly':
-      return addPeriods(repeat, due, repeat.interval);
+/** The rule with the occurrence that fell on `from` falling on `to` for good. Other weekdays stay. */
+export function reanchorRepeat(
+  { freq, interval, weekdays, weekOfMonth }: Repeat,
+  from: Day,
+  to: Day,
+): Repeat {
+  if (weekOfMonth !== undefined) {
+    const weeks = weeksOfMonthOf(to);
+    return anchorRepeat(
+      { freq, interval, weekOfMonth: weeks.includes(weekOfMonth) ? weekOfMonth : weeks[0] },
+      to,
+    );
   }
+  const [left, taken] = [weekdayOf(from), weekdayOf(to)];
+  const others =
+    weekdays && weekdays.length > 1 ? weekdays.filter((day) => day !== left && day !== taken) : [];
+  return anchorRepeat({ freq, interval, weekdays: [...others, taken].sort() }, to);
 }
 
-/** Where a new repeat starts: the first day that fits it, `from` included. */
-export function firstOccurrence(repeat: Repeat, from: Day): Day {
-  if (repeat.weekdays) {
-    const current = weekdayOf(from);
-    return addDays(from, Math.min(...repeat.weekdays.map((weekday) => (weekday - current + 7) % 7)));
-  }
-  if (repeat.anchorDay === null) return from;
-  const inThisPeriod = addPeriods(repeat, from, 0);
-  return inThisPeriod >= from ? inThisPeriod : addPeriods(repeat, from, 1);
-}
-
-/** The first occurrence from `today` on, keeping the rhythm that `due` is part of. */
-export function caughtUp(repeat: Repeat, due: Day, today: Day): Day {
-  let day = due;
-  while (day < today) day = nextOccurrence(repeat, day);
-  return day;
-}
-
+/** Whether they name the same days. Where the present occurrence has been moved is no part of that. */
 export const isSameRepeat = (a: Repeat, b: Repeat): boolean =>
   a.freq === b.freq &&
   a.interval === b.interval &&
   a.anchorDay === b.anchorDay &&
   a.anchorMonth === b.anchorMonth &&
+  a.weekOfMonth === b.weekOfMonth &&
   a.weekdays?.slice().sort().join() === b.weekdays?.slice().sort().join();

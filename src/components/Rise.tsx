@@ -14,7 +14,7 @@ interface Props extends ViewProps {
 
 /** Fades and rises into place once, when it mounts. */
 export function Rise({ order = 0, duration = motion.enter, style, ...props }: Props) {
-  const shown = useSharedValue(useTheme().still ? 1 : 0);
+  const shown = useSharedValue(useTheme().reducedMotion ? 1 : 0);
   useEffect(() => {
     shown.set(withDelay(Math.min(order, LONGEST_QUEUE) * motion.stagger, withTiming(1, { duration })));
   }, [shown, order, duration]);

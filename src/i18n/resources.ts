@@ -14,6 +14,7 @@ import task from '@/features/task/locales/en.json';
 import today from '@/features/today/locales/en.json';
 import startup from '@/startup/locales/en.json';
 import common from './locales/en.json';
+import repeat from './locales/repeat.en.json';
 
 export const resources = {
   ads,
@@ -25,6 +26,7 @@ export const resources = {
   paste,
   quickAdd,
   reminders,
+  repeat,
   schedule,
   search,
   settings,

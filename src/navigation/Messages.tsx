@@ -1,4 +1,4 @@
-import { Snackbar, toast, useCurrentToast, useFooterHeight, useSheet } from '@/components';
+import { ignoreSecondTap, Snackbar, toast, useCurrentToast, useFooterHeight, useSheet } from '@/components';
 import { t } from '@/i18n';
 import { useTaskState, useTaskStore } from '@/state';
 import { COLUMN_WIDTH, space } from '@/theme';
@@ -48,8 +48,15 @@ export function Messages() {
         <Snackbar
           key={offer.id}
           message={offer.message}
-          announcement={t('common.undoAvailable', { message: offer.message })}
-          action={{ testID: 'undo', label: t('common.undo'), onPress: store.undo }}
+          announcement={t(`common.${offer.direction}Available`, { message: offer.message })}
+          action={{
+            testID: offer.direction,
+            label: t(`common.${offer.direction}`),
+            onPress: () => {
+              ignoreSecondTap();
+              store.travel(offer.direction, { steps: offer.steps });
+            },
+          }}
           duration={undoMs}
           onExpire={() => store.endOffer(offer)}
         />

@@ -13,10 +13,10 @@ import { ScreenScope } from './ScreenScope';
 const Stack = createNativeStackNavigator<Routes>();
 
 export function Screens() {
-  const { still } = useTheme();
+  const { reducedMotion } = useTheme();
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}
+      screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}
       screenLayout={({ children }) => <ScreenScope>{children}</ScreenScope>}
     >
       <Stack.Screen name="Home" component={HomeScreen} />

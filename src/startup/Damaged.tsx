@@ -10,7 +10,7 @@ export function Damaged() {
   const exchange = useFileExchange();
 
   const share = () =>
-    store
+    store.document
       .readRemains()
       .then((text) => exchange.share('sprigline-damaged.json', text))
       .catch(() => toast.fail(t('startup.shareFailed')));
@@ -21,7 +21,7 @@ export function Damaged() {
         title={t('startup.afreshTitle')}
         message={t('startup.afreshMessage')}
         action={t('startup.afresh')}
-        onConfirm={store.startAfresh}
+        onConfirm={() => store.document.setAside().then(store.load)}
       />,
     );
 

@@ -4,7 +4,7 @@ import { HINTS_SHOWN } from '@/features/outline';
 import { SETTINGS } from '@/features/settings';
 import { t } from '@/i18n';
 import { createTaskStore, type TaskStore } from '@/state';
-import { encodeAhead } from '@/storage';
+import { encodeAhead, openStoredDocument } from '@/storage';
 import { HUES, loadFonts } from '@/theme';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
@@ -25,12 +25,17 @@ export function useStartup(services: Services): TaskStore | null {
   const [showable, setShowable] = useState(false);
   const [store] = useState(() =>
     createTaskStore({
-      files: services.files,
+      document: openStoredDocument({
+        files: services.files,
+        now: () => new Date(),
+        recoveredList: { name: t('startup.storage.recoveredList'), color: HUES.slate.dark },
+        report: (notice) => toast.fail(t(`startup.storage.${notice}`)),
+      }),
       keyValues: services.keyValues,
       now: () => new Date(),
       newId: randomUUID,
-      recoveredList: { name: t('common.storage.recoveredList'), color: HUES.slate.dark },
-      report: (notice) => toast.fail(t(`common.storage.${notice}`)),
+      onSaveFailed: () => toast.fail(t('startup.storage.saveFailed')),
+      onSettingFailed: () => toast.fail(t('startup.storage.settingFailed')),
     }),
   );
 

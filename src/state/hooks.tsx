@@ -65,11 +65,8 @@ export function useTaskState<T>(select: (state: TaskState) => T): T {
   return useSelection(useShallow(select));
 }
 
-/** A new object after every change, to derive from with `useMemo`. */
+/** The whole tree, as a new object after every change or fold. */
 export const useTree = (): Tree => useSelection((state) => state.tree);
-
-/** A new object after tasks come, go, move or fold. */
-export const useShape = (): TaskState['shape'] => useSelection((state) => state.shape);
 
 export const useTask = (id: Id | null): Task | undefined =>
   useTaskState(({ tree }) => (id === null ? undefined : tree.tasks.get(id)?.task));

@@ -1,7 +1,6 @@
-export type { Folds } from './folds';
 export * from './hooks';
-export type { StorageNotice } from './persistence';
-export * from './workQueue';
 export * from './store';
-export * from './useToday';
 export * from './useDraft';
+export * from './useMinute';
+export * from './useToday';
+export * from './workQueue';

@@ -1,17 +1,22 @@
 /** Long enough for the change to be painted first. */
 export const AFTER_PAINT_MS = 16;
 
-/** Runs `work` soon after each request, never twice at once, and once for any number of requests. */
+/** Requests that keep coming put the work off for no longer than this. */
+export const LONGEST_WAIT_MS = 3000;
+
+/** Runs `work` once requests pause, never twice at once, and once for any number of requests. */
 export function createWorkQueue(work: () => Promise<boolean>) {
   let wanted = false;
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let due = false;
+  let pause: ReturnType<typeof setTimeout> | undefined;
+  let deadline: ReturnType<typeof setTimeout> | undefined;
   let running: Promise<boolean> | undefined;
 
   async function drain(): Promise<boolean> {
     let succeeded = true;
     try {
-      while (wanted) {
-        wanted = false;
+      while (due) {
+        wanted = due = false;
         if (!(await work())) succeeded = false;
       }
     } finally {
@@ -20,17 +25,21 @@ export function createWorkQueue(work: () => Promise<boolean>) {
     return succeeded;
   }
 
-  /** Starts now. Resolves, once nothing is waiting, to whether every run succeeded. */
+  /** Starts now. Resolves, once all that was asked for so far is done, to whether it succeeded. */
   function flush(): Promise<boolean> {
-    clearTimeout(timer);
-    timer = undefined;
-    if (wanted) running ??= drain();
+    clearTimeout(pause);
+    clearTimeout(deadline);
+    deadline = undefined;
+    due = wanted;
+    if (due) running ??= drain();
     return running ?? Promise.resolve(true);
   }
 
-  function request(): void {
+  function request(pauseMs = AFTER_PAINT_MS): void {
     wanted = true;
-    timer ??= setTimeout(flush, AFTER_PAINT_MS);
+    clearTimeout(pause);
+    pause = setTimeout(flush, pauseMs);
+    deadline ??= setTimeout(flush, LONGEST_WAIT_MS);
   }
 
   return { request, flush };

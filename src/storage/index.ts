@@ -3,3 +3,4 @@ export * from './format';
 export * from './interfaces';
 export * from './mend';
 export * from './smallRecord';
+export * from './storedDocument';

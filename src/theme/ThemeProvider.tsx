@@ -17,7 +17,7 @@ export interface Theme {
   scheme: Scheme;
   colors: Colors;
   /** The user has asked for less motion, so changes are instant. */
-  still: boolean;
+  reducedMotion: boolean;
   /** A readable shade of a stored list colour. */
   shade: (stored: string) => string;
   hue: (name: Hue) => string;
@@ -34,18 +34,18 @@ interface Props {
 export function ThemeProvider({ choice, system, children }: Props) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = choice === 'system' ? systemScheme : choice;
-  const still = useReducedMotion();
+  const reducedMotion = useReducedMotion();
   useLayoutEffect(() => system.follow(choice, scheme), [system, choice, scheme]);
 
   const theme = useMemo<Theme>(
     () => ({
       scheme,
-      still,
+      reducedMotion,
       colors: { ...SCHEME_COLORS[scheme], ...system.accent(scheme) },
       shade: (stored) => shadeOf(stored, scheme),
       hue: (name) => HUES[name][scheme],
     }),
-    [scheme, still, system],
+    [scheme, reducedMotion, system],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

@@ -1,10 +1,10 @@
-import { addRecords, type Change } from './change';
-import { parentAt, type Fork, type ListNode, type TaskNode, type Tree } from './nodes';
+import { addRecords, type Change, type Fold } from './change';
+import { parentAt, type Container, type ListNode, type TaskNode, type Tree } from './nodes';
 import { comparePositions } from './order';
-import type { Records, Task } from './records';
+import type { Id, Records, Task } from './records';
 
-/** The children that one change takes from a fork and brings to it. */
-interface Traffic {
+/** The children that one change takes from a container and brings to it. */
+interface ChildMoves {
   leaving: Set<TaskNode> | null;
   arriving: TaskNode[];
 }
@@ -15,7 +15,7 @@ const isSameSlot = (a: Task, b: Task): boolean =>
   a.parentId === b.parentId && a.position === b.position && a.listId === b.listId;
 
 // Works back from the end and stops at the first affected child, so appending never reads the rest.
-function resettle(children: TaskNode[], { leaving, arriving }: Traffic): void {
+function resettle(children: TaskNode[], { leaving, arriving }: ChildMoves): void {
   if (arriving.length > 1) arriving.sort(compareNodes);
   const tail: TaskNode[] = [];
   while (arriving.length > 0 || leaving?.size) {
@@ -28,25 +28,25 @@ function resettle(children: TaskNode[], { leaving, arriving }: Traffic): void {
   for (let index = tail.length - 1; index >= 0; index--) children.push(tail[index]!);
 }
 
-function applyTasks(tree: Tree, revisions: Change['tasks']): boolean {
-  const traffic = new Map<Fork, Traffic>();
+function applyTasks(tree: Tree, revisions: Change['tasks']): void {
+  const childMoves = new Map<Container, ChildMoves>();
   const placed: TaskNode[] = [];
   let list: ListNode | undefined;
 
   /** Adds to the counters of a task's list and parent. Returns that parent. */
-  const count = (node: TaskNode, open: number, done: number): Fork => {
+  const count = (node: TaskNode, open: number, done: number): Container => {
     const { task } = node;
     if (list?.list.id !== task.listId) list = tree.lists.get(task.listId)!;
-    const fork = node.parent ?? list;
+    const container = node.parent ?? list;
     list.openCount += open;
     list.doneCount += done;
-    fork.doneChildren += done;
-    return fork;
+    container.doneChildren += done;
+    return container;
   };
 
-  const trafficAt = (fork: Fork): Traffic => {
-    let found = traffic.get(fork);
-    if (!found) traffic.set(fork, (found = { leaving: null, arriving: [] }));
+  const movesIn = (container: Container): ChildMoves => {
+    let found = childMoves.get(container);
+    if (!found) childMoves.set(container, (found = { leaving: null, arriving: [] }));
     return found;
   };
 
@@ -58,8 +58,8 @@ function applyTasks(tree: Tree, revisions: Change['tasks']): boolean {
       if (before.done !== after.done) count(node, after.done ? -1 : 1, after.done ? 1 : -1);
     } else {
       if (before) {
-        const fork = before.done ? count(node, 0, -1) : count(node, -1, 0);
-        (trafficAt(fork).leaving ??= new Set()).add(node);
+        const container = before.done ? count(node, 0, -1) : count(node, -1, 0);
+        (movesIn(container).leaving ??= new Set()).add(node);
       } else {
         tree.tasks.set(node.task.id, node);
       }
@@ -76,35 +76,51 @@ function applyTasks(tree: Tree, revisions: Change['tasks']): boolean {
   placed.forEach((node) => {
     const { task } = node;
     node.parent = parentAt(tree, task);
-    const fork = task.done ? count(node, 0, 1) : count(node, 1, 0);
-    const last = fork.children.at(-1);
-    const goesLast = !traffic.has(fork) && (!last || last.task.position < task.position);
-    (goesLast ? fork.children : trafficAt(fork).arriving).push(node);
+    const container = task.done ? count(node, 0, 1) : count(node, 1, 0);
+    const last = container.children.at(-1);
+    const goesLast = !childMoves.has(container) && (!last || last.task.position < task.position);
+    (goesLast ? container.children : movesIn(container).arriving).push(node);
   });
-  traffic.forEach((moves, fork) => resettle(fork.children, moves));
-  return traffic.size + placed.length > 0;
+  childMoves.forEach((moves, container) => resettle(container.children, moves));
+  if (childMoves.size + placed.length > 0) tree.shapeVersion++;
 }
 
-/** The only code that writes to a tree. Returns whether any task came, went or moved. */
-export function applyChange(tree: Tree, change: Change): boolean {
+export function applyFolds(tree: Tree, folds: readonly Fold[]): void {
+  for (const { id, collapsed } of folds) {
+    if (collapsed) tree.collapsed.add(id);
+    else tree.collapsed.delete(id);
+  }
+  if (folds.length > 0) tree.shapeVersion++;
+}
+
+/** The only code that writes a tree's records. */
+export function applyChange(tree: Tree, change: Change): void {
   for (const { after } of change.lists) {
     if (!after) continue;
     const node = tree.lists.get(after.id);
     if (node) node.list = after;
     else tree.lists.set(after.id, { list: after, children: [], doneChildren: 0, openCount: 0, doneCount: 0 });
   }
-  const reshaped = applyTasks(tree, change.tasks);
+  applyTasks(tree, change.tasks);
   for (const { before, after } of change.lists) if (before && !after) tree.lists.delete(before.id);
   for (const { before, after } of change.repeats) {
     if (after) tree.repeats.set(after.id, after);
     else if (before) tree.repeats.delete(before.id);
   }
-  return reshaped;
+  applyFolds(tree, change.folds);
 }
 
 /** The records' links must be sound; see `findBrokenLinks`. */
-export function buildTree(records: Records): Tree {
-  const tree: Tree = { lists: new Map(), tasks: new Map(), repeats: new Map(), scheduled: new Set() };
+export function buildTree(records: Records, collapsed: Iterable<Id> = []): Tree {
+  const tree: Tree = {
+    lists: new Map(),
+    tasks: new Map(),
+    repeats: new Map(),
+    scheduled: new Set(),
+    collapsed: new Set(),
+    shapeVersion: 0,
+  };
   applyChange(tree, addRecords(records));
+  for (const id of collapsed) if (tree.tasks.has(id)) tree.collapsed.add(id);
   return tree;
 }

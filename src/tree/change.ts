@@ -6,7 +6,14 @@ export interface Revision<T> {
   readonly after: T | null;
 }
 
-export type ChangeKind = 'add' | 'edit' | 'complete' | 'reopen' | 'move' | 'delete' | 'import';
+/** A task's branch being collapsed or expanded. */
+export interface Fold {
+  readonly id: Id;
+  readonly collapsed: boolean;
+}
+
+export type ChangeKind =
+  'add' | 'edit' | 'schedule' | 'postpone' | 'complete' | 'reopen' | 'move' | 'delete' | 'import' | 'replace';
 
 /** A transaction. It names each record at most once, and its `before` sides are the undo snapshot. */
 export interface Change {
@@ -16,6 +23,8 @@ export interface Change {
   readonly lists: readonly Revision<TaskList>[];
   readonly tasks: readonly Revision<Task>[];
   readonly repeats: readonly Revision<RepeatRule>[];
+  /** Only those that it really alters, so that undoing it restores no others. */
+  readonly folds: readonly Fold[];
 }
 
 export type Reason =
@@ -26,10 +35,12 @@ export type Reason =
   | 'longTitle'
   | 'longNotes'
   | 'tooManyTasks'
+  | 'tooLarge'
   | 'intoOwnBranch'
   | 'nothingAbove'
   | 'nothingBelow'
-  | 'alreadyTopLevel';
+  | 'alreadyTopLevel'
+  | 'edgeOfFocus';
 
 export interface Refusal {
   readonly refused: Reason;
@@ -50,8 +61,8 @@ export const isRefusal = (value: object): value is Refusal => 'refused' in value
 export const makeChange = (
   kind: ChangeKind,
   subjectId: Id | null,
-  { lists = [], tasks = [], repeats = [] }: Partial<Pick<Change, 'lists' | 'tasks' | 'repeats'>> = {},
-): Change => ({ kind, subjectId, lists, tasks, repeats });
+  { lists = [], tasks = [], repeats = [], folds = [] }: Partial<Omit<Change, 'kind' | 'subjectId'>> = {},
+): Change => ({ kind, subjectId, lists, tasks, repeats, folds });
 
 export const isEmptyChange = ({ lists, tasks, repeats }: Change): boolean =>
   lists.length + tasks.length + repeats.length === 0;
@@ -75,9 +86,29 @@ export const addRecords = ({ lists, tasks, repeats }: Records): Change =>
 
 const swapped = <T>({ before, after }: Revision<T>): Revision<T> => ({ before: after, after: before });
 
-export const reversed = ({ kind, subjectId, lists, tasks, repeats }: Change): Change =>
+export const reversed = ({ kind, subjectId, lists, tasks, repeats, folds }: Change): Change =>
   makeChange(kind, subjectId, {
     lists: lists.map(swapped),
     tasks: tasks.map(swapped),
     repeats: repeats.map(swapped),
+    folds: folds.map(({ id, collapsed }) => ({ id, collapsed: !collapsed })),
+  });
+
+/** The record as it ends up or, if it is removed, as it was. */
+export const recordIn = <T>({ before, after }: Revision<T>): T => (after ?? before)!;
+
+function chained<T extends { id: Id }>(first: readonly Revision<T>[], second: readonly Revision<T>[]) {
+  const byId = new Map<Id, Revision<T>>();
+  for (const revision of first.concat(second)) {
+    const { id } = recordIn(revision);
+    byId.set(id, { before: (byId.get(id) ?? revision).before, after: revision.after });
+  }
+  return Array.from(byId.values());
+}
+
+/** Two edits of text, one straight after the other, as a single change. */
+export const joinEdits = (first: Change, second: Change): Change =>
+  makeChange('edit', second.subjectId, {
+    lists: chained(first.lists, second.lists),
+    tasks: chained(first.tasks, second.tasks),
   });

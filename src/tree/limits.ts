@@ -1,6 +1,6 @@
 import { refuse, type Refusal } from './change';
 
-export const LIMITS = { name: 60, title: 500, notes: 5000, tasks: 100_000 } as const;
+export const LIMITS = { name: 60, title: 500, notes: 5000, tasks: 100_000, megabytes: 100 } as const;
 
 /** Counts code points, so that an emoji is not two characters. */
 export const fits = (text: string, limit: number): boolean =>

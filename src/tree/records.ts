@@ -1,4 +1,4 @@
-import type { Day, Repeat, Time } from '@/calendar';
+import type { Dates, Repeat } from '@/calendar';
 
 export type Id = string;
 
@@ -11,7 +11,7 @@ export interface TaskList {
 }
 
 /** Folds and notification ids describe the device, not the task, and are kept apart from it. */
-export interface Task {
+export interface Task extends Dates {
   readonly id: Id;
   readonly listId: Id;
   readonly parentId: Id | null;
@@ -21,9 +21,6 @@ export interface Task {
   readonly done: boolean;
   /** Null on a done task only while it is a repeat, paused by a completed ancestor. */
   readonly doneAt: string | null;
-  readonly dueDate: Day | null;
-  readonly dueTime: Time | null;
-  readonly reminderAt: string | null;
   readonly repeatId: Id | null;
   readonly createdAt: string;
   readonly updatedAt: string;

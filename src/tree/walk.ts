@@ -1,4 +1,4 @@
-import { forkAt, type ListNode, type TaskNode, type Tree } from './nodes';
+import { containerAt, type ListNode, type TaskNode, type Tree } from './nodes';
 import { comparePositions } from './order';
 import type { Records } from './records';
 
@@ -33,7 +33,7 @@ export function isInBranch(node: TaskNode | null, root: TaskNode): boolean {
 }
 
 export const siblingsOf = (tree: Tree, node: TaskNode): readonly TaskNode[] =>
-  forkAt(tree, node.task)?.children ?? [];
+  containerAt(tree, node.task)?.children ?? [];
 
 export const listsInOrder = (tree: Tree): ListNode[] =>
   Array.from(tree.lists.values()).sort((a, b) => comparePositions(a.list, b.list));

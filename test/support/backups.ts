@@ -1,6 +1,5 @@
 import { readBackup } from '../../src/features/backup/file/readBackup';
 import { writeBackup } from '../../src/features/backup/file/writeBackup';
-import { commitImport } from '../../src/features/backup/restore/plan';
 import { buildTree } from '../../src/tree';
 import { NOW, recordsFrom } from './plans';
 
@@ -14,17 +13,14 @@ export function runAtOnce(steps) {
   return step.value;
 }
 
-export const contentsOf = (records, folded = []) => ({
-  tree: buildTree(records),
-  collapsed: new Set(folded),
-});
+export const contentsOf = (records, folded = []) => ({ tree: buildTree(records, folded) });
 
-export const exported = (contents) => runAtOnce(writeBackup(contents, NOW));
+export const exported = ({ tree }) => runAtOnce(writeBackup(tree, NOW));
 
 /** Takes text or bytes. */
 export const read = (content) => runAtOnce(readBackup(new Uint8Array(Buffer.from(content)), CONTEXT));
 
-export const importInto = (store, plan) => commitImport(store, plan, () => 'Imported');
+export const importInto = (store, edit) => store.commit(edit, { announce: () => 'Imported' });
 
 /** Reads an export of Home (A > B > C, with A repeating monthly) and Work (D) after `edit` has changed it. */
 export function readEdited(edit) {

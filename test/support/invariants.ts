@@ -29,25 +29,25 @@ export function brokenInvariants(tree) {
   const reached = [];
 
   for (const [listId, list] of tree.lists) {
-    const forks = [list];
+    const containers = [list];
     let doneCount = 0;
-    for (const fork of forks) {
-      const name = fork.task?.id ?? listId;
-      const doneChildren = fork.children.filter(({ task }) => task.done).length;
-      check(fork.doneChildren === doneChildren, name, 'counts its done children');
+    for (const container of containers) {
+      const name = container.task?.id ?? listId;
+      const doneChildren = container.children.filter(({ task }) => task.done).length;
+      check(container.doneChildren === doneChildren, name, 'counts its done children');
       doneCount += doneChildren;
-      fork.children.forEach((node, index, siblings) => {
+      container.children.forEach((node, index, siblings) => {
         const { task } = node;
-        check((node.parent ?? list) === fork, task.id, 'is among its parent’s children');
+        check((node.parent ?? list) === container, task.id, 'is among its parent’s children');
         check(task.listId === listId, task.id, 'is in its parent’s list');
         check(index === 0 || comparePositions(siblings[index - 1].task, task) < 0, task.id, 'is in order');
         for (const rule of TASK_RULES) check(rule[1](node, tree), task.id, rule[0]);
         reached.push(node);
-        if (reached.length <= tree.tasks.size) forks.push(node);
+        if (reached.length <= tree.tasks.size) containers.push(node);
       });
     }
     check(list.doneCount === doneCount, listId, 'counts its done tasks');
-    check(list.openCount === forks.length - 1 - doneCount, listId, 'counts its open tasks');
+    check(list.openCount === containers.length - 1 - doneCount, listId, 'counts its open tasks');
   }
 
   const ruleIds = reached.map(({ task }) => task.repeatId).filter((id) => id !== null);

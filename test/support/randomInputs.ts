@@ -49,6 +49,8 @@ export function anySchedule({ random, reference }) {
     weekdays: random.pick([null, [0], [1, 3, 5], [0, 6]]),
     anchorDay: random.pick([null, null, 1, 31]),
   };
+  if (random.chance(0.3))
+    Object.assign(repeat, { weekOfMonth: random.pick([1, 2, 3, 4, -1]), weekdays: [random.between(0, 6)] });
   const fields = {
     dueDate: orNull(day()),
     dueTime: orNull(random.pick(TIMES)),

@@ -8,17 +8,17 @@ import { expectSame } from './checkedEdits';
 import { brokenInvariants, snapshotOf } from './invariants';
 import * as inputs from './randomInputs';
 
+/** For each change, the whole document that undoing it and redoing it must give. */
+const documents = new WeakMap();
+
 /** Makes one edit on both sides. `mirror` is given the ids that the store chose for new records. */
 function commit(run, edit, mirror) {
-  const offersUndo = run.random.chance(0.8);
   const before = snapshotOf(run.store.getState().tree);
-  const undo = () => {
-    run.beforeOffer = before;
-    return offersUndo ? 'Changed' : null;
-  };
-  const { refused, lists = [], tasks = [] } = run.store.commit(edit, { undo });
+  const outcome = run.store.commit(edit, { announce: () => run.random.pick(['Changed', null]) });
+  const { refused, lists = [], tasks = [] } = outcome;
+  documents.set(outcome, { undo: before, redo: snapshotOf(run.store.getState().tree) });
   const newIds = [...lists, ...tasks].filter((revision) => !revision.before).map(({ after }) => after.id);
-  expect(refused).toBe(run.reference.commit(() => mirror(newIds), offersUndo));
+  expect(refused).toBe(run.reference.commit(() => mirror(newIds)));
 }
 
 const onAnyTask =
@@ -35,20 +35,62 @@ const onAnyList = (edit, method, argumentFor) => (run) => {
   commit(run, edit(...given), () => run.reference[method](...given));
 };
 
+const anyScope = ({ random }, place) => [
+  random.chance(0.1) ? place?.parentId : null,
+  random.chance(0.3) ? ({ task }) => !task.done : undefined,
+];
+
 const nudge = (direction) =>
-  onAnyTask(nudgeTask, 'nudge', ({ random }, task) => [
-    direction,
-    random.chance(0.1) ? task?.parentId : null,
-  ]);
+  onAnyTask(nudgeTask, 'nudge', (run, task) => [direction, ...anyScope(run, task)]);
 
 function add(run) {
-  const [place, draft] = [inputs.anyPlace(run), inputs.anyDraft(run)];
-  commit(run, edits.addTask(place, draft), (ids) => run.reference.addOutline(place, [draft], ids));
+  const [slot, draft] = [inputs.anySlot(run), inputs.anyDraft(run)];
+  commit(run, edits.addTask(slot, draft), (ids) => run.reference.addOutline(slot, [draft], ids));
+}
+
+/** Add below, then the bar's indent and outdent buttons, then Return. */
+function addAtSlot(run) {
+  const { store, reference, random } = run;
+  const { tree } = store.getState();
+  const task = random.pick(reference.tasks);
+  if (!task) return;
+  let slot = edits.slotAfter(tree, tree.tasks.get(task.id));
+  let expected = { ...task, beforeId: reference.at(task)[reference.at(task).indexOf(task) + 1]?.id };
+  const [focusId, isShown] = anyScope(run, task);
+  for (let presses = random.between(0, 3); presses > 0; presses--) {
+    const direction = random.pick(['indent', 'outdent']);
+    const next = edits.nudgeSlot(tree, slot, direction, { focusId, isShown });
+    const mirrored = reference.stepFrom(expected, direction, focusId, isShown);
+    if (next.refused) expect(next.refused).toBe(mirrored);
+    else [slot, expected] = [next, mirrored];
+  }
+  const draft = { title: 'Typed' };
+  commit(run, edits.addTask(slot, draft), (ids) => reference.addOutline(expected, [draft], ids));
 }
 
 function paste(run) {
-  const [place, lines] = [inputs.anyPlace(run), inputs.anyOutline(run)];
-  commit(run, edits.addOutline(place, lines), (ids) => run.reference.addOutline(place, lines, ids));
+  const [slot, lines] = [inputs.anySlot(run), inputs.anyOutline(run)];
+  commit(run, edits.addOutline(slot, lines), (ids) => run.reference.addOutline(slot, lines, ids));
+}
+
+function untickAll(run) {
+  const place = inputs.anyPlace(run);
+  commit(run, edits.reopenAll(place), () => run.reference.reopenAll(place));
+}
+
+function overdueToToday(run) {
+  const { reference } = run;
+  const overdue = reference.tasks.filter(
+    ({ done, dueDate }) => !done && dueDate && dueDate < reference.today,
+  );
+  commit(
+    run,
+    edits.postponeTasks(
+      overdue.map(({ id }) => id),
+      reference.today,
+    ),
+    () => overdue.forEach((task) => reference.schedule(task, { dueDate: reference.today })),
+  );
 }
 
 function addList(run) {
@@ -60,15 +102,21 @@ function fold({ store, reference, random }) {
   const task = random.pick(reference.tasks);
   if (!task) return;
   const folded = random.chance(0.7);
-  store.fold([[task.id, folded]]);
+  store.setCollapsed([task.id], folded);
   reference.collapsed[folded ? 'add' : 'delete'](task.id);
 }
 
-function undo({ store, reference, beforeOffer }) {
-  store.undo();
-  if (reference.offer) expectSame(snapshotOf(store.getState().tree), beforeOffer);
-  reference.undo();
-}
+const travel =
+  (direction) =>
+  ({ store, reference, random }) => {
+    for (let steps = random.pick([1, 1, 1, 2, 3, 8]); steps > 0; steps--) {
+      const entry = store.getState().history[direction === 'undo' ? 'done' : 'undone'].at(-1);
+      const expected = documents.get(entry?.change)?.[direction] ?? snapshotOf(store.getState().tree);
+      store.travel(direction);
+      reference.travel(direction);
+      expectSame(snapshotOf(store.getState().tree), expected);
+    }
+  };
 
 function clearAll(run) {
   const withSteps = run.random.chance(0.5);
@@ -77,20 +125,19 @@ function clearAll(run) {
 
 /** Merges an export and undoes that, then replaces everything with it. Neither may leave a trace. */
 function backupRoundTrip({ store, reference }) {
-  const text = exported(store.getState().shape);
+  const text = exported(store.getState());
   importInto(store, mergeWith(read(text)));
   expect(brokenInvariants(store.getState().tree)).toEqual([]);
   expect(store.getState().tree.tasks.size).toBe(2 * reference.tasks.length);
-  if (reference.lists.length > 0) store.undo();
+  if (reference.lists.length > 0) store.travel('undo');
   importInto(store, replaceWith(read(text)));
-  store.endOffer(store.getState().offer);
-  reference.offer = null;
+  if (reference.lists.length > 0) reference.remember(reference.saved());
 }
 
 async function restart(run) {
   const { store } = run;
   run.store = await store.restart();
-  run.reference.offer = null;
+  Object.assign(run.reference, { past: [], future: [] });
   expect([...store.notices, ...run.store.notices]).toEqual([]);
   expectSame(snapshotOf(run.store.getState().tree), snapshotOf(store.getState().tree));
 }
@@ -127,8 +174,16 @@ export const OPERATIONS = [
   },
   { name: 'delete a list', weight: 1, perform: onAnyList(edits.deleteList, 'deleteList') },
   { name: 'fold', weight: 8, perform: fold },
-  { name: 'undo', weight: 12, perform: undo },
+  { name: 'undo', weight: 8, perform: travel('undo') },
+  {
+    name: 'undo, then redo',
+    weight: 6,
+    perform: (run) => ['undo', 'redo'].forEach((way) => travel(way)(run)),
+  },
+  { name: 'add at the slot', weight: 6, perform: addAtSlot },
+  { name: 'untick all', weight: 2, perform: untickAll },
+  { name: 'move overdue to today', weight: 2, perform: overdueToToday },
   { name: 'clear all', weight: 1, perform: clearAll },
   { name: 'backup round trip', weight: 2, perform: backupRoundTrip },
-  { name: 'restart', weight: 2, perform: restart },
+  { name: 'restart', weight: 1, perform: restart },
 ];

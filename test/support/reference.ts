@@ -1,4 +1,17 @@
-import { carried, daysFrom, firstFrom, nextAfter, plusDays, ruleFor } from './referenceCalendar';
+import {
+  carried,
+  daysFrom,
+  firstFrom,
+  fits,
+  inSeriesFrom,
+  monthsFrom,
+  nearest,
+  nextAfter,
+  plusDays,
+  plusMonths,
+  ruleFor,
+  unmoved,
+} from './referenceCalendar';
 
 const textProblem = (text, limit, field) =>
   text.trim() === '' ? `blank${field}` : [...text.trim()].length > limit ? `long${field}` : undefined;
@@ -14,8 +27,10 @@ export class Reference {
   lists = [];
   tasks = [];
   collapsed = new Set();
-  offer = null;
+  past = [];
+  future = [];
   today = '';
+  time = '';
   stamp = '';
 
   list = (id) => this.lists.find((list) => list.id === id);
@@ -30,23 +45,31 @@ export class Reference {
     this.lists.flatMap(({ id }) => this.at({ listId: id, parentId: null }).flatMap(this.branch));
   saved = () => JSON.stringify({ lists: this.lists, tasks: this.inOrder() });
 
-  /** Runs an edit. Only one that changes something replaces or ends the offer. */
-  commit(edit, offersUndo) {
+  /** Runs an edit. The history is whole copies of the document, one for each edit that changed it. */
+  commit(edit) {
     const before = this.saved();
     const wasCollapsed = [...this.collapsed];
     const refused = edit();
-    if (this.saved() !== before) {
-      const opened = wasCollapsed.filter((id) => !this.collapsed.has(id));
-      this.offer = offersUndo ? { before, opened } : null;
-    }
+    if (this.saved() !== before)
+      this.remember(
+        before,
+        wasCollapsed.filter((id) => !this.collapsed.has(id)),
+      );
     return refused;
   }
 
-  undo() {
-    if (!this.offer) return;
-    Object.assign(this, JSON.parse(this.offer.before));
-    for (const id of this.offer.opened) this.collapsed.add(id);
-    this.offer = null;
+  remember(before, opened = []) {
+    this.past = [...this.past, { before, after: this.saved(), opened }].slice(-50);
+    this.future = [];
+  }
+
+  travel(direction) {
+    const [from, to] = direction === 'undo' ? [this.past, this.future] : [this.future, this.past];
+    const step = from.pop();
+    if (!step) return;
+    to.push(step);
+    Object.assign(this, JSON.parse(direction === 'undo' ? step.before : step.after));
+    for (const id of step.opened) this.collapsed[direction === 'undo' ? 'add' : 'delete'](id);
   }
 
   addList(id, { name, color }) {
@@ -74,25 +97,30 @@ export class Reference {
     this.tasks = this.tasks.filter((task) => task.listId !== id);
   }
 
-  addOutline(place, lines, ids) {
-    const problem = this.exists(place) ? lines.map(taskProblem).find(Boolean) : 'gone';
+  addOutline(slot, lines, ids) {
+    const next = this.at(slot).find(({ id }) => id === slot.beforeId);
+    const problem =
+      this.exists(slot) && (next || !slot.beforeId) ? lines.map(taskProblem).find(Boolean) : 'gone';
     if (problem) return problem;
     lines.forEach((line, index) => {
       const parentIndex = lines.slice(0, index).findLastIndex(({ depth }) => depth < line.depth);
-      this.tasks.push({
+      const task = {
         id: ids[index],
-        listId: place.listId,
-        parentId: ids[parentIndex] ?? place.parentId,
+        listId: slot.listId,
+        parentId: ids[parentIndex] ?? slot.parentId,
         title: line.title.trim(),
         notes: line.notes ?? '',
         done: line.done ?? false,
         doneAt: line.done ? this.stamp : null,
-        dueDate: line.dueDate ?? null,
-        dueTime: (line.dueDate && line.dueTime) ?? null,
-        reminder: line.reminderAt?.slice(0, 16) ?? null,
-        repeat: line.dueDate && line.repeat ? ruleFor(line.repeat, line.dueDate) : null,
-      });
-      this.arrive(this.tasks.at(-1));
+        dueDate: null,
+        dueTime: null,
+        reminder: null,
+        repeat: null,
+        ownDay: null,
+      };
+      this.tasks.splice(next ? this.tasks.indexOf(next) : this.tasks.length, 0, task);
+      this.schedule(task, line);
+      this.arrive(task);
     });
   }
 
@@ -107,25 +135,54 @@ export class Reference {
     return problem;
   }
 
+  start(task, patch) {
+    const reminderDay = task.reminder?.slice(0, 10);
+    const soonest = task.dueTime && task.dueTime <= this.time ? plusDays(this.today, 1) : this.today;
+    if (!patch.repeat) return void (task.dueDate = task.dueTime && soonest);
+    const waits = reminderDay > this.today;
+    task.repeat = ruleFor(patch.repeat, waits ? reminderDay : this.today);
+    task.dueDate = firstFrom(task.repeat, waits ? reminderDay : soonest);
+    if (!patch.reminderAt) task.reminder &&= task.dueDate + task.reminder.slice(10);
+  }
+
+  editRule(task, loose) {
+    const [old, rule] = [task.repeat, ruleFor(loose, task.dueDate)];
+    if (old && JSON.stringify(unmoved(old)) === JSON.stringify(rule)) return;
+    const staysMoved = old?.movedFrom && old.freq === rule.freq && fits(rule, old.movedFrom);
+    task.repeat = staysMoved ? { ...rule, movedFrom: old.movedFrom } : rule;
+    if (!staysMoved) task.dueDate = nearest(rule, task.dueDate, this.today);
+  }
+
+  moveOccurrence(task, day) {
+    const { repeat } = task;
+    const movedFrom = repeat?.movedFrom ?? task.dueDate;
+    task.dueDate = day;
+    if (repeat?.weekdays || repeat?.anchorDay)
+      task.repeat = movedFrom === day ? unmoved(repeat) : { ...repeat, movedFrom };
+  }
+
   schedule(task, patch) {
     const old = { ...task };
     const dueAt = ({ dueDate, dueTime }) => `${dueDate}T${dueTime ?? '09:00'}`;
-    if ('dueDate' in patch) task.dueDate = patch.dueDate;
-    else if (patch.repeat) task.dueDate ??= firstFrom(ruleFor(patch.repeat, this.today), this.today);
-    else if (patch.dueTime) task.dueDate ??= this.today;
     if ('dueTime' in patch) task.dueTime = patch.dueTime;
-
-    if (!task.dueDate) task.dueTime = task.repeat = null;
-    else if ('repeat' in patch) task.repeat = patch.repeat && ruleFor(patch.repeat, task.dueDate);
-    else if (task.repeat && task.dueDate !== old.dueDate) {
-      const { freq, interval, weekdays } = task.repeat;
-      if (!(weekdays?.length > 1)) task.repeat = ruleFor({ freq, interval }, task.dueDate);
-    }
-
     if ('reminderAt' in patch) task.reminder = patch.reminderAt?.slice(0, 16) ?? null;
-    else if (task.reminder && old.dueDate && task.dueDate) {
-      task.reminder = carried(task.reminder, dueAt(old), dueAt(task));
+    if (patch.repeat === null) task.repeat = null;
+
+    if (patch.dueDate === null) task.dueDate = task.dueTime = task.repeat = null;
+    else if (patch.dueDate && patch.repeat)
+      Object.assign(task, { dueDate: patch.dueDate, repeat: ruleFor(patch.repeat, patch.dueDate) });
+    else if (patch.dueDate) this.moveOccurrence(task, patch.dueDate);
+    else if (!task.dueDate) this.start(task, patch);
+    else if (patch.repeat) this.editRule(task, patch.repeat);
+
+    if (!('reminderAt' in patch) && old.reminder && old.dueDate) {
+      const gap = (Date.parse(`${dueAt(old)}Z`) - Date.parse(`${old.reminder}Z`)) / 60_000;
+      const relative = [0, 10, 30, 60, 1440, 10_080].includes(gap);
+      const to = relative && task.dueTime ? task : { ...old, dueDate: task.dueDate };
+      if (task.dueDate) task.reminder = carried(old.reminder, dueAt(old), dueAt(to));
+      else if (relative) task.reminder = null;
     }
+    if ((task.dueDate ?? task.reminder) !== (old.dueDate ?? old.reminder)) task.ownDay = null;
 
     if (task.repeat && !old.repeat) this.reopen(task);
     if (task.done && !task.repeat) task.doneAt ??= this.stamp;
@@ -147,15 +204,31 @@ export class Reference {
 
   catchUp(task) {
     if (!task.repeat || task.dueDate >= this.today) return;
-    const fromToday = (rule, due) => (due >= this.today ? due : fromToday(rule, nextAfter(rule, due)));
-    this.moveOn(task, fromToday);
+    this.moveOn(task, (rule, due) => (due >= this.today ? due : inSeriesFrom(rule, due, this.today)));
   }
 
-  moveOn(task, advance, parentDays = 0) {
-    const days = task.repeat ? daysFrom(task.dueDate, advance(task.repeat, task.dueDate)) : parentDays;
-    task.dueDate &&= plusDays(task.dueDate, days);
-    task.reminder &&= plusDays(task.reminder.slice(0, 10), days) + task.reminder.slice(10);
-    for (const child of this.children(task)) this.moveOn(child, advance, days);
+  moveOn(task, advance, above = null) {
+    const { repeat } = task;
+    const from = task.dueDate ?? task.reminder?.slice(0, 10);
+    let to = repeat ? advance(repeat, from) : from;
+    let step = repeat ? null : above;
+    if (repeat && to !== from) {
+      const measure = repeat.anchorDay ? monthsFrom : daysFrom;
+      step = { inMonths: repeat.anchorDay !== null, count: measure(repeat.movedFrom ?? from, to) };
+      Object.assign(task, { repeat: unmoved(repeat), ownDay: null });
+    } else if (from && step?.count) {
+      const ownDay = task.ownDay ?? Number(from.slice(8));
+      to = step.inMonths ? plusMonths(from, step.count, ownDay) : plusDays(from, step.count);
+      task.ownDay = step.inMonths && Number(to.slice(8)) !== ownDay ? ownDay : null;
+    }
+    task.dueDate &&= to;
+    task.reminder &&= carried(task.reminder, `${from}T00:00`, `${to}T00:00`);
+    for (const child of this.children(task)) this.moveOn(child, advance, step);
+  }
+
+  reopenAll(place) {
+    if (!this.exists(place)) return 'gone';
+    [this.task(place.parentId), ...this.at(place).flatMap(this.branch)].forEach((task) => this.reopen(task));
   }
 
   reopen(task) {
@@ -190,21 +263,30 @@ export class Reference {
     this.arrive(task);
   }
 
-  nudge(task, direction, focusId) {
-    const beside = (one, offset) => this.at(one)[this.at(one).indexOf(one) + offset]?.id;
+  /** Where a step leads from just before the sibling `beforeId`, or the reason why it cannot. */
+  stepFrom({ listId, parentId, beforeId }, direction, focusId, isShown = (_node) => true) {
+    const after = (one) => ({ ...one, beforeId: this.at(one)[this.at(one).indexOf(one) + 1]?.id });
     if (direction === 'outdent') {
-      const parent = this.task(task.parentId);
-      if (!parent || parent.id === focusId) return 'alreadyTopLevel';
-      return this.move(task, { ...parent, beforeId: beside(parent, 1) });
+      return parentId === null
+        ? 'alreadyTopLevel'
+        : parentId === focusId
+          ? 'edgeOfFocus'
+          : after(this.task(parentId));
     }
+    const siblings = this.at({ listId, parentId });
+    const index = beforeId ? siblings.indexOf(this.task(beforeId)) : siblings.length;
+    const shown = (task) => isShown({ task });
     if (direction === 'down') {
-      return beside(task, 1) ? this.move(task, { ...task, beforeId: beside(task, 2) }) : 'nothingBelow';
+      const below = siblings.slice(index + 1).find(shown);
+      return below ? after(below) : 'nothingBelow';
     }
-    const aboveId = beside(task, -1);
-    if (!aboveId) return 'nothingAbove';
-    return this.move(
-      task,
-      direction === 'up' ? { ...task, beforeId: aboveId } : { ...task, parentId: aboveId },
-    );
+    const above = siblings.slice(0, index).findLast(shown);
+    if (!above) return 'nothingAbove';
+    return direction === 'up' ? { listId, parentId, beforeId: above.id } : { listId, parentId: above.id };
+  }
+
+  nudge(task, ...step) {
+    const slot = this.stepFrom({ ...task, beforeId: task.id }, ...step);
+    return typeof slot === 'string' ? slot : this.move(task, slot);
   }
 }

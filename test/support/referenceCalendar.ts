@@ -12,17 +12,22 @@ export function carried(clock, from, to) {
   return new Date(start + destination - origin).toISOString().slice(0, 16);
 }
 
-export function ruleFor({ freq, interval = 1, weekdays = null, anchorDay = null }, day) {
+export function ruleFor({ freq, interval = 1, weekdays = null, anchorDay = null, weekOfMonth }, day) {
   const date = new Date(day);
   const rule = { freq, interval, weekdays: null, anchorDay: null, anchorMonth: null };
-  if (freq === 'weekly') rule.weekdays = weekdays ?? [date.getUTCDay()];
-  if (freq === 'monthly' || freq === 'yearly') rule.anchorDay = anchorDay ?? date.getUTCDate();
+  const onWeekday = freq === 'monthly' && weekOfMonth;
+  if (freq === 'weekly' || onWeekday) rule.weekdays = weekdays ?? [date.getUTCDay()];
+  else if (freq === 'monthly' || freq === 'yearly') rule.anchorDay = anchorDay ?? date.getUTCDate();
   if (freq === 'yearly') rule.anchorMonth = date.getUTCMonth() + 1;
-  return rule;
+  return onWeekday ? { ...rule, weekOfMonth } : rule;
 }
 
-function fits({ weekdays, anchorDay, anchorMonth }, day) {
+export const unmoved = ({ movedFrom, ...rule }) => rule;
+
+export function fits({ weekdays, anchorDay, anchorMonth, weekOfMonth }, day) {
   const date = new Date(day);
+  if (weekOfMonth > 0 && weekOfMonth !== Math.ceil(date.getUTCDate() / 7)) return false;
+  if (weekOfMonth < 0 && plusDays(day, 7).slice(5, 7) === day.slice(5, 7)) return false;
   if (weekdays) return weekdays.includes(date.getUTCDay());
   if (anchorMonth && anchorMonth !== date.getUTCMonth() + 1) return false;
   if (!anchorDay || anchorDay === date.getUTCDate()) return true;
@@ -44,10 +49,34 @@ export function firstFrom(rule, start) {
   return day;
 }
 
-export function nextAfter(rule, due) {
-  for (let day = due; ;) {
-    day = firstFrom(rule, plusDays(day, 1));
-    const periods = periodOf(rule, day) - periodOf(rule, due);
-    if (periods === rule.interval || (periods === 0 && rule.freq === 'weekly')) return day;
+export function nearest(rule, due, today) {
+  for (let away = 0; ; away++) {
+    const day = [plusDays(due, -away), plusDays(due, away)].find(
+      (near) => fits(rule, near) && (near === due || near >= today),
+    );
+    if (day) return day;
   }
+}
+
+const isInSeries = (rule, due, day) =>
+  fits(rule, day) && (periodOf(rule, day) - periodOf(rule, rule.movedFrom ?? due)) % rule.interval === 0;
+
+export function inSeriesFrom(rule, due, start) {
+  let day = start;
+  while (!isInSeries(rule, due, day)) day = plusDays(day, 1);
+  return day;
+}
+
+export function nextAfter(rule, due) {
+  const standsFor = rule.movedFrom > due && !isInSeries(rule, due, due) ? rule.movedFrom : due;
+  return inSeriesFrom(rule, due, plusDays(standsFor, 1));
+}
+
+export const monthsFrom = (from, to) =>
+  periodOf({ freq: 'monthly' }, to) - periodOf({ freq: 'monthly' }, from);
+
+export function plusMonths(day, count, anchorDay) {
+  const first = new Date(`${day.slice(0, 7)}-01`);
+  first.setUTCMonth(first.getUTCMonth() + count);
+  return firstFrom({ anchorDay }, first.toISOString().slice(0, 10));
 }

@@ -2,7 +2,7 @@ import { snapshotOf } from './invariants';
 import { planOf, recordsFrom } from './plans';
 import { startStore, storageWith } from './testStore';
 
-export const WITH_UNDO = { undo: () => 'Changed' };
+export const WITH_UNDO = { announce: () => 'Changed' };
 
 /** A started store with the plan in a list called Home, beside an empty one called Work. */
 export const storeGiven = (plan, fields = {}) =>
@@ -12,7 +12,7 @@ export const planIn = (store, listId = 'Home') => planOf(store.getState().tree, 
 
 export const recordsIn = (store) => snapshotOf(store.getState().tree);
 
-export const foldsIn = (store) => [...store.getState().shape.collapsed].sort();
+export const foldsIn = (store) => [...store.getState().tree.collapsed].sort();
 
 /** Makes the files throw at that step, the next `times` that they reach it. */
 export function failAt(files, failingStep, times = Infinity) {

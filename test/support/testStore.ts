@@ -1,5 +1,5 @@
 import { createTaskStore } from '../../src/state/store';
-import { FILE_NAMES } from '../../src/storage';
+import { FILE_NAMES, openStoredDocument } from '../../src/storage';
 import { buildTree } from '../../src/tree';
 import { documentText, memoryFiles, memoryKeyValues } from './memoryStorage';
 import { NOW } from './plans';
@@ -16,17 +16,24 @@ export const storageWith = (records = null) => ({
 export async function startStore(storage, now = () => NOW) {
   const notices = [];
   const store = createTaskStore({
-    ...storage,
+    document: openStoredDocument({
+      files: storage.files,
+      now,
+      recoveredList: { name: 'Recovered', color: '#a3b1c9' },
+      report: (notice) => notices.push(notice),
+    }),
+    keyValues: storage.keyValues,
     now,
     newId: () => `new-${++idsIssued}`,
-    recoveredList: { name: 'Recovered', color: '#a3b1c9' },
-    report: (notice) => notices.push(notice),
+    onSaveFailed: () => notices.push('saveFailed'),
+    onSettingFailed: () => notices.push('settingFailed'),
   });
   await store.load();
   return {
     ...store,
     ...storage,
     notices,
+    startAfresh: () => store.document.setAside().then(store.load),
     task: (id) => store.getState().tree.tasks.get(id)?.task,
     restart: () => store.flush().then(() => startStore(storage, now)),
   };

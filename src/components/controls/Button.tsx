@@ -9,13 +9,24 @@ const INK = { primary: 'onAction', secondary: 'ink', danger: 'onColor', bar: 'in
 interface Props extends TouchableProps {
   kind?: keyof typeof INK;
   icon?: IconName;
+  /** Inside a list, a primary button takes that list's colour. */
+  color?: string;
 }
 
-export function Button({ kind = 'primary', icon, style, ...props }: Props) {
+export function Button({ kind = 'primary', icon, color, style, ...props }: Props) {
   const styles = useStyles();
-  const tone = props.disabled ? 'inkQuiet' : INK[kind];
+  const tinted = color !== undefined && kind === 'primary' && !props.disabled;
+  const tone = props.disabled ? 'inkQuiet' : tinted ? 'onColor' : INK[kind];
   return (
-    <Touchable style={[styles.button, styles[props.disabled ? 'secondary' : kind], style]} {...props}>
+    <Touchable
+      style={[
+        styles.button,
+        styles[props.disabled ? 'secondary' : kind],
+        tinted && { backgroundColor: color },
+        style,
+      ]}
+      {...props}
+    >
       {tone === 'onAction' && <View style={styles.shade} />}
       {icon && <Icon name={icon} tone={tone} />}
       <Txt variant="strong" tone={tone} numberOfLines={2} style={styles.label}>

@@ -9,17 +9,25 @@ interface Props extends TouchableProps {
   text?: string;
   icon?: IconName;
   removable?: boolean;
+  /** Dashed: a reading that is not applied until it is tapped. */
+  offered?: boolean;
   /** Lights it up in a list's colour. */
   color?: string;
 }
 
-export function Chip({ text, icon, removable, color, ...props }: Props) {
+export function Chip({ text, icon, removable, offered, color, ...props }: Props) {
   const styles = useStyles();
   const lit = color && { backgroundColor: withAlpha(color, 0.08), borderColor: withAlpha(color, 0.6) };
   const shown = text ?? props.label;
   return (
     <Touchable style={styles.target} {...props}>
-      <View style={[styles.chip, lit || styles.plain]}>
+      <View
+        style={[
+          styles.chip,
+          lit || styles.plain,
+          offered && [styles.offered, color !== undefined && { borderColor: color }],
+        ]}
+      >
         {icon && <Icon name={icon} size={15} color={color} />}
         {shown !== '' && (
           <Txt variant="captionStrong" tone="inkSoft" color={color} style={styles.text}>
@@ -27,6 +35,7 @@ export function Chip({ text, icon, removable, color, ...props }: Props) {
           </Txt>
         )}
         {removable && <Icon name="close" size={15} color={color} />}
+        {offered && <Icon name="add" size={15} color={color} />}
       </View>
     </Touchable>
   );
@@ -45,5 +54,6 @@ const useStyles = makeStyles((colors) => ({
     borderWidth: 1,
   },
   plain: { backgroundColor: colors.raised, borderColor: colors.edge },
+  offered: { backgroundColor: 'transparent', borderColor: colors.rail, borderStyle: 'dashed' },
   text: { flexShrink: 1 },
 }));

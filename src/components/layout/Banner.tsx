@@ -31,7 +31,7 @@ const DOTS = dotPath();
 
 /** Dots and a glow in a list's colour, behind the top of a screen until it is scrolled. */
 export const Banner = memo(function Banner({ color, scrolled }: { color: string; scrolled: boolean }) {
-  const { still } = useTheme();
+  const { reducedMotion } = useTheme();
   const id = useId();
   const inset = useWindowDimensions().width > COLUMN_WIDTH;
   const height = HEIGHT + useSafeAreaInsets().top;
@@ -44,7 +44,7 @@ export const Banner = memo(function Banner({ color, scrolled }: { color: string;
           height,
           opacity: scrolled ? 0 : 1,
           transitionProperty: 'opacity',
-          transitionDuration: still ? 0 : motion.reflow,
+          transitionDuration: reducedMotion ? 0 : motion.reflow,
         },
       ]}
     >

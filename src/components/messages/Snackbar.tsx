@@ -21,7 +21,7 @@ interface Props {
 }
 
 export function Snackbar({ message, announcement = message, failure, action, duration, onExpire }: Props) {
-  const { still } = useTheme();
+  const { reducedMotion } = useTheme();
   useAnnouncement(announcement);
   const expire = useEffectEvent(onExpire);
   useEffect(() => {
@@ -32,7 +32,7 @@ export function Snackbar({ message, announcement = message, failure, action, dur
   return (
     <Animated.View
       role="alert"
-      style={[styles.bar, !action && styles.untouchable, !still && animations.enter]}
+      style={[styles.bar, !action && styles.untouchable, !reducedMotion && animations.enter]}
     >
       {failure && <Icon name="alert-circle" color={dark.danger} />}
       <Txt color={dark.ink} style={styles.message}>
@@ -45,7 +45,7 @@ export function Snackbar({ message, announcement = message, failure, action, dur
           </Txt>
         </Touchable>
       )}
-      {action && !still && (
+      {action && !reducedMotion && (
         <Animated.View style={[styles.fuse, animations.burn, { animationDuration: duration }]} />
       )}
     </Animated.View>

@@ -25,7 +25,7 @@ function Panel({ open, pageKey, children }: { open: boolean; pageKey: number; ch
   const { height: offScreen } = useWindowDimensions();
   const [height, setHeight] = useState(0);
   const handle = useSheetFocus(open, pageKey);
-  const drop = useSharedValue(useTheme().still ? 0 : offScreen);
+  const drop = useSharedValue(useTheme().reducedMotion ? 0 : offScreen);
   useEffect(() => drop.set(withTiming(open ? 0 : offScreen, SLIDE)), [drop, open, offScreen]);
   const sliding = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
 
@@ -70,13 +70,13 @@ function Panel({ open, pageKey, children }: { open: boolean; pageKey: number; ch
 /** Draws the sheet over its children, and puts them out of reach while it is open. */
 export function SheetHost({ children }: { children: ReactNode }) {
   const styles = useStyles();
-  const { still } = useTheme();
+  const { reducedMotion } = useTheme();
   const { top } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const { pages, open } = useSheet();
   const page = pages.at(-1);
   // The library reads a duration of 0 as one second.
-  const duration = still ? 1 : SLIDE.duration;
+  const duration = reducedMotion ? 1 : SLIDE.duration;
 
   useEffect(() => {
     if (open) return;

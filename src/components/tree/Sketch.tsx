@@ -1,4 +1,4 @@
-import { visibleRows, type Fork, type Id, type Task } from '@/tree';
+import { visibleRows, type Container, type Id, type Task } from '@/tree';
 import { Fragment, memo } from 'react';
 import { Circle, Path, Svg } from 'react-native-svg';
 
@@ -12,7 +12,7 @@ export interface SketchRow {
 const MOST_ROWS = 5;
 const LONG_TITLE = 24;
 
-export const tasksToSketch = (list: Fork | undefined, collapsed?: ReadonlySet<Id>): Task[] =>
+export const tasksToSketch = (list: Container | undefined, collapsed?: ReadonlySet<Id>): Task[] =>
   visibleRows(list?.children ?? [], collapsed, MOST_ROWS).map((row) => row.node.task);
 
 export function sketchOf(tasks: readonly Task[]): SketchRow[] {

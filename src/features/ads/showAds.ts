@@ -8,11 +8,11 @@ const PATIENCE_MS = 2000;
 const unavailable = () => 'unavailable' as const;
 
 async function interrupt(store: TaskStore, provider: AdProvider): Promise<void> {
-  const { tree } = store.getState();
+  const { last } = store.getState();
   const askedAt = Date.now();
   const loaded = await provider.loadInterstitial().catch(unavailable);
   // After any further change it would no longer follow a top-level completion.
-  if (loaded === 'unavailable' || store.getState().tree !== tree || Date.now() - askedAt > PATIENCE_MS)
+  if (loaded === 'unavailable' || store.getState().last !== last || Date.now() - askedAt > PATIENCE_MS)
     return;
 
   store.holdOffer(true);
@@ -26,12 +26,15 @@ async function interrupt(store: TaskStore, provider: AdProvider): Promise<void> 
 /** Counts top-level completions, and follows one with an ad when the rules allow. Returns how to stop. */
 export function watchCompletions(store: TaskStore, provider: AdProvider): () => void {
   const ads = store.record(AD_STATE);
-  return store.onTreeChange(({ tree, last }) => {
+  return store.onChange((last) => {
     if (last?.change.kind !== 'complete' || last.change.subjectId === null) return;
-    if (tree.tasks.get(last.change.subjectId)?.parent !== null) return;
-    const topLevelCompletions = Math.max(ads.getState().topLevelCompletions + (last.undone ? -1 : 1), 0);
+    if (store.getState().tree.tasks.get(last.change.subjectId)?.parent !== null) return;
+    const topLevelCompletions = Math.max(
+      ads.getState().topLevelCompletions + (last.by === 'undo' ? -1 : 1),
+      0,
+    );
     ads.setState({ topLevelCompletions });
-    if (!last.undone && mayInterrupt(ads.getState(), Date.now())) void interrupt(store, provider);
+    if (last.by === 'commit' && mayInterrupt(ads.getState(), Date.now())) void interrupt(store, provider);
   });
 }
 

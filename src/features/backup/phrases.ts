@@ -1,7 +1,7 @@
 import { FREQUENCIES, MAX_INTERVAL } from '@/calendar';
 import { excerpt, t } from '@/i18n';
-import { isBlank, LIMITS, oneLine, type Tree } from '@/tree';
-import { MAX_BACKUP_BYTES, MEGABYTE, type Culprit, type Problem } from './file/format';
+import { isBlank, LIMITS, MEGABYTE, oneLine, type Tree } from '@/tree';
+import type { Culprit, Problem } from './file/format';
 import type { Field } from './file/schema';
 import type strings from './locales/en.json';
 
@@ -27,6 +27,8 @@ const EXPECTED: Record<Field, keyof typeof strings.expected> = {
   notes: 'notes',
   done: 'flag',
   collapsed: 'flag',
+  weekOfMonth: 'weekOfMonth',
+  movedFrom: 'day',
   dueDate: 'day',
   dueTime: 'time',
   doneAt: 'moment',
@@ -44,7 +46,6 @@ const BOUNDS = {
   ...LIMITS,
   interval: MAX_INTERVAL,
   frequencies: FREQUENCIES.join(', '),
-  megabytes: MAX_BACKUP_BYTES / MEGABYTE,
 };
 
 /** "48 tasks in 4 lists". */

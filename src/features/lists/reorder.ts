@@ -4,6 +4,6 @@ import { moveList, type Id } from '@/tree';
 
 export function reorderList(store: TaskStore, id: Id, index: number): void {
   store.commit(moveList(id, index), {
-    undo: ({ lists }) => t('lists.moved', { name: lists[0]?.after?.name }),
+    announce: ({ lists }) => t('lists.moved', { name: lists[0]?.after?.name }),
   });
 }

@@ -16,7 +16,7 @@ export interface Sought {
 /** The task to show: the latest to be asked for or added, until `found` is called. */
 export function useSought(asked: Sought | undefined): { sought: Sought | null; found: () => void } {
   const added = useTaskState(({ last }) =>
-    last?.change.kind === 'add' && !last.undone ? last.change.subjectId : null,
+    last?.change.kind === 'add' && last.by !== 'undo' ? last.change.subjectId : null,
   );
   const [seen, setSeen] = useState({ asked, added });
   const [sought, setSought] = useState(asked ?? null);
@@ -66,7 +66,7 @@ export function useReveal(
   { sought, found, rows, topId, loaded }: RevealOptions,
 ): void {
   const store = useTaskStore();
-  const { still } = useTheme();
+  const { reducedMotion } = useTheme();
   const scrolledTo = useRef<Sought | null>(null);
   const index = useMemo(
     () => (sought ? rows.findLastIndex((row) => row.node.task.id === sought.id) : -1),
@@ -77,16 +77,16 @@ export function useReveal(
     const node = sought && store.getState().tree.tasks.get(sought.id);
     if (!node) return;
     const above = ancestorsOf(node).map(({ task }) => task.id);
-    store.fold(above.slice(topId === null ? 0 : above.indexOf(topId) + 1).map((id) => [id, false]));
+    store.setCollapsed(above.slice(topId === null ? 0 : above.indexOf(topId) + 1), false);
   }, [store, sought, topId]);
 
   useEffect(() => {
     if (!sought || !loaded) return;
     if (list.current && index >= 0 && scrolledTo.current !== sought) {
       scrolledTo.current = sought;
-      void scrollIntoView(list.current, index, !still);
+      void scrollIntoView(list.current, index, !reducedMotion);
     }
     const timer = setTimeout(found, SPOTLIGHT_MS);
     return () => clearTimeout(timer);
-  }, [list, sought, found, index, loaded, still]);
+  }, [list, sought, found, index, loaded, reducedMotion]);
 }

@@ -14,7 +14,7 @@ export function previewRows(list: TaskList, lines: readonly OutlineLine[]): Row[
   const tree = buildTree({ lists: [list], tasks: [], repeats: [] });
   let issued = 0;
   const context = { now: new Date(0), newId: () => `${issued++}` };
-  const outcome = addOutline({ listId: list.id, parentId: null }, lines)(tree, context);
+  const outcome = addOutline({ listId: list.id, parentId: null, beforeId: null }, lines)(tree, context);
   if (!isRefusal(outcome)) applyChange(tree, outcome);
   return visibleRows(tree.lists.get(list.id)?.children ?? []);
 }

@@ -1,7 +1,7 @@
 import { writeReminder } from '@/calendar';
 import { deviceLocale, explain, t } from '@/i18n';
 import { useDraft, useTaskStore } from '@/state';
-import { addTask, isRefusal, oneLine, titleProblem, type Place, type Refusal } from '@/tree';
+import { addTask, isRefusal, oneLine, titleProblem, type Id, type Refusal, type Slot } from '@/tree';
 import { dateStyleOf, followEdit, readQuickAdd, type Match, type Span } from './grammar';
 
 const dateStyle = dateStyleOf(deviceLocale);
@@ -19,10 +19,12 @@ const BLANK: Entry = { text: '', kept: [], remind: false, refusal: null };
 
 const read = ({ text, kept }: Entry) => readQuickAdd(text, { now: new Date(), dateStyle, kept });
 
+export type QuickAdd = ReturnType<typeof useQuickAdd>;
+
 /** What is being typed into a list's bar, what it is read as, and how it becomes a task. */
-export function useQuickAdd(place: Place) {
+export function useQuickAdd(slot: Slot) {
   const store = useTaskStore();
-  const [entry, setEntry] = useDraft(`quick-add/${place.listId}`, BLANK);
+  const [entry, setEntry] = useDraft(`quick-add/${slot.listId}`, BLANK);
   const reading = read(entry);
   const problem = titleProblem(oneLine(reading.title));
 
@@ -36,6 +38,9 @@ export function useQuickAdd(place: Place) {
     text: entry.text,
     remind: entry.remind,
     reading,
+    /** What the task would be called. */
+    title: reading.title,
+    highlights: reading.matches,
     hint: hint(),
     /** The hint is only a prompt to go on typing. */
     unfinished: problem?.refused === 'blankTitle',
@@ -53,13 +58,15 @@ export function useQuickAdd(place: Place) {
 
     toggleReminder: () => setEntry({ ...entry, remind: !entry.remind }),
 
-    submit(): void {
+    /** Returns the new task's id, if one was added. */
+    submit(): Id | null {
       // Read afresh: the bar may have been waiting since yesterday.
       const { title, dueDate, dueTime, repeat } = read(entry);
       const reminderAt =
         entry.remind && dueDate && dueTime ? writeReminder({ day: dueDate, time: dueTime }) : null;
-      const outcome = store.commit(addTask(place, { title, dueDate, dueTime, repeat, reminderAt }));
+      const outcome = store.commit(addTask(slot, { title, dueDate, dueTime, repeat, reminderAt }));
       setEntry(isRefusal(outcome) ? { ...entry, refusal: outcome } : BLANK);
+      return isRefusal(outcome) ? null : outcome.subjectId;
     },
   };
 }

@@ -129,10 +129,10 @@ export function createReminderScheduler(store: TaskStore, notifier: Notifier, no
     start(): () => void {
       void refresh();
       const stopWatching = notifier.onPermissionChange?.(() => void refresh());
-      const stopFollowing = store.onTreeChange(({ last }) => {
+      const stopFollowing = store.onChange((last) => {
         queue.request();
         const unasked = status.getState().permission === 'undetermined';
-        if (unasked && last && !last.undone && setsReminder(last.change)) void askPermission();
+        if (unasked && last?.by === 'commit' && setsReminder(last.change)) void askPermission();
       });
       return () => {
         stopWatching?.();

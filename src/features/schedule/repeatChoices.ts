@@ -7,8 +7,8 @@ import {
   type Day,
   type LooseRepeat,
   type Repeat,
+  type SchedulePatch,
 } from '@/calendar';
-import type { SchedulePatch } from '@/tree';
 
 export const RHYTHMS = ['never', ...FREQUENCIES] as const;
 export type Rhythm = (typeof RHYTHMS)[number];

@@ -1,9 +1,8 @@
-import { dayOf, type Day, type Repeat } from '@/calendar';
-import { useList, useTask, useTaskState, useTaskStore, type CommitOptions } from '@/state';
+import { dayOf, type Day, type Repeat, type SchedulePatch } from '@/calendar';
+import { useList, useMinute, useTask, useTaskState, useTaskStore, type CommitOptions } from '@/state';
 import { useTheme } from '@/theme';
-import { repeatOf, scheduleTask, type Id, type SchedulePatch, type Task } from '@/tree';
+import { repeatOf, scheduleTask, type Id, type Task } from '@/tree';
 import { useState } from 'react';
-import { useMinute } from './useMinute';
 
 export interface Schedule {
   task: Task;

@@ -37,7 +37,9 @@ export function toggleTask(store: TaskStore, id: Id, { offerUndo = false } = {})
   if (!node) return;
   const { done } = node.task;
   const offered = offerUndo || (!done && node.children.length > 0);
-  store.commit(done ? reopenTask(id) : completeTask(id), { undo: (change) => describeTick(change, offered) });
+  store.commit(done ? reopenTask(id) : completeTask(id), {
+    announce: (change) => describeTick(change, offered),
+  });
   if (!done) haptics.tap();
   // A second tick would take the place of this one's Undo.
   if (store.getState().offer) ignoreSecondTap();
@@ -55,11 +57,13 @@ function describeMove(tree: Tree, task: Task, slot: Slot): string {
 export function moveBranch(store: TaskStore, task: Task, slot: Slot | Refusal): boolean {
   const outcome = isRefusal(slot)
     ? slot
-    : store.commit(moveTask(task.id, slot), { undo: () => describeMove(store.getState().tree, task, slot) });
+    : store.commit(moveTask(task.id, slot), {
+        announce: () => describeMove(store.getState().tree, task, slot),
+      });
   if (isRefusal(outcome)) showRefusal(outcome);
   return !isRefusal(outcome);
 }
 
 export function deleteBranch(store: TaskStore, id: Id): void {
-  store.commit(deleteTask(id), { undo: ({ tasks }) => t('task.deleted', { count: tasks.length }) });
+  store.commit(deleteTask(id), { announce: ({ tasks }) => t('task.deleted', { count: tasks.length }) });
 }

@@ -1,8 +1,8 @@
 import { makeChange, refuse, revised } from '../change';
-import { forkAt, parentAt, type Edit } from '../nodes';
+import { containerAt, foldsToOpen, parentAt, type Edit } from '../nodes';
 import { makeRoom } from '../order';
 import type { Id } from '../records';
-import { moveProblem, type Slot } from '../slots';
+import { indexOfSlot, moveProblem, type Slot } from '../slots';
 import { walk } from '../walk';
 import { reopenUpwards } from './complete';
 import { onTask } from './onTask';
@@ -12,9 +12,9 @@ export const moveTask = (id: Id, slot: Slot): Edit =>
     const problem = moveProblem(tree, node, slot);
     if (problem) return problem;
 
-    const siblings = forkAt(tree, slot)!.children.slice();
+    const siblings = containerAt(tree, slot)!.children.slice();
     const from = siblings.indexOf(node);
-    let to = slot.beforeId === null ? siblings.length : siblings.indexOf(tree.tasks.get(slot.beforeId)!);
+    let to = indexOfSlot(tree, siblings, slot);
     if (to < 0) return refuse('gone');
     if (from >= 0) {
       siblings.splice(from, 1);
@@ -31,5 +31,8 @@ export const moveTask = (id: Id, slot: Slot): Edit =>
       walk(node.children, ({ task }) => void moved.push(revised(task, { listId, updatedAt })));
     }
     const reopened = node.task.done ? [] : reopenUpwards(parent, updatedAt);
-    return makeChange('move', id, { tasks: moved.concat(renumbered, reopened) });
+    return makeChange('move', id, {
+      tasks: moved.concat(renumbered, reopened),
+      folds: foldsToOpen(tree, slot),
+    });
   });

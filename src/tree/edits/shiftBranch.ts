@@ -1,8 +1,15 @@
-import { addDays, daysBetween, MINUTES_PER_DAY, shiftReminder, type Day, type Repeat } from '@/calendar';
-import { revised, type Revision } from '../change';
-import { repeatOf, type TaskNode, type Tree } from '../nodes';
-import type { Task } from '../records';
+import {
+  advanceTo,
+  followStride,
+  strideOf,
+  wallClockOf,
+  type Day,
+  type Repeat,
+  type Stride,
+} from '@/calendar';
+import type { TaskNode, Tree } from '../nodes';
 import { walk } from '../walk';
+import { isSameSchedule, reschedule, scheduleOf, type Revisions } from './reschedule';
 
 interface Shift {
   /** Where a repeating task goes from its due date. */
@@ -10,32 +17,29 @@ interface Shift {
   readonly reopen: boolean;
 }
 
-/** Moves a repeating branch on in time. Each plain task goes as far as the nearest repeat above it. */
-export function shiftBranch(tree: Tree, root: TaskNode, shift: Shift, updatedAt: string): Revision<Task>[] {
-  const revisions: Revision<Task>[] = [];
-  const daysMoved = new Map<TaskNode | null, number>();
+/** Moves a repeating branch on in time. Each plain task goes as far as the nearest rule above it. */
+export function shiftBranch(tree: Tree, root: TaskNode, { advance, reopen }: Shift, now: Date): Revisions {
+  const revisions: Revisions = { tasks: [], repeats: [] };
+  const strides = new Map<TaskNode | null, Stride | undefined>();
+  const updatedAt = now.toISOString();
+  const clock = wallClockOf(now);
+
   walk([root], (node) => {
     const { task } = node;
-    const { dueDate, reminderAt } = task;
-    const rule = repeatOf(tree, task);
-    const days =
-      rule && dueDate
-        ? daysBetween(dueDate, shift.advance(rule, dueDate))
-        : (daysMoved.get(node.parent) ?? 0);
-    if (node.children.length > 0) daysMoved.set(node, days);
+    const before = scheduleOf(tree, task);
+    const { repeat, dueDate } = before;
+    let stride = repeat ? undefined : strides.get(node.parent);
+    let after = stride?.count ? followStride(before, stride) : before;
+    const next = repeat && dueDate && advance(repeat, dueDate);
+    if (next && next !== dueDate) {
+      stride = strideOf(repeat, dueDate, next);
+      after = advanceTo(before, next, clock);
+    }
+    if (node.children.length > 0) strides.set(node, stride);
 
-    const done = task.done && !shift.reopen;
-    const moves = days !== 0 && (dueDate !== null || reminderAt !== null);
-    if (done === task.done && !moves) return;
-    revisions.push(
-      revised(task, {
-        done,
-        doneAt: done ? task.doneAt : null,
-        dueDate: dueDate && addDays(dueDate, days),
-        reminderAt: reminderAt && shiftReminder(reminderAt, days * MINUTES_PER_DAY),
-        updatedAt,
-      }),
-    );
+    const done = task.done && !reopen;
+    if (done === task.done && isSameSchedule(before, after)) return;
+    reschedule(revisions, tree, task, after, { done, doneAt: done ? task.doneAt : null, updatedAt });
   });
   return revisions;
 }

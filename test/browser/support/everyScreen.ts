@@ -17,7 +17,7 @@ export async function visitEveryScreen(app, visit) {
   await app
     .id('paste-input')
     .fill(
-      '- Beds\n  - Dig over\n    - [x] Borrow a fork\n    - [ ] Order compost\n  - Sow beans\n- Mend the gate',
+      '- Beds\n  - Dig over\n    - [x] Borrow a container\n    - [ ] Order compost\n  - Sow beans\n- Mend the gate',
     );
   await visit('paste');
   await enter('paste-confirm', 'hint');

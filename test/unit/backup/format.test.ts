@@ -9,7 +9,7 @@ import { contentsOf, exported, read, runAtOnce } from '../../support/backups';
 // People hold files like this one. It must import for ever, so never edit it.
 const FROZEN = readFileSync(require.resolve('../../cases/backup-v1.json'), 'utf8');
 
-const meaningOf = ({ tree, collapsed }) => ({ ...snapshotOf(tree), collapsed });
+const meaningOf = ({ tree }) => ({ ...snapshotOf(tree), collapsed: tree.collapsed });
 
 const utf16 = (text) => Buffer.from(`\ufeff${text}`, 'utf16le');
 
@@ -20,7 +20,7 @@ const withEntries = (rewrite) =>
   );
 
 test('a version 1 backup imports', () => {
-  const { tree, collapsed } = read(FROZEN);
+  const { tree } = read(FROZEN);
   expect(planOf(tree, 'home')).toEqual([
     'Pay rent',
     '  Check the balance',
@@ -35,12 +35,12 @@ test('a version 1 backup imports', () => {
     reminderAt: '2026-02-28T08:30:00+05:30',
   });
   expect(tree.repeats.get('rent-rule')).toMatchObject({ freq: 'monthly', anchorDay: 31 });
-  expect([...collapsed]).toEqual(['balance']);
+  expect([...tree.collapsed]).toEqual(['balance']);
 });
 
 test('it exports again with the same fields in the same order, indented by two', () => {
   const backup = read(FROZEN);
-  const text = runAtOnce(writeBackup(backup, new Date(backup.exportedAt)));
+  const text = runAtOnce(writeBackup(backup.tree, new Date(backup.exportedAt)));
   expect(text).toBe(`${JSON.stringify(JSON.parse(FROZEN), null, 2)}\n`);
 });
 
@@ -72,11 +72,11 @@ test('an empty app exports a backup that imports', () => {
 
 test('edits made while an export runs do not reach it', async () => {
   const store = await storeGiven('A\n  B');
-  const { shape } = store.getState();
-  const undisturbed = exported(shape);
-  const steps = writeBackup(shape, NOW);
+  const { tree } = store.getState();
+  const undisturbed = exported({ tree });
+  const steps = writeBackup(tree, NOW);
   steps.next();
-  store.fold([['A', true]]);
+  store.setCollapsed(['A'], true);
   store.commit(deleteList('Home'));
   expect(runAtOnce(steps)).toBe(undisturbed);
 });

@@ -1,10 +1,10 @@
-import { MAX_BACKUP_BYTES, sizeProblem } from '../../../src/features/backup/file/format';
+import { sizeProblem } from '../../../src/features/backup/file/format';
 import { readBackup } from '../../../src/features/backup/file/readBackup';
 import { explainProblem } from '../../../src/features/backup/phrases';
 import { mergeWith } from '../../../src/features/backup/restore/merge';
 import { replaceWith } from '../../../src/features/backup/restore/replace';
 import { runPaced } from '../../../src/features/backup/steps';
-import { applyChange, buildTree, LIMITS, NO_RECORDS } from '../../../src/tree';
+import { applyChange, buildTree, LIMITS, MAX_BYTES, NO_RECORDS } from '../../../src/tree';
 import { generateRecords } from '../../support/generateRecords';
 import { recordsFrom } from '../../support/plans';
 import { amount } from '../../support/stress';
@@ -47,7 +47,7 @@ test('the longest name, title and notes import, counted in characters', () => {
 
 test('Merge fills the app to the limit, and no further', () => {
   const { tree } = flatList(LIMITS.tasks - 1);
-  expect(mergeWith(flatList(1))(tree, CONTEXT).change.tasks).toHaveLength(1);
+  expect(mergeWith(flatList(1))(tree, CONTEXT).tasks).toHaveLength(1);
   expect(mergeWith(flatList(2))(tree, CONTEXT)).toEqual({ refused: 'tooManyTasks' });
 });
 
@@ -55,12 +55,12 @@ const SIZE = amount({ slice: 1000, full: LIMITS.tasks });
 
 test.each(['mixed', 'deep', 'wide'])(`${SIZE} ordinary tasks, %s, export and import again`, (shape) => {
   const text = exported(contentsOf(generateRecords({ size: SIZE, shape })));
-  expect(Buffer.byteLength(text) / SIZE).toBeLessThan(MAX_BACKUP_BYTES / LIMITS.tasks);
+  expect(Buffer.byteLength(text) / SIZE).toBeLessThan(MAX_BYTES / LIMITS.tasks);
   const tree = buildTree(NO_RECORDS);
-  applyChange(tree, replaceWith(read(text))(tree, CONTEXT).change);
+  applyChange(tree, replaceWith(read(text))(tree, CONTEXT));
   expect(tree.tasks.size).toBe(SIZE);
   // Compared here, because a failing `toBe` would print both files.
-  expect(exported({ tree, collapsed: new Set() }) === text).toBe(true);
+  expect(exported({ tree }) === text).toBe(true);
 });
 
 describe('with notes of 15,000 bytes on every task', () => {

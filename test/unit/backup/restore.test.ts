@@ -6,7 +6,7 @@ import { failAt, foldsIn, planIn, recordsIn, storeGiven } from '../../support/st
 import { startStore, storageWith } from '../../support/testStore';
 import { contentsOf, exported, importInto, read } from '../../support/backups';
 
-const backupOf = (store) => read(exported(store.getState().shape));
+const backupOf = (store) => read(exported(store.getState()));
 const listsIn = (store) => listsInOrder(store.getState().tree).map(({ list }) => list);
 const namesIn = (store) => listsIn(store).map(({ name }) => name);
 
@@ -36,9 +36,9 @@ test('the longest name is shortened to make room for its number', async () => {
 
 test('a deleted list comes back under its own name, folded as in the backup', async () => {
   const store = await storeGiven('A\n  B\n    C');
-  store.fold([['B', true]]);
+  store.setCollapsed(['B'], true);
   const backup = backupOf(store);
-  store.fold([['A', true]]);
+  store.setCollapsed(['A'], true);
   store.commit(deleteList('Home'));
   importInto(store, mergeWith(backup));
   expect(namesIn(store)).toEqual(['Work', 'Home', 'Work (2)']);
@@ -62,7 +62,7 @@ test.each([
 
 test('a Replace that cannot be saved leaves the old tasks and folds whole', async () => {
   const store = await storeGiven('A\n  B');
-  store.fold([['A', true]]);
+  store.setCollapsed(['A'], true);
   await store.flush();
   const before = recordsIn(store);
   failAt(store.files, 'half written', 1);

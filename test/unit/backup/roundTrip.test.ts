@@ -13,7 +13,7 @@ const RUNS = { seed: 10, numRuns: amount({ slice: 60, full: 6000 }) };
 
 async function storeWith({ records, folded }) {
   const store = await startStore(storageWith(records));
-  store.fold(folded.map((id) => [id, true]));
+  store.setCollapsed(folded, true);
   return store;
 }
 
@@ -28,18 +28,23 @@ const forAnyTwoStores = (check) =>
     RUNS,
   );
 
-const exportOf = (store) => exported(store.getState().shape);
+const exportOf = (store) => exported(store.getState());
 
 const stateOf = (store) => ({ ...recordsIn(store), folds: foldsIn(store) });
 
 /** Each list as the user sees it, with nothing that a copy may change: no id, position or list name. */
 function outlinesIn(store) {
-  const { tree, collapsed } = store.getState().shape;
+  const { tree } = store.getState();
   return listsInOrder(tree).map(({ list, children }) => ({
     color: list.color,
     rows: visibleRows(children).map(({ depth, node: { task } }) => {
       const { id, listId, parentId, repeatId, position, ...fields } = task;
-      return { depth, ...fields, folded: collapsed.has(id), rule: { ...repeatOf(tree, task), id: null } };
+      return {
+        depth,
+        ...fields,
+        folded: tree.collapsed.has(id),
+        rule: { ...repeatOf(tree, task), id: null },
+      };
     }),
   }));
 }
@@ -52,7 +57,7 @@ function expectMerge(store, source) {
   expect(outlinesIn(store)).toEqual(outlines);
   expect(before.tasks.map(({ id }) => store.task(id))).toEqual(before.tasks);
   expect(read(exportOf(store))).not.toHaveProperty('fault');
-  store.undo();
+  store.travel('undo');
   expect(stateOf(store)).toEqual(before);
 }
 
@@ -68,7 +73,7 @@ test('Undo after Replace brings back every record and fold', () =>
   forAnyTwoStores((source, target) => {
     const before = stateOf(target);
     importInto(target, replaceWith(read(exportOf(source))));
-    target.undo();
+    target.travel('undo');
     expect(brokenInvariants(target.getState().tree)).toEqual([]);
     expect(stateOf(target)).toEqual(before);
   }));

@@ -17,6 +17,8 @@ test.each([
   [{ freq: 'weekly', weekdays: [1] }, '2026-03-04 2026-03-09'],
   [{ freq: 'monthly' }, '2026-01-31 2026-02-28 2026-03-31 2026-04-30 2026-05-31'],
   [{ freq: 'monthly', interval: 3 }, '2027-11-30 2028-02-29 2028-05-30'],
+  [{ freq: 'monthly', weekOfMonth: 2 }, '2026-03-10 2026-04-14 2026-05-12'],
+  [{ freq: 'monthly', weekOfMonth: -1, interval: 2 }, '2026-11-27 2027-01-29 2027-03-26'],
   [{ freq: 'yearly' }, '2028-02-29 2029-02-28 2030-02-28 2031-02-28 2032-02-29'],
   [{ freq: 'yearly', interval: 4 }, '2096-02-29 2100-02-28 2104-02-29'],
 ])('%j runs %s', (loose, run) => {
@@ -41,11 +43,15 @@ test('catching up keeps the rhythm', () => {
   expect(caughtUp(repeat, '2026-01-01', '2026-02-26')).toBe('2026-02-26');
 });
 
-test('a new due date moves the anchors, but not a choice of several weekdays', () => {
-  const moved = (loose) => reanchorRepeat(anchorRepeat(loose, '2026-01-31'), '2026-03-04');
-  expect(moved({ freq: 'yearly' })).toMatchObject({ anchorMonth: 3, anchorDay: 4 });
-  expect(moved({ freq: 'weekly' }).weekdays).toEqual([3]);
-  expect(moved({ freq: 'weekly', weekdays: [1, 5] }).weekdays).toEqual([1, 5]);
+test.each([
+  [{ freq: 'yearly' }, '2026-03-04', { anchorMonth: 3, anchorDay: 4 }],
+  [{ freq: 'weekly' }, '2026-03-04', { weekdays: [3] }],
+  [{ freq: 'weekly', weekdays: [1, 6] }, '2026-03-04', { weekdays: [1, 3] }],
+  [{ freq: 'monthly', weekOfMonth: -1 }, '2026-03-11', { weekOfMonth: 2, weekdays: [3] }],
+  [{ freq: 'monthly', weekOfMonth: -1 }, '2026-03-26', { weekOfMonth: -1, weekdays: [4] }],
+  [{ freq: 'monthly', weekOfMonth: 4 }, '2026-03-31', { weekOfMonth: -1, weekdays: [2] }],
+])('%j on Saturday 31 January, moved for good to %s, becomes %j', (loose, to, expected) => {
+  expect(reanchorRepeat(anchorRepeat(loose, '2026-01-31'), '2026-01-31', to)).toMatchObject(expected);
 });
 
 test('rules are the same whatever order their weekdays were picked in', () => {

@@ -25,7 +25,7 @@ test('any text gives a named refusal, or an outline that the tree accepts', () =
     const { problem, lines } = parseOutline(text);
     if (problem) return expect(['empty', 'lineTooLong']).toContain(problem);
 
-    const edit = addOutline({ listId: 'Home', parentId: null }, lines);
+    const edit = addOutline({ listId: 'Home', parentId: null, beforeId: null }, lines);
     expect(edit(tree, { now: NOW, newId: () => `${ids++}` })).toMatchObject({ kind: 'add' });
     const above = [];
     for (const line of lines) {

@@ -32,12 +32,12 @@ export async function phoneWith(plan, fields = {}, options = {}) {
     },
 
     commit(edit) {
-      phone.store.commit(edit, { undo: () => 'Changed' });
+      phone.store.commit(edit, { announce: () => 'Changed' });
       return phone.settle();
     },
 
     undo() {
-      phone.store.undo();
+      phone.store.travel('undo');
       return phone.settle();
     },
 

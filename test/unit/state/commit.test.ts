@@ -1,7 +1,8 @@
-import { AFTER_PAINT_MS } from '../../../src/state/workQueue';
+import { AFTER_PAINT_MS, LONGEST_WAIT_MS } from '../../../src/state/workQueue';
 import { FILE_NAMES } from '../../../src/storage';
 import { addOutline, addTask, completeTask, deleteTask, moveTask, reopenTask } from '../../../src/tree';
-import { topOf } from '../../support/checkedEdits';
+import { topOf, under } from '../../support/checkedEdits';
+import { numbered } from '../../support/plans';
 import { failAt, foldsIn, holdWrites, planIn, storeGiven, WITH_UNDO } from '../../support/storeChecks';
 
 beforeEach(() => jest.useFakeTimers());
@@ -22,7 +23,7 @@ test('a change and its undo each notify once, with the whole branch, and save on
   expect(write).not.toHaveBeenCalled();
   await afterPaint();
   expect(write).toHaveBeenCalledTimes(1);
-  store.undo();
+  store.travel('undo');
   await jest.runAllTimersAsync();
   expect(write).toHaveBeenCalledTimes(2);
   expect(seen).toEqual(['[x] A\n  [x] B\n    [x] C', 'A\n  B\n    C']);
@@ -45,27 +46,38 @@ test('changes within one frame share a save', async () => {
   expect(write).toHaveBeenCalledTimes(1);
 });
 
-test('appending a task renews the shape', async () => {
-  const store = await storeGiven('A');
-  const { shape } = store.getState();
-  store.commit(addTask({ listId: 'Home', parentId: null }, { title: 'B' }));
-  expect(store.getState().shape).not.toBe(shape);
-  await store.flush();
+test('every change and fold gives a new tree, and only those that alter the rows a new shape', async () => {
+  const store = await storeGiven('A\n  B');
+  const reshaped = [];
+  const kinds = [];
+  store.subscribe(
+    ({ tree }, previous) =>
+      tree !== previous.tree && reshaped.push(tree.shapeVersion > previous.tree.shapeVersion),
+  );
+  store.onChange(({ change }) => kinds.push(change.kind));
+  store.commit(completeTask('B'));
+  store.setCollapsed(['A'], true);
+  store.commit(deleteTask('B'));
+  store.commit(addTask(topOf('Home'), { title: 'C' }));
+  expect(reshaped).toEqual([false, true, true, true]);
+  expect(kinds).toEqual(['complete', 'delete', 'add']);
 });
 
-test('a tick keeps the shape, a fold keeps the tree, and a delete renews both', async () => {
-  const store = await storeGiven('A\n  B');
-  const renewed = [];
-  const kinds = [];
-  store.subscribe((state, previous) =>
-    renewed.push(['tree', 'shape'].filter((key) => state[key] !== previous[key])),
-  );
-  store.onTreeChange(({ last }) => kinds.push(last.change.kind));
-  store.commit(completeTask('B'));
-  store.fold([['A', true]]);
-  store.commit(deleteTask('B'));
-  expect(renewed).toEqual([['tree'], ['shape'], ['tree', 'shape']]);
-  expect(kinds).toEqual(['complete', 'delete']);
+test('a large document is saved when a run of ticks pauses, and now and then if it never does', async () => {
+  const store = await storeGiven(numbered(5000));
+  const write = jest.spyOn(store.files, 'write');
+  const tickFor = async (ms) => {
+    for (let elapsed = 0; elapsed < ms; elapsed += 200) {
+      store.commit((store.task('Task 0').done ? reopenTask : completeTask)('Task 0'));
+      await jest.advanceTimersByTimeAsync(200);
+    }
+  };
+  await tickFor(2000);
+  expect(write).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(700);
+  expect(write).toHaveBeenCalledTimes(1);
+  await tickFor(LONGEST_WAIT_MS);
+  expect(write).toHaveBeenCalledTimes(2);
 });
 
 test('scenario: an add during the slow save of a drag keeps both', async () => {
@@ -100,7 +112,7 @@ test('a save that is on disk but for its last rename counts as saved, and can st
   store.commit(deleteTask('A'), WITH_UNDO);
   expect([await store.flush(), store.notices, planIn(store)]).toEqual([true, [], 'B']);
   failAt(store.files, 'rename', 0);
-  store.undo();
+  store.travel('undo');
   expect(planIn(await store.restart())).toBe('A\nB');
 });
 
@@ -142,8 +154,42 @@ describe('a failed write', () => {
 
   test('leaves the folds that belong to the old document', async () => {
     const store = await storeGiven('A\n  B\nC');
+    store.setCollapsed(['A'], true);
+    await store.flush();
     failAt(store.files, 'write');
-    store.commit(deleteTask('C'), { folds: [['A', true]] });
-    expect([foldsIn(await store.restart()), foldsIn(store)]).toEqual([[], []]);
+    store.commit(moveTask('C', under('A')));
+    expect([foldsIn(await store.restart()), foldsIn(store)]).toEqual([['A'], ['A']]);
+  });
+
+  test('takes the history back to the last good save, so that a failed Undo can be tried again', async () => {
+    const store = await storeGiven('A\nB');
+    store.commit(deleteTask('A'), WITH_UNDO);
+    await store.flush();
+    failAt(store.files, 'write', 1);
+    store.travel('undo');
+    await store.flush();
+    expect([planIn(store), store.getState().offer]).toMatchObject([
+      'B',
+      { message: 'Changed', direction: 'undo' },
+    ]);
+    store.travel('undo');
+    expect(planIn(await store.restart())).toBe('A\nB');
+  });
+
+  test('hands back the text of every change that it lost, latest first, and of no other', async () => {
+    const store = await storeGiven('');
+    const lost = [];
+    const add = (title) =>
+      store.commit(addTask(topOf('Home'), { title }), { onLost: () => lost.push(title) });
+    const release = holdWrites(store.files);
+    add('Saved');
+    await afterPaint();
+    add('Typed during that save');
+    failAt(store.files, 'write');
+    release();
+    add('Typed after it');
+    await store.flush();
+    expect([planIn(store), lost]).toEqual(['Saved', ['Typed after it', 'Typed during that save']]);
+    expect(store.getState().history.done).toHaveLength(1);
   });
 });

@@ -1,4 +1,4 @@
-import { dayOf } from '../../../src/calendar';
+import { wallClockOf } from '../../../src/calendar';
 import { listsInOrder, repeatOf, visibleRows } from '../../../src/tree';
 import { expectSame } from '../../support/checkedEdits';
 import { brokenInvariants } from '../../support/invariants';
@@ -22,16 +22,17 @@ const withoutId = ({ id, ...fields }) => fields;
 const asReferenceList = ({ id, name, color }) => ({ id, name, color });
 
 function asReferenceTask(tree, task) {
-  const { position, createdAt, updatedAt, reminderAt, repeatId, ...fields } = task;
+  const { position, createdAt, updatedAt, reminderAt, repeatId, anchorDay, ...fields } = task;
   return {
     ...fields,
     reminder: reminderAt?.slice(0, 16) ?? null,
     repeat: repeatId && withoutId(repeatOf(tree, task)),
+    ownDay: anchorDay ?? null,
   };
 }
 
 function expectAgreement({ store, reference }) {
-  const { tree, shape, offer } = store.getState();
+  const { tree, history } = store.getState();
   const lists = listsInOrder(tree);
   const tasksShown = (collapsed) =>
     lists.flatMap((list) => visibleRows(list.children, collapsed)).map(({ node }) => node.task);
@@ -52,12 +53,12 @@ function expectAgreement({ store, reference }) {
     tasksShown().map((task) => asReferenceTask(tree, task)),
     tasks,
   );
-  expectSame(foldsIn(shape.collapsed), foldsIn(reference.collapsed));
+  expectSame(foldsIn(tree.collapsed), foldsIn(reference.collapsed));
   expectSame(
-    tasksShown(shape.collapsed).map(({ id }) => id),
+    tasksShown(tree.collapsed).map(({ id }) => id),
     tasks.filter(isShown).map(({ id }) => id),
   );
-  expectSame({ offersUndo: offer !== null }, { offersUndo: reference.offer !== null });
+  expectSame([history.done.length, history.undone.length], [reference.past.length, reference.future.length]);
 }
 
 test.each(SEEDS)(`${STEPS_PER_SEED} random operations agree with the reference, seed %i`, async (seed) => {
@@ -72,7 +73,8 @@ test.each(SEEDS)(`${STEPS_PER_SEED} random operations agree with the reference, 
 
   for (let step = 0; step < STEPS_PER_SEED; step++) {
     now = new Date(NOW.getTime() + step * 2 * HOUR);
-    Object.assign(reference, { today: dayOf(now), stamp: now.toISOString() });
+    const { day, time } = wallClockOf(now);
+    Object.assign(reference, { today: day, time, stamp: now.toISOString() });
     const { name, perform } = run.random.pick(WEIGHTED);
     try {
       await perform(run);

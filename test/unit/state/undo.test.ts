@@ -12,18 +12,23 @@ async function afterDeletingA() {
 test('the offer’s message is made while the tree is as it was', async () => {
   const store = await storeGiven('A\n  B');
   store.commit(deleteTask('A'), {
-    undo: ({ subjectId, tasks }) => `${store.task(subjectId).title}: ${tasks.length}`,
+    announce: ({ subjectId, tasks }) => `${store.task(subjectId).title}: ${tasks.length}`,
   });
   expect(store.getState().offer.message).toBe('A: 2');
 });
 
+const takeOffer = (store) => {
+  const { offer } = store.getState();
+  if (offer) store.travel(offer.direction, { steps: offer.steps });
+};
+
 test('a later offer replaces the first, and is taken only once', async () => {
   const store = await afterDeletingA();
   store.commit(completeTask('B'), WITH_UNDO);
-  store.undo();
-  store.undo();
+  takeOffer(store);
+  takeOffer(store);
   expect(planIn(store)).toBe('B');
-  expect(store.getState().last).toMatchObject({ change: { kind: 'complete' }, undone: true });
+  expect(store.getState().last).toMatchObject({ change: { kind: 'complete' }, by: 'undo' });
 });
 
 test.each([
@@ -35,25 +40,25 @@ test.each([
   ],
   ['its time running out ends', (store) => store.endOffer(store.getState().offer), 'B'],
   ['an older offer running out keeps', (store) => store.endOffer({ ...store.getState().offer }), 'A\nB'],
-  ['collapsing keeps', (store) => store.fold([['B', true]]), 'A\nB'],
+  ['collapsing keeps', (store) => store.setCollapsed(['B'], true), 'A\nB'],
   ['saving keeps', (store) => store.flush(), 'A\nB'],
   ['a refused edit keeps', (store) => store.commit(nudgeTask('B', 'indent')), 'A\nB'],
   ['an edit that changes nothing keeps', (store) => store.commit(reopenTask('B')), 'A\nB'],
 ])('%s the offer', async (_case, act, expected) => {
   const store = await afterDeletingA();
   await act(store);
-  store.undo();
+  takeOffer(store);
   expect(planIn(await store.restart())).toBe(expected);
 });
 
 test('scenario: a collapsed branch moves to another list, and Undo returns it to its exact slot', async () => {
   const store = await storeGiven('X\nA\n  B\n    C\n      D\nY');
   const before = recordsIn(store);
-  store.fold([['A', true]]);
+  store.setCollapsed(['A'], true);
   store.commit(moveTask('A', topOf('Work')), WITH_UNDO);
   expect(planIn(store, 'Work')).toBe('A\n  B\n    C\n      D');
   expect(Array.from('ABCD', (id) => store.task(id).listId)).toEqual(Array(4).fill('Work'));
-  store.undo();
+  store.travel('undo');
   expect([recordsIn(store), foldsIn(store)]).toEqual([before, ['A']]);
 });
 
@@ -64,6 +69,6 @@ test('scenario: a half-ticked weekly plan comes back open, and Undo returns its 
   store.commit(completeTask('P'), WITH_UNDO);
   expect(recordsIn(store).tasks.filter((task) => task.done || task.doneAt)).toEqual([]);
   expect(store.task('P').dueDate).toBe('2026-03-10');
-  store.undo();
+  store.travel('undo');
   expect(recordsIn(store)).toEqual(before);
 });

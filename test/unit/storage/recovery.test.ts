@@ -90,7 +90,7 @@ test.each([
 
 test('with no readable copy, the most text can be shared, and starting afresh keeps every file', async () => {
   const store = await startStore(device({ [main]: '{', [previous]: CUT }));
-  expect(await store.readRemains()).toBe(CUT);
+  expect(await store.document.readRemains()).toBe(CUT);
   await store.startAfresh();
   expect(recordsIn(await saveTwice(store)).lists).toHaveLength(2);
   expect(Object.values(contentsOf(store))).toEqual(expect.arrayContaining(['{', CUT]));

@@ -28,7 +28,7 @@ test.each([null, '{"theme":', '{"theme":"sepia"}', 'null'])(
 test.each(['getItem', 'setItem'])('a failing %s is reported and costs no task', async (call) => {
   const store = await storeGiven('A\n  B');
   jest.spyOn(store.keyValues, call).mockRejectedValue(new Error('Unavailable'));
-  store.fold([['A', true]]);
+  store.setCollapsed(['A'], true);
   const restarted = await store.restart();
   expect([...store.notices, ...restarted.notices]).toEqual(['settingFailed']);
   expect(planIn(restarted)).toBe('A\n  B');

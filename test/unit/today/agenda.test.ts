@@ -56,9 +56,9 @@ test('tasks of any list and depth sort by date, then time, then tree order', asy
 test('scenario: a ticked weekly branch moves to next week, and Undo brings it back to today', async () => {
   const today = { dueDate: '2026-03-03' };
   await start({ Home: 'P\n  B\n    [x] C' }, { P: { ...today, repeat: { freq: 'weekly' } }, C: today });
-  store.commit(completeTask('P'), { undo: () => 'Next' });
+  store.commit(completeTask('P'), { announce: () => 'Next' });
   expect(agenda()).toEqual({ week: ['P', 'C'] });
-  store.undo();
+  store.travel('undo');
   expect(agenda()).toEqual({ today: ['P'] });
 });
 

@@ -33,7 +33,7 @@ test('outdent stops at the focused task', () => {
   const { edit, task } = given(PLAN);
   edit(nudgeTask('C', 'outdent', 'A'));
   expect(task('C').parentId).toBe('A');
-  expect(edit(nudgeTask('C', 'outdent', 'A'))).toEqual({ refused: 'alreadyTopLevel' });
+  expect(edit(nudgeTask('C', 'outdent', 'A'))).toEqual({ refused: 'edgeOfFocus' });
 });
 
 test.each(['A', 'B', 'C'])('the preview and the move both refuse A under %s', (id) => {

@@ -25,7 +25,7 @@ export function ExportRow() {
   async function exportAll() {
     const now = new Date();
     const tapsOver = wait(DOUBLE_TAP_MS);
-    const text = await withProgress(writeBackup(store.getState().shape, now));
+    const text = await withProgress(writeBackup(store.getState().tree, now));
     if (text === null) sheet.show(<RefusalSheet {...explainOversizedExport()} />);
     else await exchange.share(fileNameAt(now), text);
     await tapsOver;

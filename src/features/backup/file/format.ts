@@ -1,4 +1,4 @@
-import type { BrokenLink, Id, Records, Tree } from '@/tree';
+import { MAX_BYTES, type BrokenLink, type Records, type Tree } from '@/tree';
 
 export const BACKUP_FORMAT = 'todo-tree';
 export const BACKUP_VERSION = 1;
@@ -6,18 +6,9 @@ export const BACKUP_VERSION = 1;
 /** What decoding leaves in place of bytes that are not text. An export writes it only as an escape. */
 export const LOST_CHARACTER = '\ufffd';
 
-/** As a phone's file manager counts it. */
-export const MEGABYTE = 1_000_000;
-export const MAX_BACKUP_BYTES = 100 * MEGABYTE;
-
-/** Everything that a backup keeps. */
-export interface Contents {
-  readonly tree: Tree;
-  readonly collapsed: ReadonlySet<Id>;
-}
-
 /** A file that has passed every check, as a tree of its own. */
-export interface Backup extends Contents {
+export interface Backup {
+  readonly tree: Tree;
   readonly exportedAt: string | null;
 }
 
@@ -43,4 +34,4 @@ export type Problem =
 export const isProblem = (value: object): value is Problem => 'fault' in value;
 
 export const sizeProblem = (bytes: number): Problem | null =>
-  bytes > MAX_BACKUP_BYTES ? { fault: 'tooLarge', bytes } : null;
+  bytes > MAX_BYTES ? { fault: 'tooLarge', bytes } : null;

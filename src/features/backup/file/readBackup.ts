@@ -105,7 +105,7 @@ export function* readBackup(bytes: Uint8Array, context: EditContext): Steps<Back
   yield PROGRESS.links;
 
   const records = repairRecords({ lists, tasks, repeats }, context);
-  const collapsed = new Set(tasks.filter((task) => task.collapsed).map((task) => task.id));
+  const collapsed = tasks.filter((task) => task.collapsed).map((task) => task.id);
   yield PROGRESS.repaired;
-  return { tree: buildTree(records), collapsed, exportedAt };
+  return { tree: buildTree(records, collapsed), exportedAt };
 }

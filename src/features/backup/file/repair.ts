@@ -44,6 +44,7 @@ export function repairRecords(records: Records, { now, newId }: EditContext): Re
       repeatId,
       createdAt: task.createdAt,
       updatedAt: task.updatedAt,
+      ...(task.anchorDay && { anchorDay: task.anchorDay }),
     };
   });
   return { lists: records.lists, tasks, repeats: Array.from(ownedRules.values()) };

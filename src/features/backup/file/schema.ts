@@ -5,6 +5,7 @@ import {
   MAX_INTERVAL,
   readReminder,
   wallClockOf,
+  WEEKS_OF_MONTH,
   writeReminder,
 } from '@/calendar';
 import { nameProblem, notesProblem, oneLine, titleProblem, type Refusal } from '@/tree';
@@ -79,6 +80,7 @@ export const TASK = v.object({
   dueDate: orNull(v.pipe(v.string(), v.check(isDay))),
   dueTime: orNull(v.pipe(v.string(), v.check(isTime))),
   reminderAt: orNull(v.pipe(v.string(), v.transform(respell), v.check(isMoment), v.transform(asReminder))),
+  anchorDay: v.optional(between(1, 31)),
   repeatId: orNull(id),
   createdAt: timestamp,
   updatedAt: timestamp,
@@ -96,6 +98,8 @@ export const REPEAT = v.object({
   weekdays: orNull(weekdays),
   anchorDay: orNull(between(1, 31)),
   anchorMonth: orNull(between(1, 12)),
+  weekOfMonth: v.optional(v.picklist(WEEKS_OF_MONTH)),
+  movedFrom: v.optional(v.pipe(v.string(), v.check(isDay))),
 });
 
 type FieldOf<Schema> = Schema extends { entries: infer Entries } ? keyof Entries : never;

@@ -1,6 +1,15 @@
-import { listsInOrder, repeatOf, walk, type Records, type RepeatRule, type Task } from '@/tree';
+import {
+  listsInOrder,
+  MAX_BYTES,
+  repeatOf,
+  walk,
+  type Records,
+  type RepeatRule,
+  type Task,
+  type Tree,
+} from '@/tree';
 import { RECORDS_PER_STEP, type Steps } from '../steps';
-import { BACKUP_FORMAT, BACKUP_VERSION, LOST_CHARACTER, MAX_BACKUP_BYTES, type Contents } from './format';
+import { BACKUP_FORMAT, BACKUP_VERSION, LOST_CHARACTER } from './format';
 
 /** Writes records as the items of one of the file's arrays. */
 type Layout = (records: readonly object[]) => string;
@@ -23,6 +32,7 @@ const withFileFields = (task: Task, collapsed: boolean) => ({
   collapsed,
   dueDate: task.dueDate,
   dueTime: task.dueTime,
+  anchorDay: task.anchorDay,
   reminderAt: task.reminderAt,
   notificationId: null,
   repeatId: task.repeatId,
@@ -30,13 +40,13 @@ const withFileFields = (task: Task, collapsed: boolean) => ({
   updatedAt: task.updatedAt,
 });
 
-function inReadingOrder({ tree, collapsed }: Contents): Records {
+function inReadingOrder(tree: Tree): Records {
   const lists = listsInOrder(tree);
   const tasks: Task[] = [];
   const repeats: RepeatRule[] = [];
   for (const { children } of lists) {
     walk(children, ({ task }) => {
-      tasks.push(withFileFields(task, collapsed.has(task.id)));
+      tasks.push(withFileFields(task, tree.collapsed.has(task.id)));
       const rule = repeatOf(tree, task);
       if (rule) repeats.push(rule);
     });
@@ -65,20 +75,20 @@ function* layOut(records: Records, now: Date, layout: Layout): Steps<string | nu
       const batch = records[section].slice(start, start + RECORDS_PER_STEP);
       append(start === 0 ? '\n' : ',\n');
       append(layout(batch).replaceAll(LOST_CHARACTER, '\\ufffd'));
-      if (bytes > MAX_BACKUP_BYTES) return null;
+      if (bytes > MAX_BYTES) return null;
       yield (written += batch.length) / total;
     }
     append(length === 0 ? ']' : '\n  ]');
   }
   append('\n}\n');
-  return bytes > MAX_BACKUP_BYTES ? null : parts.join('');
+  return bytes > MAX_BYTES ? null : parts.join('');
 }
 
 /**
  * The backup's text, as things stand at the first step; later edits do not reach it.
  * Null if even the tighter layout would be too large to import again.
  */
-export function* writeBackup(contents: Contents, now: Date): Steps<string | null> {
-  const records = inReadingOrder(contents);
+export function* writeBackup(tree: Tree, now: Date): Steps<string | null> {
+  const records = inReadingOrder(tree);
   return (yield* layOut(records, now, fieldPerLine)) ?? (yield* layOut(records, now, recordPerLine));
 }

@@ -4,19 +4,20 @@ import {
   listsInOrder,
   makeChange,
   makeRoom,
-  type Fork,
+  type Container,
+  type Edit,
+  type Fold,
   type Id,
   type Revision,
   type Task,
   type TaskList,
   type Tree,
 } from '@/tree';
-import type { Contents, Section } from '../file/format';
+import type { Backup, Section } from '../file/format';
 import { createCopyNamer } from './copyNames';
-import type { ImportPlan } from './plan';
 
 /** How many of the backup's tasks are already here, and so would come in as copies. */
-export function countCopies(tree: Tree, backup: Contents): number {
+export function countCopies(tree: Tree, backup: Backup): number {
   let count = 0;
   for (const id of backup.tree.tasks.keys()) if (tree.tasks.has(id)) count++;
   return count;
@@ -40,7 +41,7 @@ function appendLists(tree: Tree, incoming: Tree, listIdOf: (id: Id) => Id): Revi
 
 /** Adds the whole backup after what is here. A record whose id is taken comes in under a new one. */
 export const mergeWith =
-  (backup: Contents): ImportPlan =>
+  (backup: Backup): Edit =>
   (tree, { newId }) => {
     const incoming = backup.tree;
     const tooMany = countProblem(tree.tasks.size + incoming.tasks.size);
@@ -56,8 +57,8 @@ export const mergeWith =
     const ruleIdOf = freeIdsIn('repeats');
 
     const tasks: Revision<Task>[] = [];
-    const folds = new Map<Id, boolean>();
-    const addChildren = ({ children }: Fork) => {
+    const folds: Fold[] = [];
+    const addChildren = ({ children }: Container) => {
       // Ids break ties between positions, so new ids would shuffle tied siblings.
       const tied = children.some(({ task }, index) => task.position === children[index + 1]?.task.position);
       children.forEach(({ task }, index) => {
@@ -70,7 +71,9 @@ export const mergeWith =
           repeatId: task.repeatId && ruleIdOf(task.repeatId),
         };
         tasks.push(created(copy));
-        folds.set(copy.id, backup.collapsed.has(task.id));
+        // An id can still have a fold from before its task was deleted.
+        const collapsed = incoming.collapsed.has(task.id);
+        if (collapsed !== tree.collapsed.has(copy.id)) folds.push({ id: copy.id, collapsed });
       });
     };
     incoming.lists.forEach(addChildren);
@@ -80,5 +83,5 @@ export const mergeWith =
     const repeats = Array.from(incoming.repeats.values(), (rule) =>
       created({ ...rule, id: ruleIdOf(rule.id) }),
     );
-    return { change: makeChange('import', null, { lists, tasks, repeats }), folds };
+    return makeChange('import', null, { lists, tasks, repeats, folds });
   };

@@ -1,6 +1,5 @@
-import { makeChange, removed, type Id, type Revision } from '@/tree';
-import type { Contents } from '../file/format';
-import type { ImportPlan } from './plan';
+import { makeChange, removed, type Edit, type Fold, type Id, type Revision } from '@/tree';
+import type { Backup } from '../file/format';
 
 /** An id on both sides is one revision, because a change names a record only once. */
 function swapAll<Item, T>(
@@ -20,14 +19,17 @@ function swapAll<Item, T>(
 }
 
 export const replaceWith =
-  (backup: Contents): ImportPlan =>
+  (backup: Backup): Edit =>
   (tree) => {
-    const folds = new Map<Id, boolean>();
-    backup.tree.tasks.forEach((_, id) => folds.set(id, backup.collapsed.has(id)));
-    const change = makeChange('import', null, {
+    const folds: Fold[] = [];
+    backup.tree.tasks.forEach((_, id) => {
+      const collapsed = backup.tree.collapsed.has(id);
+      if (collapsed !== tree.collapsed.has(id)) folds.push({ id, collapsed });
+    });
+    return makeChange('replace', null, {
+      folds,
       lists: swapAll(tree.lists, backup.tree.lists, (node) => node.list),
       tasks: swapAll(tree.tasks, backup.tree.tasks, (node) => node.task),
       repeats: swapAll(tree.repeats, backup.tree.repeats, (rule) => rule),
     });
-    return { change, folds };
   };

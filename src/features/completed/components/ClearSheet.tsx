@@ -29,7 +29,7 @@ export function ClearSheet() {
       disabled={finished === 0}
       onConfirm={() =>
         store.commit(clearFinished(withSteps), {
-          undo: ({ tasks }) => t('completed.cleared', { count: tasks.length }),
+          announce: ({ tasks }) => t('completed.cleared', { count: tasks.length }),
         })
       }
     >

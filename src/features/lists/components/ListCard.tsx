@@ -19,7 +19,7 @@ import { ListSheet } from './ListSheet';
 
 /** The list's own first rows. The card is drawn again only when one of those tasks changes. */
 function useSketchOf(id: Id): SketchRow[] {
-  const tasks = useTaskState(({ tree, shape }) => tasksToSketch(tree.lists.get(id), shape.collapsed));
+  const tasks = useTaskState(({ tree }) => tasksToSketch(tree.lists.get(id), tree.collapsed));
   return useMemo(() => sketchOf(tasks), [tasks]);
 }
 

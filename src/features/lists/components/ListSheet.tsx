@@ -37,7 +37,7 @@ function ListEditor({ list, taskCount, index, listCount }: Props) {
         title={t('lists.deleteTitle', { name })}
         message={t('lists.deleteMessage', { count: taskCount })}
         action={t('lists.delete')}
-        onConfirm={() => store.commit(deleteList(id), { undo: () => t('lists.deleted', { name }) })}
+        onConfirm={() => store.commit(deleteList(id), { announce: () => t('lists.deleted', { name }) })}
       />,
     );
 

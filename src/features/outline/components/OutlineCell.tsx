@@ -21,7 +21,7 @@ type Props = ComponentProps<typeof Animated.View> & { index: number; style: View
 
 /** Places a row, and glides it to its new place when the tree changes shape or parts for a drop. */
 export function OutlineCell({ index, style, ...props }: Props) {
-  const { still, colors } = useTheme();
+  const { reducedMotion, colors } = useTheme();
   const { rows, hand } = useOutline();
   const translateY = useStore(hand.state, (state) => shiftForDrop(state, index));
 
@@ -39,7 +39,7 @@ export function OutlineCell({ index, style, ...props }: Props) {
       style={[
         style,
         { backgroundColor: colors.canvas, transform: [{ translateY }] },
-        !still && (glides ? styles.gliding : styles.parting),
+        !reducedMotion && (glides ? styles.gliding : styles.parting),
       ]}
       {...props}
     />

@@ -19,15 +19,15 @@ function opacityOf({ grip }: HandState, index: number): number | undefined {
 
 export function OutlineRow({ row }: { row: Row }) {
   const store = useTaskStore();
-  const { still } = useTheme();
+  const { reducedMotion } = useTheme();
   const { rows, setting, hand, spotlitId } = useOutline();
   const look = useTaskState(() => rowLook(row, rows[row.index + 1], setting.lastColumn));
   const opacity = useStore(hand.state, (state) => opacityOf(state, row.index));
 
   const wave = useInkWave(look, () => {
     const { last } = store.getState();
-    if (still || (last?.change.kind !== 'complete' && last?.change.kind !== 'reopen')) return null;
-    return inkTiming(rows, row, last.change.subjectId, last.undone);
+    if (reducedMotion || (last?.change.kind !== 'complete' && last?.change.kind !== 'reopen')) return null;
+    return inkTiming(rows, row, last.change.subjectId, last.by === 'undo');
   });
 
   return (
@@ -36,7 +36,7 @@ export function OutlineRow({ row }: { row: Row }) {
         <Animated.View
           style={[
             styles.spotlight,
-            !still && styles.fading,
+            !reducedMotion && styles.fading,
             { backgroundColor: withAlpha(setting.color, 0.16) },
           ]}
         />

@@ -1,7 +1,7 @@
 import { haptics } from '@/components';
 import { moveBranch } from '@/features/task';
 import type { TaskStore } from '@/state';
-import { isRefusal, nudgeSlot, type Place, type Refusal, type Row, type Slot } from '@/tree';
+import { isRefusal, nudgeSlot, slotOf, type Place, type Refusal, type Row, type Slot } from '@/tree';
 import { createStore } from 'zustand/vanilla';
 import { dropAt, lift, type Drop, type Lifted } from './drop';
 import { boxNear, type RowBox, type RowList } from './rowBoxes';
@@ -46,7 +46,7 @@ export function createHand(store: TaskStore) {
   };
 
   const slotFor = ({ row, top }: Grip, nudge: SwipeNudge): Slot | Refusal =>
-    nudgeSlot(store.getState().tree, row.node, nudge, top.parentId);
+    nudgeSlot(store.getState().tree, slotOf(row.node), nudge, { focusId: top.parentId });
 
   function letGo(grip: Grip, slot: Slot | Refusal | null): void {
     const { tree } = store.getState();

@@ -13,9 +13,9 @@ import {
 import { ListSheet } from '@/features/lists';
 import { QuickAddBar } from '@/features/quick-add';
 import { t } from '@/i18n';
-import { useList, useShape, useTaskState } from '@/state';
+import { useList, useTaskState, useTree } from '@/state';
 import { useTheme } from '@/theme';
-import { forkAt, parentAt, visibleRows, type Id, type TaskList } from '@/tree';
+import { containerAt, parentAt, visibleRows, type Id, type TaskList } from '@/tree';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { Breadcrumb } from '../components/Breadcrumb';
@@ -42,16 +42,16 @@ function ListView({ list, params }: { list: TaskList; params: ListParams }) {
   const setting = useTreeSetting(color, focusId, focusOn);
   const { sought, found } = useSought(params.reveal);
 
-  const shape = useShape();
+  const tree = useTree();
   const top = useMemo(() => ({ listId, parentId: focusId }), [listId, focusId]);
   const rows = useMemo(
-    () => visibleRows(forkAt(shape.tree, top)?.children ?? [], shape.collapsed),
-    [shape, top],
+    () => visibleRows(containerAt(tree, top)?.children ?? [], tree.collapsed),
+    [tree, top],
   );
   const title = useTaskState(({ tree }) => parentAt(tree, top)?.task.title ?? list.name);
   const [scrolled, onScroll] = useScrolledPastTitle(rows.length > 0 && top);
 
-  const target = { listId, parentId: addUnderId ?? focusId };
+  const target = { listId, parentId: addUnderId ?? focusId, beforeId: null };
   const openPaste = (text?: string) => navigation.navigate('Paste', { ...target, text });
 
   const header = useMemo(
@@ -74,7 +74,7 @@ function ListView({ list, params }: { list: TaskList; params: ListParams }) {
         <>
           {rows.length > 1 && <GestureHint color={color} />}
           <QuickAddBar
-            place={target}
+            slot={target}
             color={color}
             chosenParent={addUnderId === null ? undefined : params.addUnder}
             onDropParent={() => navigation.setParams({ addUnder: undefined })}

@@ -2,7 +2,7 @@ import { Button, Field, GlyphButton, Hint, NavBar, Screen, SectionLabel, Txt } f
 import { excerpt, explain, t } from '@/i18n';
 import { useDraft, useList, useTask, useTaskStore } from '@/state';
 import { GUTTER, space, typeface, useTheme } from '@/theme';
-import { addOutline, isRefusal, type Place } from '@/tree';
+import { addOutline, isRefusal, type Slot } from '@/tree';
 import { useNavigation } from '@react-navigation/native';
 import { getStringAsync } from 'expo-clipboard';
 import { useDeferredValue, useEffectEvent, useLayoutEffect, useMemo, useState } from 'react';
@@ -10,7 +10,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Preview } from '../components/Preview';
 import { MAX_LINES, parseOutline } from '../parseOutline';
 
-export interface PasteParams extends Place {
+export interface PasteParams extends Slot {
   /** Handed over by the quick-add bar. */
   text?: string;
 }
@@ -51,7 +51,7 @@ export function PasteScreen({ route: { params } }: { route: { params: PasteParam
   const add = () => {
     if (problem) return setRefusal(problem);
     const outcome = store.commit(addOutline(params, lines), {
-      undo: () => t('paste.added', { count: lines.length }),
+      announce: () => t('paste.added', { count: lines.length }),
     });
     if (isRefusal(outcome)) return setRefusal(explain(outcome));
     setText('');

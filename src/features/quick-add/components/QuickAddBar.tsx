@@ -2,7 +2,7 @@ import { Field, GlyphButton, Hint, Icon, Txt } from '@/components';
 import { excerpt, t } from '@/i18n';
 import { useTask } from '@/state';
 import { makeStyles, space } from '@/theme';
-import type { Id, Place } from '@/tree';
+import type { Id, Slot } from '@/tree';
 import { useEffect, useRef } from 'react';
 import { View, type TextInput } from 'react-native';
 import { useQuickAdd } from '../useQuickAdd';
@@ -12,7 +12,7 @@ const LINE_BREAK = /[\n\r\u2028\u2029]/;
 const PLACEHOLDER_TITLE_LENGTH = 22;
 
 interface Props {
-  place: Place;
+  slot: Slot;
   color: string;
   /** Set when the user chose "Add sub-task". Each new object brings up the keyboard. */
   chosenParent?: { id: Id };
@@ -21,11 +21,11 @@ interface Props {
   onOutline: (text: string) => void;
 }
 
-export function QuickAddBar({ place, color, chosenParent, onDropParent, onOutline }: Props) {
+export function QuickAddBar({ slot, color, chosenParent, onDropParent, onOutline }: Props) {
   const styles = useStyles();
   const input = useRef<TextInput>(null);
-  const parent = useTask(place.parentId);
-  const entry = useQuickAdd(place);
+  const parent = useTask(slot.parentId);
+  const entry = useQuickAdd(slot);
 
   useEffect(() => {
     if (chosenParent) input.current?.focus();
@@ -64,16 +64,7 @@ export function QuickAddBar({ place, color, chosenParent, onDropParent, onOutlin
           />
         </View>
       )}
-      <ReadingChips
-        reading={entry.reading}
-        remind={entry.remind}
-        color={color}
-        onRemove={(kind) => {
-          entry.removeChip(kind);
-          typeOn();
-        }}
-        onToggleReminder={entry.toggleReminder}
-      />
+      <ReadingChips entry={entry} color={color} onUsed={typeOn} />
       {entry.hint !== null && <Hint quiet={entry.unfinished}>{entry.hint}</Hint>}
       <View style={styles.entry}>
         <Field
@@ -82,7 +73,7 @@ export function QuickAddBar({ place, color, chosenParent, onDropParent, onOutlin
           label={placeholder()}
           placeholder={placeholder()}
           value={entry.text}
-          highlights={entry.reading.matches}
+          highlights={entry.highlights}
           onChangeText={change}
           onSubmit={entry.submit}
           enterKeyHint="send"

@@ -1,24 +1,22 @@
 import { Chip, ChipRow, type IconName } from '@/components';
 import { describeRepeat, formatDay, formatTime, t } from '@/i18n';
 import { useToday } from '@/state';
-import type { Match, Reading } from '../grammar';
+import type { Match } from '../grammar';
+import type { QuickAdd } from '../useQuickAdd';
 
 interface Props {
-  reading: Reading;
-  remind: boolean;
+  entry: QuickAdd;
   color: string;
-  onRemove: (kind: Match['kind']) => void;
-  onToggleReminder: () => void;
+  /** A chip was tapped, and the keyboard should stay. */
+  onUsed: () => void;
 }
 
 /** What was read from the text, shown before it is saved. */
-export function ReadingChips({
-  reading: { dueDate, dueTime, repeat, matches },
-  remind,
-  color,
-  onRemove,
-  onToggleReminder,
-}: Props) {
+export function ReadingChips({ entry, color, onUsed }: Props) {
+  const {
+    reading: { dueDate, dueTime, repeat, matches },
+    remind,
+  } = entry;
   const today = useToday();
   if (!dueDate) return null;
 
@@ -30,7 +28,10 @@ export function ReadingChips({
       text={text}
       label={t('quickAdd.remove', { text })}
       color={color}
-      onPress={() => onRemove(source)}
+      onPress={() => {
+        entry.removeChip(source);
+        onUsed();
+      }}
     />
   );
   // A date that was never typed goes when the phrase that implies it does.
@@ -54,7 +55,7 @@ export function ReadingChips({
           text=""
           label={t('quickAdd.remind')}
           color={remind ? color : undefined}
-          onPress={onToggleReminder}
+          onPress={entry.toggleReminder}
         />
       )}
       {repeat && chip('repeat', 'repeat', describeRepeat(repeat))}

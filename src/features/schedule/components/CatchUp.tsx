@@ -21,7 +21,9 @@ export function CatchUp({ task, rule, color, today }: Schedule) {
         icon="play-skip-forward-outline"
         label={t('schedule.catchUp')}
         color={color}
-        onPress={() => store.commit(catchUpTask(task.id), { undo: () => t('schedule.caughtUp', { day }) })}
+        onPress={() =>
+          store.commit(catchUpTask(task.id), { announce: () => t('schedule.caughtUp', { day }) })
+        }
       />
     </View>
   );

@@ -14,7 +14,7 @@ export function DuePage({ id }: { id: Id }) {
 
   const clearDate = () => {
     // The repeat goes with the date, which the user may not expect.
-    change({ dueDate: null }, { undo: () => rule && t('schedule.clearedWithRepeat') });
+    change({ dueDate: null }, { announce: () => rule && t('schedule.clearedWithRepeat') });
     sheet.back();
   };
   const clearings = [

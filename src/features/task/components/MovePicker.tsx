@@ -1,6 +1,6 @@
 import { sheet, SheetPage, VirtualList } from '@/components';
 import { excerpt, t } from '@/i18n';
-import { useShape, useTask, useTaskStore } from '@/state';
+import { useTask, useTaskStore, useTree } from '@/state';
 import { moveProblem, placeUnder, slotIn, type Id, type Place } from '@/tree';
 import { useMemo, useState } from 'react';
 import { moveBranch } from '../actions';
@@ -15,11 +15,11 @@ const placeOf = (item: Destination): Place =>
 
 export function MovePicker({ id }: { id: Id }) {
   const store = useTaskStore();
-  const { tree, collapsed } = useShape();
+  const tree = useTree();
   const task = useTask(id);
   const node = tree.tasks.get(id);
   // Looking around in here leaves the lists' own folds alone.
-  const [folded, setFolded] = useState<ReadonlySet<Id>>(() => new Set(collapsed));
+  const [folded, setFolded] = useState<ReadonlySet<Id>>(() => new Set(tree.collapsed));
   const items = useMemo(
     () => (task ? listDestinations(tree, task.listId, folded) : []),
     [tree, task, folded],

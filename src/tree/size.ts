@@ -1,0 +1,50 @@
+import type { Change } from './change';
+import { LIMITS } from './limits';
+import type { Tree } from './nodes';
+import type { Task, TaskList } from './records';
+
+/** As a phone's file manager counts it. */
+export const MEGABYTE = 1_000_000;
+
+/** The most that the app stores, and the largest file that it imports. */
+export const MAX_BYTES = LIMITS.megabytes * MEGABYTE;
+
+// Room for every field but the text at its longest, a task's rule included, so that only adding
+// tasks or typing can reach the limit: a tick, a date or a move never does.
+const FILE_ROOM = 200;
+const LIST_ROOM = 170;
+const TASK_ROOM = 720;
+
+const ONE_BYTE_EACH = /^[ !#-[\]-~]*$/;
+const encoder = new TextEncoder();
+
+/** An export writes U+FFFD as an escape, to tell it from bytes that could not be decoded. */
+const bytesOf = (text: string): number =>
+  ONE_BYTE_EACH.test(text)
+    ? text.length
+    : encoder.encode(JSON.stringify(text).replaceAll('\ufffd', '\\ufffd')).length;
+
+const listSize = (list: TaskList | null): number => (list ? LIST_ROOM + bytesOf(list.name) : 0);
+
+const taskSize = (task: Task | null): number =>
+  task ? TASK_ROOM + bytesOf(task.title) + bytesOf(task.notes) : 0;
+
+/** The most bytes that an unindented export of these lists and tasks can come to. */
+export function sizeOf(tree: Tree): number {
+  let bytes = FILE_ROOM;
+  tree.lists.forEach(({ list }) => (bytes += listSize(list)));
+  tree.tasks.forEach(({ task }) => (bytes += taskSize(task)));
+  return bytes;
+}
+
+/** What a change adds to `sizeOf`. */
+export function growthOf({ lists, tasks }: Change): number {
+  let bytes = 0;
+  for (const { before, after } of lists) bytes += listSize(after) - listSize(before);
+  for (let index = 0; index < tasks.length; index++) {
+    const { before, after } = tasks[index]!;
+    if (before && after && before.title === after.title && before.notes === after.notes) continue;
+    bytes += taskSize(after) - taskSize(before);
+  }
+  return bytes;
+}

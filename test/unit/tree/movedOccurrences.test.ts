@@ -1,0 +1,97 @@
+import { countPassedOver, writeReminder } from '../../../src/calendar';
+import { catchUpTask, completeTask, postponeTasks, scheduleTask } from '../../../src/tree';
+import { given } from '../../support/checkedEdits';
+
+const in2026 = (day) => `2026-${day}`;
+const every = (freq, day, rule = {}) => ({ dueDate: in2026(day), repeat: { freq, ...rule } });
+
+test.each([
+  ['rent put off', every('monthly', '03-01'), ['03-03'], '04-01'],
+  ['rent brought forward', every('monthly', '03-01'), ['02-27'], '04-01'],
+  ['rent put off past the next', every('monthly', '03-01'), ['04-02'], '05-01'],
+  ['a quarterly bill brought forward', every('monthly', '04-01', { interval: 3 }), ['03-30'], '07-01'],
+  ['a quarterly bill put off a month', every('monthly', '04-01', { interval: 3 }), ['05-01'], '07-01'],
+  [
+    'the 31st moved and moved back',
+    every('monthly', '02-28', { anchorDay: 31 }),
+    ['02-27', '02-28'],
+    '03-31',
+  ],
+  ['a fortnightly Sunday put off to Monday', every('weekly', '03-08', { interval: 2 }), ['03-09'], '03-22'],
+  [
+    'a Friday taken back to the rule’s Wednesday',
+    every('weekly', '03-06', { weekdays: [3, 5] }),
+    ['03-04'],
+    '03-06',
+  ],
+  ['a second Tuesday put off', every('monthly', '03-10', { weekOfMonth: 2 }), ['03-17'], '04-14'],
+  [
+    'every 3 days, which counts on from the new date',
+    every('everyN', '03-03', { interval: 3 }),
+    ['03-04'],
+    '03-07',
+  ],
+])('%s comes back on its rule’s own date', (_case, A, picks, next) => {
+  const { edit, task, rule } = given('A', { A });
+  const original = rule('A');
+  for (const day of picks) edit(scheduleTask('A', { dueDate: in2026(day) }));
+  expect(rule('A')).toMatchObject(original);
+  edit(completeTask('A'));
+  expect(task('A').dueDate).toBe(in2026(next));
+  expect(rule('A')).toStrictEqual(original);
+});
+
+test('moving a repeat moves no step, and a tick takes the step as far as the rule went', () => {
+  const { edit, task } = given('Bins\n  Rinse', {
+    Bins: every('weekly', '03-05'),
+    Rinse: { dueDate: in2026('03-04') },
+  });
+  edit(scheduleTask('Bins', { dueDate: in2026('03-06') }));
+  expect(task('Rinse').dueDate).toBe(in2026('03-04'));
+  edit(completeTask('Bins'));
+  expect([task('Bins').dueDate, task('Rinse').dueDate]).toEqual(['03-12', '03-11'].map(in2026));
+});
+
+test('the steps of a monthly task keep their own days, through a short month too', () => {
+  const { edit, task } = given('Bills\n  Card\n  Loan', {
+    Bills: every('monthly', '01-31'),
+    Card: { dueDate: in2026('01-15') },
+    Loan: { dueDate: in2026('01-30') },
+  });
+  for (const days of [
+    ['02-15', '02-28'],
+    ['03-15', '03-30'],
+    ['04-15', '04-30'],
+  ]) {
+    edit(completeTask('Bills'));
+    expect([task('Card').dueDate, task('Loan').dueDate]).toEqual(days.map(in2026));
+  }
+  expect(task('Loan')).not.toHaveProperty('anchorDay');
+});
+
+test('catching up a moved occurrence returns to the rule’s dates', () => {
+  const { edit, task, rule } = given('A', { A: every('monthly', '01-10') });
+  edit(scheduleTask('A', { dueDate: in2026('01-12') }));
+  edit(catchUpTask('A'));
+  expect([task('A').dueDate, rule('A').movedFrom]).toEqual([in2026('03-10'), undefined]);
+});
+
+test('postponing several tasks is one change that keeps times, reminders’ times and rules', () => {
+  const at = (day) => writeReminder({ day: in2026(day), time: '14:00' });
+  const { edit, task, rule } = given('A\n  B\nC', {
+    A: { ...every('weekly', '02-26'), dueTime: '15:30', reminderAt: at('02-26') },
+    B: { dueDate: in2026('02-25') },
+    C: { dueDate: in2026('03-01') },
+  });
+  expect(edit(postponeTasks(['A', 'C'], in2026('03-03'))).tasks).toHaveLength(2);
+  expect(task('A')).toMatchObject({ dueDate: in2026('03-03'), dueTime: '15:30', reminderAt: at('03-03') });
+  expect([rule('A').weekdays, task('B').dueDate]).toEqual([[4], in2026('02-25')]);
+});
+
+test.each([
+  [every('weekly', '02-26'), 0],
+  [every('weekly', '02-12'), 2],
+  [every('daily', '02-28'), 3],
+])('putting %j off to 3 March gives up %i occurrences', (A, count) => {
+  expect(countPassedOver(given('A', { A }).rule('A'), A.dueDate, in2026('03-03'))).toBe(count);
+});
