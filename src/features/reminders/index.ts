@@ -1,5 +1,6 @@
-export * from './components/NotificationRows';
-export * from './components/ReminderNotice';
+export { BellNotice } from './components/BellNotice';
+export { NotificationRows } from './components/NotificationRows';
+export { ReminderNotice } from './components/ReminderNotice';
 export { RemindersProvider } from './components/RemindersProvider';
-export * from './components/ReminderTaps';
+export { ReminderTaps } from './components/ReminderTaps';
 export type * from './notifier';
