@@ -34,7 +34,9 @@ test('every screen mounts and responds', async () => {
   await press('paste-confirm');
   fireEvent.changeText(screen.getByTestId('quick-add-input'), 'Book tomorrow');
   expect(screen.getByTestId('chip-date')).toBeOnTheScreen();
-  fireEvent(screen.getByTestId('quick-add-input'), 'submitEditing');
+  fireEvent(screen.getByTestId('quick-add-input'), 'submitEditing', {
+    nativeEvent: { text: 'Book tomorrow' },
+  });
   expect(titles()).toEqual(['Pack', 'Socks', 'Book']);
 
   await press(rowButton('Pack'));

@@ -4,7 +4,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { GrowingInput } from './GrowingInput';
 import type { GrowingInputProps } from './growingInputProps';
 
-interface Props extends Omit<GrowingInputProps, 'onFocus' | 'onBlur'> {
+interface Props extends GrowingInputProps {
   invalid?: boolean;
   /** On a sheet, which is itself a panel. */
   onPanel?: boolean;
@@ -12,15 +12,21 @@ interface Props extends Omit<GrowingInputProps, 'onFocus' | 'onBlur'> {
 }
 
 /** A growing input in a frame that lights up while it has the focus. */
-export function Field({ invalid, onPanel, frameStyle, style, ...props }: Props) {
+export function Field({ invalid, onPanel, frameStyle, style, onFocus, onBlur, ...props }: Props) {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   const lit = invalid ? styles.invalid : focused && { borderColor: props.color };
   return (
     <View style={[styles.frame, onPanel && styles.onPanel, lit, frameStyle]}>
       <GrowingInput
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
         style={[styles.input, style]}
         {...props}
       />

@@ -1,16 +1,19 @@
 import { makeStyles, textStyles, useTheme, withAlpha } from '@/theme';
-import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Platform, Text, TextInput } from 'react-native';
 import { Highlights } from '../Highlights';
 import type { GrowingInputProps } from './growingInputProps';
+import { FIELD_CAPACITY, useTextEdits, type Selection } from './useTextEdits';
 
 /** A text field as tall as its text, parts of which can be highlighted. */
 export function GrowingInput({
-  ref,
   onChangeText,
   label,
   value,
   onSubmit,
+  intercept,
+  onTab,
+  capacity = FIELD_CAPACITY,
   color,
   highlights,
   maxHeight,
@@ -19,29 +22,46 @@ export function GrowingInput({
 }: GrowingInputProps) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const input = useRef<TextInput>(null);
-  useImperativeHandle(ref, () => input.current!, []);
+  const selection = useRef<Selection | null>(null);
+  const edits = useTextEdits({
+    value,
+    onChangeText,
+    onSubmit,
+    capacity,
+    intercept: (inserted, whole) => {
+      if (inserted !== '\t' || !onTab) return intercept?.(inserted, whole) ?? false;
+      onTab(false);
+      return true;
+    },
+  });
 
-  // Emptying its children is not enough: the input would keep text that was turned down, and its height on iOS.
-  const [edits, setEdits] = useState(0);
-  const mustClear = highlights !== undefined && value === '';
-  useLayoutEffect(() => {
-    if (mustClear && edits > 0) input.current?.clear();
-  }, [mustClear, edits]);
+  // A native input takes a value or styled children, never both, and only a value overrules what was typed.
+  const [puttingBack, setPuttingBack] = useState(false);
+  const spans = puttingBack || value === '' ? undefined : highlights;
+  useEffect(() => {
+    if (!puttingBack) return;
+    const frame = requestAnimationFrame(() => setPuttingBack(false));
+    return () => cancelAnimationFrame(frame);
+  }, [puttingBack]);
 
   return (
     <TextInput
-      ref={input}
       onChangeText={(text) => {
-        setEdits((count) => count + 1);
-        onChangeText(text);
+        if (!edits.change(text, selection.current)) setPuttingBack(true);
+        selection.current = null;
       }}
+      onSelectionChange={({ nativeEvent: { selection: next } }) => {
+        // Android collapses a selection to its end just before it pastes over it.
+        const collapsed = next.start === next.end && next.end === selection.current?.end;
+        if (!collapsed) selection.current = next;
+      }}
+      // The only check that runs before layout. It cuts text short, and `intercept` must see all of it.
+      maxLength={intercept ? undefined : 2 * capacity}
       multiline
       aria-label={label}
-      // A native input takes its text either as a value or as styled children, never both.
-      value={highlights ? undefined : value}
+      value={spans ? undefined : value}
       submitBehavior={onSubmit ? 'submit' : 'newline'}
-      onSubmitEditing={onSubmit}
+      onSubmitEditing={({ nativeEvent }) => edits.submit(nativeEvent.text)}
       scrollEnabled={maxHeight !== undefined}
       placeholderTextColor={colors.inkQuiet}
       cursorColor={color}
@@ -51,9 +71,9 @@ export function GrowingInput({
       style={[styles.input, { maxHeight }, style]}
       {...props}
     >
-      {highlights && (
+      {spans && (
         <Text>
-          <Highlights text={value} spans={highlights} color={color} />
+          <Highlights text={value} spans={spans} color={color} />
         </Text>
       )}
     </TextInput>

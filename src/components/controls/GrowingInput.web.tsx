@@ -1,4 +1,5 @@
 import { makeStyles, textStyles, useTheme } from '@/theme';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -9,15 +10,21 @@ import {
 } from 'react-native';
 import { Highlights } from '../Highlights';
 import type { GrowingInputProps } from './growingInputProps';
+import { useTextEdits } from './useTextEdits';
 
 // Gives an empty last line its height.
 const ZERO_WIDTH_SPACE = '\u200b';
 
 /** A textarea can neither grow nor hold styles, so a copy of its text beneath it does both. */
 export function GrowingInput({
+  ref,
   label,
   value,
+  onChangeText,
   onSubmit,
+  intercept,
+  onTab,
+  capacity,
   color,
   highlights,
   maxHeight,
@@ -26,12 +33,45 @@ export function GrowingInput({
 }: GrowingInputProps) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const input = useRef<TextInput & HTMLTextAreaElement>(null);
+  useImperativeHandle(ref, () => input.current!, []);
+  const edits = useTextEdits({ value, onChangeText, onSubmit, intercept, capacity });
 
-  const submitOnEnter = (event: TextInputKeyPressEvent) => {
-    const { key, isComposing } = event.nativeEvent as unknown as KeyboardEvent;
-    if (key !== 'Enter' || isComposing || !onSubmit) return;
+  const vet = useEffectEvent((event: Event, inserted: string) => {
+    const area = input.current!;
+    const upToCaret = area.value.slice(0, area.selectionStart) + inserted;
+    const whole = upToCaret + area.value.slice(area.selectionEnd);
+    if (edits.turnsDown(inserted, whole)) return event.preventDefault();
+    // Chromium types a keyboard's text in line by line, laying all of it out again for each.
+    if ((event as InputEvent).inputType !== 'insertText' || !inserted.includes('\n')) return;
     event.preventDefault();
-    onSubmit();
+    area.value = whole;
+    area.setSelectionRange(upToCaret.length, upToCaret.length);
+    edits.change(area.value);
+  });
+
+  useEffect(() => {
+    const area = input.current!;
+    const onPaste = (event: ClipboardEvent) => vet(event, event.clipboardData?.getData('text/plain') ?? '');
+    const onBeforeInput = (event: InputEvent) => event.cancelable && vet(event, event.data ?? '');
+    area.addEventListener('paste', onPaste);
+    area.addEventListener('beforeinput', onBeforeInput);
+    return () => {
+      area.removeEventListener('paste', onPaste);
+      area.removeEventListener('beforeinput', onBeforeInput);
+    };
+  }, []);
+
+  const takeKey = (event: TextInputKeyPressEvent) => {
+    const { key, shiftKey, isComposing } = event.nativeEvent as unknown as KeyboardEvent;
+    if (isComposing) return;
+    if (key === 'Enter' && onSubmit) {
+      event.preventDefault();
+      edits.submit(input.current!.value);
+    } else if (key === 'Tab' && onTab) {
+      event.preventDefault();
+      onTab(shiftKey);
+    }
   };
 
   return (
@@ -40,10 +80,12 @@ export function GrowingInput({
         <Highlights text={value + ZERO_WIDTH_SPACE} spans={highlights ?? []} color={color} />
       </Text>
       <TextInput
+        ref={input}
         multiline
         aria-label={label}
         value={value}
-        onKeyPress={submitOnEnter}
+        onChangeText={edits.change}
+        onKeyPress={takeKey}
         placeholderTextColor={colors.inkQuiet}
         style={[
           styles.text,

@@ -10,8 +10,17 @@ export interface GrowingInputProps extends Pick<
   label: string;
   value: string;
   onChangeText: (text: string) => void;
-  /** Makes the return key submit, leaving the keyboard up, in place of breaking the line. */
-  onSubmit?: () => void;
+  /** Makes Return submit and leave the keyboard up. Its text can be a keystroke ahead of `value`. */
+  onSubmit?: (text: string) => void;
+  /**
+   * Sees what an edit would insert, and the whole text that would result. Returning true keeps the
+   * field as it was. A phone tells of an edit only afterwards, so there the text is put back.
+   */
+  intercept?: (inserted: string, whole: string) => boolean;
+  /** Takes Tab and Shift-Tab. A phone reports no Shift. */
+  onTab?: (backwards: boolean) => void;
+  /** An edit that would make the text longer than this is refused with a message. */
+  capacity?: number;
   /** The colour of the caret and of any highlights. */
   color: string;
   highlights?: HighlightsProps['spans'];
