@@ -1,1 +1,2 @@
-export * from './screens/PasteScreen';
+export { copyAsText } from './copyAsText';
+export { PasteScreen, type PasteParams } from './screens/PasteScreen';
