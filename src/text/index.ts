@@ -1,0 +1,1 @@
+export { matcherFor, plainText, wordsOf } from './plainText';
