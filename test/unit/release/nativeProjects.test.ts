@@ -126,8 +126,16 @@ describe('Android', () => {
     expect(readPlist('Supporting/Expo.plist')).toContain('<key>EXUpdatesEnabled</key><false/>');
   });
 
-  test('each launch excludes the data folder from backup before the app starts', () => {
-    const [launch] = /didFinishLaunchingWithOptions.*?startReactNative/s.exec(read('AppDelegate.swift'));
+  test('the app starts in a scene, as the iOS 27 SDK demands', () => {
+    expect(readPlist('Info.plist')).toMatch(
+      /<key>UIApplicationSceneManifest<\/key>.*<key>UISceneDelegateClassName<\/key><string>EXExpoAppSceneDelegate</,
+    );
+    expect(read('AppDelegate.swift')).toContain('ExpoAppDelegate, ExpoReactNativeFactoryProvider');
+    expect(read('AppDelegate.swift')).not.toMatch(/UIWindow\(|startReactNative/);
+  });
+
+  test('each launch excludes the data folder from backup before a scene connects', () => {
+    const [launch] = /didFinishLaunchingWithOptions.*?\breturn\b/s.exec(read('AppDelegate.swift'));
     expect(launch).toContain('.documentDirectory');
     expect(launch).toContain(`appendingPathComponent("${dataFolder.name}"`);
     expect(launch).toMatch(/createDirectory.*isExcludedFromBackup = true.*setResourceValues/s);
