@@ -1,5 +1,5 @@
-import type { DataFiles } from '@/storage';
-import { createStore, get, promisifyRequest } from 'idb-keyval';
+import { OutOfSpace, type DataFiles } from '@/storage';
+import { createStore, del, entries, get, promisifyRequest } from 'idb-keyval';
 import dataFolder from './dataFolder.json';
 
 // After a reload, the page that is going away can hold the lock a moment longer.
@@ -22,6 +22,14 @@ const lockUntilPageCloses = () =>
       .catch(refused);
   });
 
+async function change(work: (files: IDBObjectStore) => Promise<void>): Promise<void> {
+  try {
+    await folder('readwrite', work);
+  } catch (error) {
+    throw error instanceof DOMException && error.name === 'QuotaExceededError' ? new OutOfSpace() : error;
+  }
+}
+
 export const dataFiles: DataFiles = {
   async claim(onWait) {
     // Browsers offer locks only over HTTPS and on loopback.
@@ -32,16 +40,30 @@ export const dataFiles: DataFiles = {
     await lock.finally(() => clearTimeout(grace));
   },
 
+  list: async () => (await entries<string, Blob>(folder)).map(([name, { size }]) => ({ name, size })),
+
   async read(name) {
     const blob = await get<Blob>(name, folder);
     lastSeen.set(name, blob);
     return blob ? blob.text() : null;
   },
 
-  replace: async (name, utf8, keepOldAs) =>
-    folder('readwrite', async (files) => {
+  async readBytes(name) {
+    const blob = await get<Blob>(name, folder);
+    if (!blob) throw new Error(`No file named ${name}`);
+    return new Uint8Array(await blob.arrayBuffer());
+  },
+
+  async remove(name) {
+    await del(name, folder);
+    lastSeen.delete(name);
+  },
+
+  replace: (name, utf8, keepOldAs) =>
+    change(async (files) => {
       const blob = new Blob([utf8]);
-      if (lastSeen.get(name)) files.put(lastSeen.get(name), keepOldAs);
+      const old = lastSeen.has(name) ? lastSeen.get(name) : await promisifyRequest(files.get(name));
+      if (old) files.put(old, keepOldAs);
       files.put(blob, name);
       // Committed without waiting for an answer, so that it completes even if the page is closing.
       files.transaction.commit();
@@ -50,8 +72,8 @@ export const dataFiles: DataFiles = {
     }),
 
   // IndexedDB hands a Blob over by reference, so renaming never brings its text into the page.
-  rename: async (from, to) =>
-    folder('readwrite', async (files) => {
+  rename: (from, to) =>
+    change(async (files) => {
       const blob = await promisifyRequest<Blob | undefined>(files.get(from));
       if (!blob) throw new Error(`No file named ${from}`);
       files.delete(from);

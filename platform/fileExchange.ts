@@ -2,6 +2,7 @@ import type { FileExchange } from '@/features/backup';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { writeWhole } from './writeWhole';
 
 const SHARED_FOLDER = 'Shared';
 /** Where expo-document-picker puts its copies, on both systems. */
@@ -22,13 +23,10 @@ for (const name of [SHARED_FOLDER, PICKED_FOLDER]) removeCached(() => new Direct
 let picking = false;
 
 export const fileExchange: FileExchange = {
-  async share(name, text) {
-    const folder = new Directory(Paths.cache, SHARED_FOLDER);
-    folder.create({ intermediates: true, idempotent: true });
-    const file = new File(folder, name);
+  async share(name, bytes) {
+    const file = new File(Paths.cache, SHARED_FOLDER, name);
     try {
-      // Synchronous in Expo 57, a promise from 58.
-      await file.write(text);
+      await writeWhole(file, bytes);
       await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
     } catch (error) {
       // On a full disk, half a file would take the room that the next save needs.

@@ -5,8 +5,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 const LINK_LIFE_MS = 60_000;
 
 export const fileExchange: FileExchange = {
-  async share(name, text) {
-    const href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
+  async share(name, bytes) {
+    const href = URL.createObjectURL(new Blob([bytes], { type: 'application/json' }));
     Object.assign(document.createElement('a'), { href, download: name }).click();
     setTimeout(() => URL.revokeObjectURL(href), LINK_LIFE_MS);
   },

@@ -1,12 +1,13 @@
 import { EmptyState, SKETCHES } from '@/components';
 import { t } from '@/i18n';
+import type { Halt } from '@/storage';
 import { useTheme } from '@/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 interface Props {
-  reason: 'elsewhere' | 'damaged' | 'newer' | 'crashed';
+  reason: Halt | 'elsewhere' | 'crashed';
   children?: ReactNode;
 }
 

@@ -10,8 +10,8 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashGuard } from './CrashGuard';
-import { Damaged } from './Damaged';
 import { Halted } from './Halted';
+import { Recovery } from './Recovery';
 import type { Services } from './services';
 import { useStartup } from './useStartup';
 
@@ -21,7 +21,7 @@ void preventAutoHideAsync();
 function Content() {
   const status = useTaskState((state) => state.status);
   if (status === 'ready') return <Screens />;
-  return status === 'damaged' ? <Damaged /> : <Halted reason={status === 'newer' ? 'newer' : 'elsewhere'} />;
+  return status === 'loading' ? <Halted reason="elsewhere" /> : <Recovery reason={status} />;
 }
 
 function Providers({ services }: { services: Services }) {

@@ -1,5 +1,6 @@
 import { toast } from '@/components';
 import { AD_STATE } from '@/features/ads';
+import { explainFailure } from '@/features/backup';
 import { HINTS_SHOWN } from '@/features/outline';
 import { SETTINGS } from '@/features/settings';
 import { t } from '@/i18n';
@@ -9,13 +10,36 @@ import { HUES, loadFonts } from '@/theme';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { addNotices, NOTICES } from './notices';
 import type { Services } from './services';
+
+function createStoreOn({ files, keyValues }: Services): TaskStore {
+  const now = () => new Date();
+  const store: TaskStore = createTaskStore({
+    document: openStoredDocument({
+      files,
+      now,
+      newId: randomUUID,
+      substitutes: {
+        list: { name: t('startup.recoveredList'), color: HUES.slate.dark },
+        title: t('startup.untitled'),
+      },
+      report: (notices) => addNotices(store, notices),
+    }),
+    keyValues,
+    now,
+    newId: randomUUID,
+    onSaveFailed: (error) => toast.fail(t('startup.saveFailed', { cause: explainFailure(error) })),
+    onSettingFailed: () => toast.fail(t('startup.settingFailed')),
+  });
+  return store;
+}
 
 async function start(store: TaskStore, { files }: Services, show: () => void): Promise<void> {
   // A font that fails to load must not keep the user from their tasks.
   const look = Promise.allSettled([loadFonts(), ...[SETTINGS, AD_STATE, HINTS_SHOWN].map(store.openRecord)]);
   await files.claim?.(() => void look.then(show));
-  await Promise.all([look, store.load()]);
+  await Promise.all([look, store.openRecord(NOTICES).then(store.load)]);
   show();
   encodeAhead(store.getState().tree);
 }
@@ -23,21 +47,7 @@ async function start(store: TaskStore, { files }: Services, show: () => void): P
 /** The store, once there is something to show: it has loaded, or is waiting for another tab to close. */
 export function useStartup(services: Services): TaskStore | null {
   const [showable, setShowable] = useState(false);
-  const [store] = useState(() =>
-    createTaskStore({
-      document: openStoredDocument({
-        files: services.files,
-        now: () => new Date(),
-        recoveredList: { name: t('startup.storage.recoveredList'), color: HUES.slate.dark },
-        report: (notice) => toast.fail(t(`startup.storage.${notice}`)),
-      }),
-      keyValues: services.keyValues,
-      now: () => new Date(),
-      newId: randomUUID,
-      onSaveFailed: () => toast.fail(t('startup.storage.saveFailed')),
-      onSettingFailed: () => toast.fail(t('startup.storage.settingFailed')),
-    }),
-  );
+  const [store] = useState(() => createStoreOn(services));
 
   useEffect(() => {
     void start(store, services, () => setShowable(true));

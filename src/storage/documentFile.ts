@@ -1,96 +1,81 @@
-import { NO_RECORDS, type Records } from '@/tree';
-import { decodeDocument } from './format';
-import type { Bytes, DataFiles } from './interfaces';
+import type { Bytes } from './bytes';
+import type { DataFiles } from './interfaces';
+import type { SetAsideFiles, SetAsideReason } from './setAside';
 
 export const FILE_NAMES = { main: 'tasks.json', next: 'tasks.tmp.json', previous: 'tasks.bak.json' } as const;
 const { main: MAIN, next: NEXT, previous: PREVIOUS } = FILE_NAMES;
-const NEWEST_FIRST = [MAIN, NEXT, PREVIOUS];
 
-// A passing error must not send the user back to an older copy.
-const READ_ATTEMPTS = 3;
+/** A copy that no save may overwrite. */
+export interface KeptCopy {
+  readonly name: string;
+  readonly reason: SetAsideReason;
+}
 
-export type Loaded = { records: Records; fromCopy: boolean } | 'damaged' | 'newer';
+export type DocumentFile = ReturnType<typeof openDocumentFile>;
 
 /** The one document, saved so that an interruption at any point leaves the old one or the new one. */
-export function openDocumentFile(files: DataFiles, now: () => Date) {
-  let hasMain = false;
-  let unreadable: string[] = [];
+export function openDocumentFile(files: DataFiles, { nameFor }: SetAsideFiles) {
+  /** What the next save does with the main file: nothing if there is none, else it keeps it. */
+  let main: KeptCopy | 'good' | null = null;
   /** What puts the folder back in order. Nothing is written until these are done. */
-  let owedRenames: [from: string, to: string][] = [];
+  let owed: (() => Promise<void>)[] = [];
 
-  /** Null when the file is missing, undefined when it cannot be read. */
-  async function readText(name: string, attempts = READ_ATTEMPTS): Promise<string | null | undefined> {
-    try {
-      return await files.read(name);
-    } catch {
-      return attempts > 1 ? readText(name, attempts - 1) : undefined;
+  async function settle(): Promise<void> {
+    for (let step = owed[0]; step; step = owed[0]) {
+      await step();
+      owed.shift();
     }
   }
 
-  async function settleRenames(): Promise<void> {
-    for (let rename = owedRenames[0]; rename; rename = owedRenames[0]) {
-      await files.rename(...rename);
-      owedRenames.shift();
-    }
+  const setAside = async ({ name, reason }: KeptCopy) => files.rename(name, await nameFor(name, reason));
+
+  /** Sets `kept` aside, and makes `good` the main file. If this fails, the next save takes it up. */
+  async function continueFrom(good: string | null, kept: readonly KeptCopy[]): Promise<void> {
+    owed = kept.map((copy) => () => setAside(copy));
+    if (good && good !== MAIN) owed.push(() => files.rename(good, MAIN));
+    main = good ? 'good' : null;
+    await settle();
   }
 
-  async function continueFrom(good: string | null, bad = unreadable): Promise<void> {
-    const stamp = now().getTime();
-    owedRenames = bad.map((name) => [name, `unreadable-${stamp}-${name}`]);
-    if (good && good !== MAIN) owedRenames.push([good, MAIN]);
-    hasMain = good !== null;
-    try {
-      await settleRenames();
-    } catch {
-      // The tasks can still be shown. The next save tries again, and reports it if that fails too.
+  /** One at a time, and only once a copy has been chosen. A failure leaves the old document: load again. */
+  async function save(document: Bytes): Promise<void> {
+    await settle();
+    const keepMainAs = main && main !== 'good' ? await nameFor(MAIN, main.reason) : PREVIOUS;
+    if ('replace' in files) {
+      await files.replace(MAIN, document, keepMainAs);
+      return continueFrom(MAIN, []);
     }
+    try {
+      await files.write(NEXT, document);
+      if (main) await files.rename(MAIN, keepMainAs);
+    } catch (error) {
+      // Half a file takes the last of the room, and a whole one could one day pass for the good copy.
+      await files.remove(NEXT).catch(() => {});
+      throw error;
+    }
+    // From here on a load finds the new text, so the save has succeeded even if the last rename fails.
+    await continueFrom(NEXT, []).catch(() => {});
   }
 
   return {
-    async load(): Promise<Loaded> {
-      unreadable = [];
-      let mayHoldTasks = false;
-      for (const name of NEWEST_FIRST) {
-        const text = await readText(name);
-        if (text === null) continue;
-        const records = text === undefined ? 'damaged' : decodeDocument(text);
-        if (records === 'newer') return records;
-        if (records !== 'damaged') {
-          await continueFrom(name);
-          return { records, fromCopy: name !== MAIN };
-        }
-        unreadable.push(name);
-        // Half a temporary file, alone, is just a first save that never finished.
-        mayHoldTasks ||= name !== NEXT || text === undefined;
-      }
-      if (mayHoldTasks) return 'damaged';
-      await continueFrom(null);
-      return { records: NO_RECORDS, fromCopy: false };
+    continueFrom,
+    save,
+
+    /** Keeps the file as it was, and the copy behind it, which may still hold what it lost. */
+    saveMended(document: Bytes): Promise<void> {
+      owed.push(async () => {
+        const exists = (await files.list()).some(({ name }) => name === PREVIOUS);
+        if (exists) await setAside({ name: PREVIOUS, reason: 'earlier' });
+      });
+      main = { name: MAIN, reason: 'damaged' };
+      return save(document);
     },
 
-    /** One at a time, and only after a load that gave records. A failure leaves the old document: load again. */
-    async save(document: Bytes): Promise<void> {
-      await settleRenames();
-      if ('replace' in files) return files.replace(MAIN, document, PREVIOUS);
-      await files.write(NEXT, document);
-      try {
-        if (hasMain) await files.rename(MAIN, PREVIOUS);
-      } catch (error) {
-        // Left whole, a save that was reported as failed could one day pass for the last good copy.
-        await files.write(NEXT, new Uint8Array());
-        throw error;
-      }
-      // From here on a load finds the new text, so the save has succeeded even if the last rename fails.
-      await continueFrom(NEXT, []);
-    },
-
-    /** Moves the files that the last load could not read out of the way, and keeps them. */
-    setAside: (): Promise<void> => continueFrom(null),
-
-    /** The most text that is left in any of those files. */
-    async readRemains(): Promise<string> {
-      const texts = await Promise.all(unreadable.map((name) => readText(name)));
-      return texts.reduce<string>((most, text) => (text && text.length > most.length ? text : most), '');
+    /** Saves what was made of the `kept` copies. The main one stays in place until that is written. */
+    saveInPlaceOf(kept: readonly KeptCopy[], document: Bytes): Promise<void> {
+      owed = kept.filter(({ name }) => name !== MAIN).map((copy) => () => setAside(copy));
+      main = kept.find(({ name }) => name === MAIN) ?? null;
+      return save(document);
     },
   };
 }

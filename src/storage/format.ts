@@ -1,13 +1,14 @@
 import { recordsOf, type Records, type Tree } from '@/tree';
-import type { Bytes } from './interfaces';
+import { encodeJson, joinBytes, type Bytes } from './bytes';
+import { badFieldIn, isObject, isWithin, type Unchecked } from './fields';
 
-const FORMAT = 'sprigline';
+export const DOCUMENT_FORMAT = 'sprigline';
 export const DOCUMENT_VERSION = 1;
 
+const SECTIONS = ['lists', 'repeats', 'tasks'] as const;
 const LONGEST_RUN = 128;
 
-const encoder = new TextEncoder();
-const COMMA = encoder.encode(',');
+const COMMA = encodeJson(',');
 
 /** Neighbouring records, and their JSON. */
 interface Run {
@@ -34,7 +35,7 @@ function runAt(all: readonly object[], start: number): Run {
   let end = start + 1;
   while (end < limit && !runs.has(all[end]!)) end++;
   const records = all.slice(start, end);
-  const run = { records, bytes: encoder.encode(JSON.stringify(records)).subarray(1, -1) };
+  const run = { records, bytes: encodeJson(JSON.stringify(records)).subarray(1, -1) };
   runs.set(all[start]!, run);
   return run;
 }
@@ -51,9 +52,9 @@ export function encodeAhead(tree: Tree): void {
 /** The document as UTF-8. Only the neighbourhood of a changed record is encoded; the rest is copied. */
 export function encodeDocument(tree: Tree): Bytes {
   const records = recordsOf(tree);
-  const parts: Uint8Array[] = [encoder.encode(`{"format":"${FORMAT}","version":${DOCUMENT_VERSION}`)];
-  for (const kind of ['lists', 'repeats', 'tasks'] as const) {
-    parts.push(encoder.encode(`,"${kind}":[`));
+  const parts: Uint8Array[] = [encodeJson(`{"format":"${DOCUMENT_FORMAT}","version":${DOCUMENT_VERSION}`)];
+  for (const kind of SECTIONS) {
+    parts.push(encodeJson(`,"${kind}":[`));
     let start = 0;
     while (start < records[kind].length) {
       const run = runAt(records[kind], start);
@@ -61,36 +62,32 @@ export function encodeDocument(tree: Tree): Bytes {
       parts.push(run.bytes);
       start += run.records.length;
     }
-    parts.push(encoder.encode(']'));
+    parts.push(encodeJson(']'));
   }
-  parts.push(encoder.encode('}'));
-
-  const document = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
-  let filled = 0;
-  for (const part of parts) {
-    document.set(part, filled);
-    filled += part.length;
-  }
-  return document;
+  parts.push(encodeJson('}'));
+  return joinBytes(parts);
 }
 
-type Unchecked = Partial<Record<string, unknown>> | null;
-
-const holdsRecords = (value: unknown, textField: string): boolean =>
-  Array.isArray(value) &&
-  value.every((record: Unchecked) => typeof record?.id === 'string' && typeof record[textField] === 'string');
-
-/** Checks the envelope only: the app wrote the fields itself. */
-export function decodeDocument(text: string): Records | 'damaged' | 'newer' {
-  let document: Unchecked;
+/** Empty unless the text is a JSON object. */
+export function parseDocument(text: string): Unchecked {
   try {
-    document = JSON.parse(text) as Unchecked;
+    const document: unknown = JSON.parse(text);
+    return isObject(document) ? document : {};
   } catch {
-    return 'damaged';
+    return {};
   }
-  if (document?.format !== FORMAT || typeof document.version !== 'number') return 'damaged';
-  if (document.version > DOCUMENT_VERSION) return 'newer';
-  const { lists, tasks, repeats } = document;
-  const whole = holdsRecords(lists, 'name') && holdsRecords(tasks, 'title') && holdsRecords(repeats, 'freq');
-  return whole ? ({ lists, tasks, repeats } as Records) : 'damaged';
+}
+
+/** Checks every field of every record, but not the links between them. */
+export function decodeDocument(text: string): Records | 'damaged' | 'newer' {
+  const document = parseDocument(text);
+  const { format, version, lists, tasks, repeats } = document;
+  if (format !== DOCUMENT_FORMAT || !isWithin(version, 1, Infinity)) return 'damaged';
+  if (version > DOCUMENT_VERSION) return 'newer';
+  const sound = SECTIONS.every((section) => {
+    const records = document[section];
+    const badField = badFieldIn[section];
+    return Array.isArray(records) && records.every((record: Unchecked | null) => record && !badField(record));
+  });
+  return sound ? ({ lists, tasks, repeats } as Records) : 'damaged';
 }

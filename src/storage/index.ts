@@ -1,6 +1,14 @@
-export * from './documentFile';
+export * from './bytes';
+export { FILE_NAMES } from './documentFile';
+export * from './fields';
 export * from './format';
 export * from './interfaces';
 export * from './mend';
+export * from './notices';
+export * from './repair';
+export * from './salvage';
+export type { SetAsideFile } from './setAside';
 export * from './smallRecord';
 export * from './storedDocument';
+export type { Halt } from './survey';
+export type { WaysOut } from './waysOut';

@@ -1,16 +1,28 @@
-export type Bytes = Uint8Array<ArrayBuffer>;
+import type { Bytes } from './bytes';
+
+/** What a write rejects with when the device has no room for it. */
+export class OutOfSpace extends Error {}
+
+export interface ListedFile {
+  readonly name: string;
+  /** In bytes. */
+  readonly size: number;
+}
 
 interface Folder {
   /** Resolves once no other copy of the app can write here; calls `onWait` if one still can. */
   claim?(onWait: () => void): Promise<void>;
-  /** Null only when there is no such file. */
+  list(): Promise<ListedFile[]>;
+  /** Null only when there is no such file. Bytes that are not UTF-8 become U+FFFD, or make it reject. */
   read(name: string): Promise<string | null>;
+  readBytes(name: string): Promise<Bytes>;
   /** Deletes `to`, then renames, and can be interrupted in between. */
   rename(from: string, to: string): Promise<void>;
+  remove(name: string): Promise<void>;
 }
 
 interface WritesInPlace {
-  /** An interruption can leave part of the text. */
+  /** Resolves only once every byte is in the file. A failure can leave some of them. */
   write(name: string, utf8: Bytes): Promise<void>;
 }
 

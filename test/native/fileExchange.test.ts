@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 import { fileExchange } from '../../platform/fileExchange';
 import { readBackup } from '../../src/features/backup/file/readBackup';
+import { OutOfSpace } from '../../src/storage';
 import { runAtOnce } from '../support/backups';
 import frozen from '../cases/backup-v1.json';
 import { Directory, disk, File, Paths } from '../support/expoFileSystem';
@@ -39,28 +40,31 @@ function userPicks(content) {
 }
 
 test('the share sheet gets a whole JSON file, which outlives the sheet', async () => {
-  await fileExchange.share('backup.json', '"Café 🌱"');
+  await fileExchange.share('backup.json', Buffer.from('"Café 🌱"'));
   const [uri, options] = shareAsync.mock.lastCall;
   expect(uri).toMatch(/^file:\/\/.*\/backup\.json$/);
   expect(options).toEqual({ mimeType: 'application/json', UTI: 'public.json' });
   expect(await new File(uri).text()).toBe('"Café 🌱"');
 });
 
-test('on a full disk nothing is shared, and half a file is not left behind', async () => {
-  disk.isFull = true;
-  await expect(fileExchange.share('backup.json', 'text')).rejects.toThrow('No space');
-  expect(shareAsync).not.toHaveBeenCalled();
-  expect(cachedNames()).toEqual([]);
-});
+test.each(['android', 'ios'])(
+  'on a full %s disk nothing is shared, and half a file is not left behind',
+  async (system) => {
+    Object.assign(disk, { system, capacity: 2 });
+    await expect(fileExchange.share('backup.json', Buffer.from('text'))).rejects.toThrow(OutOfSpace);
+    expect(shareAsync).not.toHaveBeenCalled();
+    expect(cachedNames()).toEqual([]);
+  },
+);
 
 test('a share sheet that fails to open rejects', async () => {
   shareAsync.mockRejectedValue(new Error('No activity'));
-  await expect(fileExchange.share('backup.json', 'text')).rejects.toThrow('No activity');
+  await expect(fileExchange.share('backup.json', Buffer.from('text'))).rejects.toThrow('No activity');
   expect(cachedNames()).toEqual([]);
 });
 
 test('the next launch removes shared and picked copies, and nothing else', async () => {
-  await fileExchange.share('backup.json', 'text');
+  await fileExchange.share('backup.json', Buffer.from('text'));
   userPicks('text');
   new File(Paths.cache, 'font.ttf').write('font');
   jest.isolateModules(() => jest.requireActual('../../platform/fileExchange'));

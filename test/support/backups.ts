@@ -2,10 +2,11 @@ import { readBackup } from '../../src/features/backup/file/readBackup';
 import { writeBackup } from '../../src/features/backup/file/writeBackup';
 import { buildTree } from '../../src/tree';
 import { NOW, recordsFrom } from './plans';
+import { SUBSTITUTES } from './testStore';
 
 let idsIssued = 0;
 
-export const CONTEXT = { now: NOW, newId: () => `copy-${++idsIssued}` };
+export const CONTEXT = { now: NOW, newId: () => `copy-${++idsIssued}`, substitutes: SUBSTITUTES };
 
 export function runAtOnce(steps) {
   let step = steps.next();
@@ -15,7 +16,7 @@ export function runAtOnce(steps) {
 
 export const contentsOf = (records, folded = []) => ({ tree: buildTree(records, folded) });
 
-export const exported = ({ tree }) => runAtOnce(writeBackup(tree, NOW));
+export const exported = ({ tree }, now = NOW) => Buffer.from(runAtOnce(writeBackup(tree, now))).toString();
 
 /** Takes text or bytes. */
 export const read = (content) => runAtOnce(readBackup(new Uint8Array(Buffer.from(content)), CONTEXT));

@@ -1,5 +1,6 @@
-// Stands in for expo-file-system 57. Where iOS and Android differ, it takes the harsher behaviour.
+// Stands in for expo-file-system 57. Where iOS and Android differ, it follows `disk.system`, or else the harsher.
 // Use: jest.mock('expo-file-system', () => jest.requireActual('../support/expoFileSystem'));
+import { isUtf8 } from 'node:buffer';
 import { posix } from 'node:path';
 
 const DOCUMENTS = '/app/Documents';
@@ -10,16 +11,20 @@ const folders = new Set();
 
 /** Makes things go wrong. */
 export const disk = {
-  /** Writes stop half way and throw. */
-  isFull: false,
+  system: 'android',
+  /** How many bytes all files together can take. */
+  capacity: Infinity,
+  /** Runs at each point where a native call can fail, and may throw. It can return the bytes that a write takes. */
+  onCall: (_call, _name) => {},
   /** URIs of files that the app may not read. They are listed, but claim not to exist. */
   refused: new Set(),
+  used: () => [...files.values()].reduce((total, { length }) => total + length, 0),
   /** Back to a fresh install. */
   reset() {
     files.clear();
     folders.clear();
     folders.add(DOCUMENTS).add(CACHE);
-    disk.isFull = false;
+    Object.assign(disk, { system: 'android', capacity: Infinity, onCall() {} });
     disk.refused.clear();
   },
 };
@@ -58,6 +63,7 @@ export class Directory extends Entry {
   }
 
   create({ idempotent = false, intermediates = false } = {}) {
+    disk.onCall('create', this.name);
     if (this.exists && idempotent) return;
     if (this.exists) throw new Error(`Already exists: ${this.uri}`);
     const parent = this.parentDirectory;
@@ -67,6 +73,7 @@ export class Directory extends Entry {
   }
 
   list() {
+    disk.onCall('list', this.name);
     requireFolder(this.path);
     const inside = (paths) => [...paths].filter((path) => posix.dirname(path) === this.path);
     return [
@@ -91,7 +98,12 @@ export class File extends Entry {
   }
 
   get size() {
-    return this.exists ? contentOf(this).length : null;
+    try {
+      disk.onCall('size', this.name);
+      return contentOf(this).length;
+    } catch {
+      return null;
+    }
   }
 
   create({ overwrite = false, intermediates = false } = {}) {
@@ -100,33 +112,44 @@ export class File extends Entry {
     this.write('');
   }
 
-  /** Synchronous, and in place. */
+  /** Synchronous, and in place. When only some bytes fit, iOS throws and Android does not. */
   write(content) {
     requireFolder(this.parentDirectory.path);
     const bytes = Buffer.from(content);
-    files.set(this.path, disk.isFull ? bytes.subarray(0, bytes.length / 2) : bytes);
-    if (disk.isFull) throw new Error('No space left on device');
+    const taken = disk.onCall('write', this.name);
+    files.delete(this.path);
+    const written = bytes.subarray(0, taken ?? Paths.availableDiskSpace);
+    files.set(this.path, written);
+    const silent = disk.system === 'android' && written.length > 0;
+    if (written.length < bytes.length && !silent) throw new Error('The file couldn’t be saved');
   }
 
-  /** Assumes UTF-8, and keeps a byte-order mark. */
+  /** Of bytes that are not UTF-8, Android makes U+FFFD and iOS an error. */
   async text() {
-    return contentOf(this).toString();
+    disk.onCall('text', this.name);
+    const content = contentOf(this);
+    if (disk.system === 'ios' && !isUtf8(content)) throw new Error('The text encoding can’t be determined');
+    return content.toString();
   }
 
   async bytes() {
+    disk.onCall('bytes', this.name);
     return new Uint8Array(contentOf(this));
   }
 
   delete() {
+    disk.onCall('delete', this.name);
     if (!files.delete(this.path)) throw new Error(`No such file: ${this.uri}`);
   }
 
   /** Deletes the destination first, even when the source is missing, and repoints this object. */
   async move(destination, { overwrite = false } = {}) {
     await Promise.resolve();
+    disk.onCall('move', this.name);
     if (destination.exists && !overwrite) throw new Error(`Already exists: ${destination.uri}`);
     requireFolder(destination.parentDirectory.path);
     files.delete(destination.path);
+    disk.onCall('destination deleted', this.name);
     files.set(destination.path, contentOf(this));
     files.delete(this.path);
     this.path = destination.path;
@@ -134,6 +157,9 @@ export class File extends Entry {
 }
 
 export const Paths = {
+  get availableDiskSpace() {
+    return Math.max(disk.capacity - disk.used(), 0);
+  },
   get document() {
     return new Directory(DOCUMENTS);
   },

@@ -7,15 +7,29 @@ export const documentText = (tree) => textOf(encodeDocument(tree));
 /**
  * Files in memory that fail as a phone's do: a write can stop halfway, and a rename can stop
  * after deleting its destination. `onStep` runs at each such point, and may throw or wait.
+ * Contents are text, or a Buffer for bytes that are not.
  */
 export function memoryFiles(initial = {}) {
   const files = {
     contents: new Map(Object.entries(initial)),
     onStep: async (_step, _name) => {},
 
+    list: async () =>
+      Array.from(files.contents, ([name, content]) => ({ name, size: Buffer.byteLength(content) })),
+
     async read(name) {
       await files.onStep('read', name);
-      return files.contents.get(name) ?? null;
+      return files.contents.get(name)?.toString() ?? null;
+    },
+
+    async readBytes(name) {
+      await files.onStep('read bytes', name);
+      return new Uint8Array(Buffer.from(files.contents.get(name)));
+    },
+
+    async remove(name) {
+      await files.onStep('remove', name);
+      if (!files.contents.delete(name)) throw new Error(`No such file: ${name}`);
     },
 
     async write(name, utf8) {

@@ -5,6 +5,9 @@ import { documentText, memoryFiles, memoryKeyValues } from './memoryStorage';
 import { NOW } from './plans';
 
 let idsIssued = 0;
+const newId = () => `new-${++idsIssued}`;
+
+export const SUBSTITUTES = { list: { name: 'Recovered', color: '#a3b1c9' }, title: 'Untitled task' };
 
 /** A device's storage, empty or with these records saved. */
 export const storageWith = (records = null) => ({
@@ -15,17 +18,22 @@ export const storageWith = (records = null) => ({
 /** Starts the real store on that storage. `restart` saves, then starts another on the same storage. */
 export async function startStore(storage, now = () => NOW) {
   const notices = [];
+  const saveErrors = [];
   const store = createTaskStore({
     document: openStoredDocument({
       files: storage.files,
       now,
-      recoveredList: { name: 'Recovered', color: '#a3b1c9' },
-      report: (notice) => notices.push(notice),
+      newId,
+      substitutes: SUBSTITUTES,
+      report: (reported) => notices.push(...reported.map(({ kind }) => kind)),
     }),
     keyValues: storage.keyValues,
     now,
-    newId: () => `new-${++idsIssued}`,
-    onSaveFailed: () => notices.push('saveFailed'),
+    newId,
+    onSaveFailed(error) {
+      notices.push('saveFailed');
+      saveErrors.push(error);
+    },
     onSettingFailed: () => notices.push('settingFailed'),
   });
   await store.load();
@@ -33,7 +41,7 @@ export async function startStore(storage, now = () => NOW) {
     ...store,
     ...storage,
     notices,
-    startAfresh: () => store.document.setAside().then(store.load),
+    saveErrors,
     task: (id) => store.getState().tree.tasks.get(id)?.task,
     restart: () => store.flush().then(() => startStore(storage, now)),
   };

@@ -1,3 +1,4 @@
+import type { Bytes } from '@/storage';
 import { createContext, use } from 'react';
 
 export interface PickedFile {
@@ -11,7 +12,7 @@ export interface PickedFile {
 /** Hands files to the user and takes files from them. */
 export interface FileExchange {
   /** Resolves when the share sheet closes, whether or not the user kept the file. */
-  share(name: string, text: string): Promise<void>;
+  share(name: string, content: Bytes): Promise<void>;
   /** Null when the user cancels. An older browser does not report that, and never resolves. */
   pick(): Promise<PickedFile | null>;
 }

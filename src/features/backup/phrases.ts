@@ -1,8 +1,8 @@
 import { FREQUENCIES, MAX_INTERVAL } from '@/calendar';
 import { excerpt, t } from '@/i18n';
+import { OutOfSpace, type Mend } from '@/storage';
 import { isBlank, LIMITS, MEGABYTE, oneLine, type Tree } from '@/tree';
-import type { Culprit, Problem } from './file/format';
-import type { Field } from './file/schema';
+import type { BackupField, Culprit, Problem } from './file/format';
 import type strings from './locales/en.json';
 
 export interface Explanation {
@@ -10,7 +10,7 @@ export interface Explanation {
   readonly cause: string;
 }
 
-const EXPECTED: Record<Field, keyof typeof strings.expected> = {
+const EXPECTED: Record<BackupField, keyof typeof strings.expected> = {
   version: 'version',
   exportedAt: 'moment',
   lists: 'records',
@@ -66,7 +66,10 @@ function describeCause(problem: Problem): string {
     case 'notJson':
     case 'garbled':
     case 'otherFormat':
+    case 'nothingLeft':
       return t(`backup.cause.${problem.fault}`);
+    case 'syntax':
+      return t('backup.cause.syntax', { ...problem, reason: t(`backup.syntax.${problem.reason}`) });
     case 'newer':
       return t('backup.cause.newer', { version: problem.version });
     case 'tooLarge':
@@ -79,7 +82,7 @@ function describeCause(problem: Problem): string {
       return t(`backup.cause.${problem.fault}`, {
         culprit: describeCulprit(problem.culprit),
         field: problem.field,
-        expected: t(`backup.expected.${EXPECTED[problem.field as Field]}`, BOUNDS),
+        expected: t(`backup.expected.${EXPECTED[problem.field]}`, BOUNDS),
       });
     default:
       return t(`backup.cause.${problem.fault}`, { culprit: describeCulprit(problem.culprit) });
@@ -91,7 +94,21 @@ export const explainProblem = (problem: Problem): Explanation => ({
   cause: describeCause(problem),
 });
 
-export const explainOversizedExport = (): Explanation => ({
-  title: t('backup.oversized'),
-  cause: t('backup.oversizedCause', BOUNDS),
-});
+export const describeMend = ({ kind, count, id }: Mend, tree: Tree): string => {
+  const title = tree.tasks.get(id)?.task.title;
+  const task =
+    title === undefined ? t('backup.mend.aTask') : t('backup.mend.task', { title: excerpt(title) });
+  return t(`backup.mend.${kind}`, { count, task });
+};
+
+const LONGEST_REPORT = 110;
+
+/** Why the device would not write or share a file. */
+export function explainFailure(error: unknown): string {
+  if (error instanceof OutOfSpace) return t('backup.failure.outOfSpace');
+  // Expo wraps the system's own words, and puts them last.
+  const report = error instanceof Error ? oneLine(error.message.split('Caused by:').at(-1)!) : '';
+  return report
+    ? t('backup.failure.reported', { report: excerpt(report, LONGEST_REPORT) })
+    : t('backup.failure.unexplained');
+}

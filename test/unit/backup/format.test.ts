@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { writeBackup } from '../../../src/features/backup/file/writeBackup';
 import { deleteList, NO_RECORDS } from '../../../src/tree';
 import { snapshotOf } from '../../support/invariants';
-import { NOW, planOf } from '../../support/plans';
+import { NOW, planOf, recordsFrom } from '../../support/plans';
 import { storeGiven } from '../../support/storeChecks';
 import { contentsOf, exported, read, runAtOnce } from '../../support/backups';
 
@@ -40,7 +40,7 @@ test('a version 1 backup imports', () => {
 
 test('it exports again with the same fields in the same order, indented by two', () => {
   const backup = read(FROZEN);
-  const text = runAtOnce(writeBackup(backup.tree, new Date(backup.exportedAt)));
+  const text = exported(backup, new Date(backup.exportedAt));
   expect(text).toBe(`${JSON.stringify(JSON.parse(FROZEN), null, 2)}\n`);
 });
 
@@ -66,6 +66,41 @@ test.each([
   expect(meaningOf(read(content))).toEqual(meaningOf(read(FROZEN)));
 });
 
+test.each([
+  ['UTF-8', (text) => text],
+  ['UTF-16', utf16],
+])('a long %s file keeps the letters that straddle its decoded pieces', (_encoding, save) => {
+  const notes = '🌱é買'.repeat(1600);
+  const plan = Array.from({ length: 40 }, (_, index) => 'x'.repeat(index + 1));
+  const records = recordsFrom(
+    { Home: plan.join('\n') },
+    Object.fromEntries(plan.map((id) => [id, { notes }])),
+  );
+  expect(meaningOf(read(save(exported(contentsOf(records)))))).toEqual(meaningOf(contentsOf(records)));
+});
+
+test('the optional keys are written only where they are in use, and come back', () => {
+  const contents = contentsOf(
+    recordsFrom(
+      { Home: 'Quiz\nBills\n  Card\nRent' },
+      {
+        Quiz: { dueDate: '2026-03-27', repeat: { freq: 'monthly', weekOfMonth: -1 } },
+        Bills: { dueDate: '2026-03-03', repeat: { freq: 'monthly', movedFrom: '2026-03-01' } },
+        Card: { dueDate: '2026-02-28', anchorDay: 30 },
+        Rent: { dueDate: '2026-03-01', repeat: { freq: 'monthly' } },
+      },
+    ),
+  );
+  const file = JSON.parse(exported(contents));
+  const extraKeys = (section) =>
+    file[section].map((record) =>
+      Object.keys(record).filter((key) => !(key in JSON.parse(FROZEN)[section][0])),
+    );
+  expect(extraKeys('tasks')).toEqual([[], [], ['anchorDay'], []]);
+  expect(extraKeys('repeats')).toEqual([['weekOfMonth'], ['movedFrom'], []]);
+  expect(meaningOf(read(exported(contents)))).toStrictEqual(meaningOf(contents));
+});
+
 test('an empty app exports a backup that imports', () => {
   expect(snapshotOf(read(exported(contentsOf(NO_RECORDS))).tree)).toEqual(NO_RECORDS);
 });
@@ -78,5 +113,5 @@ test('edits made while an export runs do not reach it', async () => {
   steps.next();
   store.setCollapsed(['A'], true);
   store.commit(deleteList('Home'));
-  expect(runAtOnce(steps)).toBe(undisturbed);
+  expect(Buffer.from(runAtOnce(steps)).toString()).toBe(undisturbed);
 });

@@ -15,7 +15,7 @@ test.each([
   ['nothing', '', 'empty'],
   ['white space', '\ufeff \r\n', 'empty'],
   ['a picture', [0x89, 0x50, 0x4e, 0x47, 0xff, 0], 'notJson'],
-  ['half a backup', JSON.stringify(frozen).slice(0, 900), 'notJson'],
+  ['endless objects', '{"a":'.repeat(200_000), 'notJson'],
   ['endless brackets', '['.repeat(1_000_000), 'notJson'],
   ['null', 'null', 'otherFormat'],
   ['an array', '[]', 'otherFormat'],
@@ -26,6 +26,35 @@ test.each([
     title: 'Not a valid backup',
     cause: expect.stringMatching(/^The file/),
   });
+});
+
+test.each([
+  ['"tasks": [],\n}', 'line 4, column 1, a closing bracket follows a comma'],
+  ['"tasks": [{},]}', 'line 3, column 14, a closing bracket follows a comma'],
+  ['// mine\n"tasks": []}', 'line 3, column 1, there is a comment'],
+  ['“tasks”: []}', 'line 3, column 1, there is an unexpected word or sign'],
+  ['"tasks": [] "lists": []}', 'line 3, column 13, a comma or a closing bracket was expected'],
+  ['"notes": "C:\\Users"}', 'line 3, column 10, a text has a tab or a backslash'],
+  ['"notes": "one\ntwo"}', 'line 3, column 10, a text has no closing quote'],
+  ['"notes": "on', 'line 3, column 10, it ends unexpectedly'],
+  ['"tasks": []\n', 'line 4, column 1, it ends unexpectedly'],
+  ['"tasks": }', 'line 3, column 10, a value was expected'],
+  ['"tasks": []}}', 'line 3, column 13, there is more after'],
+])('a file edited by hand to end in %j is refused with the place and the reason', (end, reason) => {
+  expect(explainProblem(read(`{\r\n"format": "todo-tree",\n${end}`)).cause).toContain(reason);
+});
+
+test.each([
+  [0, [2]],
+  [5, [2]],
+  [-2, [2]],
+  [2, [1, 2]],
+  [2, []],
+  [2, null],
+])('week %i of the month, beside the weekdays %j, is refused', (weekOfMonth, weekdays) => {
+  expect(causeOf(({ rule }) => Object.assign(rule, { weekOfMonth, weekdays }))).toBe(
+    'Repeat rule 1 has an invalid “weekOfMonth”. It must be 1 to 4, or -1 for the last, beside exactly one weekday.',
+  );
 });
 
 test('a newer version says so, whatever else it holds', () => {
@@ -82,6 +111,7 @@ const BAD_VALUES = {
     dueDate: ['2026-02-29', '2026-13-01', '31/01/2026', ''],
     dueTime: ['24:00', '9:00', '09:60'],
     doneAt: [true],
+    anchorDay: [0, 32],
     reminderAt: BAD_MOMENTS,
     createdAt: [...BAD_MOMENTS, '9999-12-31T23:59:00-05:00'],
     updatedAt: [null],
@@ -92,6 +122,7 @@ const BAD_VALUES = {
     weekdays: [[7], [-1], 1],
     anchorDay: [0, 32],
     anchorMonth: [0, 13],
+    movedFrom: ['2026-02-30', 1],
   },
 };
 

@@ -66,6 +66,12 @@ test.each([
   expect(repaired(({ rule }) => Object.assign(rule, fields)).rule('A')).toMatchObject(expected);
 });
 
+test('a task’s anchorDay goes when its date has been edited to another day', () => {
+  expect(
+    repaired(({ B }) => Object.assign(B, { dueDate: '2026-02-15', anchorDay: 31 })).task('B'),
+  ).not.toHaveProperty('anchorDay');
+});
+
 test('notification ids and unused rules are dropped', () => {
   const { tree, task } = repaired(({ A }) => Object.assign(A, { repeatId: null, notificationId: 'n1' }));
   expect(tree.repeats.size).toBe(0);

@@ -28,6 +28,22 @@ test('each further copy of a list takes the next free number', async () => {
   expect(namesIn(store)).toEqual(['Home', 'Work', 'Home (2)', 'Work (2)', 'Home (3)', 'Work (3)']);
 });
 
+test('a list made elsewhere under a name that is taken gets a number, and one with a free name does not', async () => {
+  const store = await storeGiven('A');
+  const { lists } = recordsFrom({ Home: '', elsewhere: '' });
+  const renamed = lists.map((list, index) => ({ ...list, name: ['Garden', 'Work'][index] }));
+  importInto(store, mergeWith(contentsOf({ lists: renamed, tasks: [], repeats: [] })));
+  expect(namesIn(store)).toEqual(['Home', 'Work', 'Garden', 'Work (2)']);
+});
+
+test('long names that differ only in their ends all get names of their own', async () => {
+  const plans = Array.from({ length: 150 }, (_, index) => ['x'.repeat(56) + (1000 + index), '']);
+  const store = await startStore(storageWith(recordsFrom(Object.fromEntries(plans))));
+  importInto(store, mergeWith(backupOf(store)));
+  importInto(store, mergeWith(backupOf(store)));
+  expect(new Set(namesIn(store).filter((name) => name.length <= 60)).size).toBe(600);
+});
+
 test('the longest name is shortened to make room for its number', async () => {
   const store = await startStore(storageWith(recordsFrom({ ['🌱'.repeat(60)]: '' })));
   importInto(store, mergeWith(backupOf(store)));

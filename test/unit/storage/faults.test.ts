@@ -82,6 +82,7 @@ async function sufferFault(device, store) {
 
   const promised = saved ? after : before;
   if (kind !== 'crash') {
+    if (store.getState().status === 'unreadable') await store.load();
     expectDocument(promised, store);
     expect([store.notices.includes('saveFailed'), store.getState().offer === null]).toEqual([!saved, !saved]);
     if (device.random.chance(0.5)) return store;

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
-import { FILE_NAMES, mendLinks } from '../../../src/storage';
-import { findBrokenLinks } from '../../../src/tree';
+import { FILE_NAMES, mendRecords } from '../../../src/storage';
+import { buildTree } from '../../../src/tree';
+import { CONTEXT } from '../../support/backups';
 import { brokenInvariants } from '../../support/invariants';
 import { recordsFrom } from '../../support/plans';
 import { planIn } from '../../support/storeChecks';
@@ -18,35 +19,41 @@ function startFrom(records) {
 }
 
 test.each([
-  ['missingParent', { B: { parentId: 'X' } }, 'Home', 'A\nB\n  C'],
-  ['parentInOtherList', { B: { parentId: 'D' } }, 'Home', 'A\nB\n  C'],
-  ['cycle', { B: { parentId: 'B' } }, 'Home', 'A\nB\n  C'],
-  ['cycle', { A: { parentId: 'C' } }, 'Home', 'A\n  B\n    C'],
-  ['missingList', { D: { listId: 'X' } }, 'X', 'D'],
-  ['missingRepeat', { D: { repeatId: 'X' } }, 'Work', 'D'],
-  ['missingRepeat', { D: { repeatId: 'X', done: true } }, 'Work', '[x] D'],
-  ['repeatedId', { D: { id: 'A' } }, 'Work', 'D'],
-])('%s, from %j, is mended with a notice and costs no task', async (fault, fields, listId, plan) => {
-  const records = recordsWith(fields);
-  expect(findBrokenLinks(records)).toMatchObject([{ fault }]);
-  const store = await startFrom(records);
-  const { tree } = store.getState();
-  expect([planIn(store, listId), tree.tasks.size, store.notices]).toEqual([plan, 4, ['mendedLinks']]);
-  expect(brokenInvariants(tree)).toEqual([]);
+  [{ B: { parentId: 'X' } }, ['lostParent'], { Home: 'A\nB\n  C' }],
+  [{ B: { parentId: 'D' } }, ['lostParent'], { Home: 'A\nB\n  C' }],
+  [{ B: { parentId: 'B' } }, ['lostParent'], { Home: 'A\nB\n  C' }],
+  [{ A: { parentId: 'C' } }, ['lostParent'], { Home: 'A\n  B\n    C' }],
+  [{ D: { listId: 'X' } }, ['lostList'], { Recovered: 'D', Work: '' }],
+  [{ B: { listId: 'X' } }, [], { Home: 'A\n  B\n    C' }],
+  [{ D: { repeatId: 'X' } }, ['lostRepeat'], { Work: 'D' }],
+  [{ D: { id: 'A' } }, [], { Work: 'D' }],
+  [{ A: { done: true } }, ['adjusted'], { Home: 'A\n  B\n    C' }],
+])('%j costs no task, and the notice says %j', async (fields, notices, plans) => {
+  const store = await startFrom(recordsWith(fields));
+  for (const [running, said] of [
+    [store, notices],
+    [await store.restart(), []],
+  ]) {
+    const { tree } = running.getState();
+    const plansByName = Array.from(tree.lists, ([id, { list }]) => [list.name, planIn(running, id)]);
+    expect(Object.fromEntries(plansByName)).toMatchObject(plans);
+    expect([tree.tasks.size, running.notices, brokenInvariants(tree)]).toEqual([4, said, []]);
+  }
 });
 
 test('any tangle of links is mended in one pass', () => {
-  const sound = recordsWith({});
+  const sound = recordsWith({ D: { dueDate: '2026-03-04', repeat: { freq: 'weekly' } } });
   const links = fc.record({
     id: fc.constantFrom(...'ABCDEF'),
     parentId: fc.constantFrom(null, ...'ABCDEFX'),
     listId: fc.constantFrom('Home', 'Home', 'Work', 'X'),
-    repeatId: fc.constantFrom(null, 'X'),
+    repeatId: fc.constantFrom(null, 'X', 'D rule'),
+    done: fc.boolean(),
   });
   const isMended = fc.property(fc.array(links), (tangle) => {
     const tasks = tangle.map((fields) => ({ ...sound.tasks[0], ...fields }));
-    const mended = mendLinks({ ...sound, tasks }, { name: 'Recovered', color: '#123456' });
-    expect([findBrokenLinks(mended), mended.tasks.length]).toEqual([[], tasks.length]);
+    const tree = buildTree(mendRecords({ ...sound, tasks }, CONTEXT).records);
+    expect([brokenInvariants(tree), tree.tasks.size]).toEqual([[], tasks.length]);
   });
   fc.assert(isMended, { seed: 1, numRuns: 500 });
 });

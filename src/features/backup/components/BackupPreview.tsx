@@ -1,12 +1,12 @@
 import { wallClockOf } from '@/calendar';
-import { Sketch, sketchOf, tasksToSketch, Txt } from '@/components';
+import { Hint, Sketch, sketchOf, tasksToSketch, Txt } from '@/components';
 import { formatDay, formatTime, t } from '@/i18n';
 import { useToday } from '@/state';
 import { makeStyles, radius, space, useTheme, withAlpha } from '@/theme';
 import { listsInOrder, type ListNode } from '@/tree';
 import { View } from 'react-native';
 import type { Backup } from '../file/format';
-import { describeSize } from '../phrases';
+import { describeMend, describeSize } from '../phrases';
 
 const LISTS_SHOWN = 3;
 
@@ -28,7 +28,7 @@ function ListTile({ node }: { node: ListNode }) {
 }
 
 /** Enough of a backup to tell whether it is the right one: its first lists, its size and its date. */
-export function BackupPreview({ backup: { tree, exportedAt } }: { backup: Backup }) {
+export function BackupPreview({ backup: { tree, exportedAt, mends } }: { backup: Backup }) {
   const styles = useStyles();
   const today = useToday();
   const lists = listsInOrder(tree);
@@ -55,6 +55,11 @@ export function BackupPreview({ backup: { tree, exportedAt } }: { backup: Backup
           {t('backup.exportedAt', { day: formatDay(exported.day, today), time: formatTime(exported.time) })}
         </Txt>
       )}
+      {mends.map((mend) => (
+        <Hint key={mend.kind} quiet>
+          {describeMend(mend, tree)}
+        </Hint>
+      ))}
     </View>
   );
 }

@@ -1,14 +1,14 @@
 import { wallClockOf } from '@/calendar';
-import { sheet, toast } from '@/components';
+import { toast } from '@/components';
 import { t } from '@/i18n';
 import { useTaskStore } from '@/state';
+import { LIMITS, MAX_BYTES } from '@/tree';
 import { writeBackup } from '../file/writeBackup';
 import { useFileExchange } from '../fileExchange';
 import { runJob, withProgress } from '../job';
-import { explainOversizedExport } from '../phrases';
+import { explainFailure } from '../phrases';
 import { wait } from '../steps';
 import { JobRow } from './JobRow';
-import { RefusalSheet } from './RefusalSheet';
 
 /** A small export is over before the second half of a double tap lands. */
 const DOUBLE_TAP_MS = 400;
@@ -25,9 +25,9 @@ export function ExportRow() {
   async function exportAll() {
     const now = new Date();
     const tapsOver = wait(DOUBLE_TAP_MS);
-    const text = await withProgress(writeBackup(store.getState().tree, now));
-    if (text === null) sheet.show(<RefusalSheet {...explainOversizedExport()} />);
-    else await exchange.share(fileNameAt(now), text);
+    const backup = await withProgress(writeBackup(store.getState().tree, now));
+    await exchange.share(fileNameAt(now), backup);
+    if (backup.length > MAX_BYTES) toast.fail(t('backup.oversized', LIMITS));
     await tapsOver;
   }
 
@@ -38,7 +38,11 @@ export function ExportRow() {
       title={t('backup.export')}
       caption={t('backup.exportCaption')}
       jobs={['exporting']}
-      onPress={() => runJob('exporting', exportAll).catch(() => toast.fail(t('backup.shareFailed')))}
+      onPress={() =>
+        runJob('exporting', exportAll).catch((error) =>
+          toast.fail(t('backup.shareFailed', { cause: explainFailure(error) })),
+        )
+      }
     />
   );
 }

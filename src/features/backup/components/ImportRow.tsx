@@ -1,34 +1,23 @@
-import { sheet, toast } from '@/components';
+import { toast } from '@/components';
 import { t } from '@/i18n';
-import { useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
-import { isProblem, sizeProblem } from '../file/format';
+import { sizeProblem } from '../file/format';
 import { readBackup } from '../file/readBackup';
-import { useFileExchange, type PickedFile } from '../fileExchange';
-import { runJob, withProgress } from '../job';
-import { explainProblem } from '../phrases';
-import { ImportSheet } from './ImportSheet';
+import { useFileExchange } from '../fileExchange';
+import { withProgress } from '../job';
 import { JobRow } from './JobRow';
-import { RefusalSheet } from './RefusalSheet';
+import { useImportOffer } from './useImportOffer';
 
 export function ImportRow() {
-  const navigation = useNavigation();
   const exchange = useFileExchange();
-
-  async function check(file: PickedFile) {
-    const context = { now: new Date(), newId: randomUUID };
-    const result = sizeProblem(file.size) ?? (await withProgress(readBackup(await file.bytes(), context)));
-    // Leaving Settings calls the import off.
-    if (!navigation.isFocused()) return;
-    sheet.show(
-      isProblem(result) ? <RefusalSheet {...explainProblem(result)} /> : <ImportSheet backup={result} />,
-    );
-  }
+  const offerImport = useImportOffer();
 
   async function pickAndCheck() {
     // Not part of the job, so a chooser that never answers leaves the row free.
     const file = await exchange.pick();
-    if (file) await runJob('checking', () => check(file)).finally(() => file.discard?.());
+    if (!file) return;
+    await offerImport(
+      async (context) => sizeProblem(file.size) ?? withProgress(readBackup(await file.bytes(), context)),
+    ).finally(() => file.discard?.());
   }
 
   return (

@@ -2,7 +2,6 @@ import { Confirmation, Group, Icon, OptionRow, sheet, SheetPage, useSteadyWhileC
 import { t } from '@/i18n';
 import { useTaskStore, useTree } from '@/state';
 import { countProblem, LIMITS, type Tree } from '@/tree';
-import { useMemo } from 'react';
 import type { Backup } from '../file/format';
 import { describeSize } from '../phrases';
 import { countCopies, mergeWith } from '../restore/merge';
@@ -20,7 +19,7 @@ const compare = (tree: Tree, backup: Backup) => ({
 /** Follows an Undo tapped above the sheet, but not the import itself, which lands as the sheet slides away. */
 function useComparison(backup: Backup) {
   const tree = useTree();
-  return useSteadyWhileClosing(useMemo(() => compare(tree, backup), [tree, backup]));
+  return useSteadyWhileClosing(compare(tree, backup));
 }
 
 function ReplaceConfirmation({ backup }: { backup: Backup }) {

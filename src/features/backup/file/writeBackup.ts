@@ -1,15 +1,9 @@
-import {
-  listsInOrder,
-  MAX_BYTES,
-  repeatOf,
-  walk,
-  type Records,
-  type RepeatRule,
-  type Task,
-  type Tree,
-} from '@/tree';
+import { encodeJson, joinBytes, recordOf, type Bytes, type Section, type Unchecked } from '@/storage';
+import { listsInOrder, MAX_BYTES, repeatOf, walk, type Task, type Tree } from '@/tree';
 import { RECORDS_PER_STEP, type Steps } from '../steps';
-import { BACKUP_FORMAT, BACKUP_VERSION, LOST_CHARACTER } from './format';
+import { BACKUP_FORMAT, BACKUP_VERSION } from './format';
+
+type Sections = Record<Section, object[]>;
 
 /** Writes records as the items of one of the file's arrays. */
 type Layout = (records: readonly object[]) => string;
@@ -40,30 +34,33 @@ const withFileFields = (task: Task, collapsed: boolean) => ({
   updatedAt: task.updatedAt,
 });
 
-function inReadingOrder(tree: Tree): Records {
+const withKnownFields = (section: Section, record: object) =>
+  recordOf(section, (field) => (record as Unchecked)[field]);
+
+function inReadingOrder(tree: Tree): Sections {
   const lists = listsInOrder(tree);
-  const tasks: Task[] = [];
-  const repeats: RepeatRule[] = [];
+  const tasks: object[] = [];
+  const repeats: object[] = [];
   for (const { children } of lists) {
     walk(children, ({ task }) => {
       tasks.push(withFileFields(task, tree.collapsed.has(task.id)));
       const rule = repeatOf(tree, task);
-      if (rule) repeats.push(rule);
+      if (rule) repeats.push(withKnownFields('repeats', rule));
     });
   }
-  return { lists: lists.map((node) => node.list), tasks, repeats };
+  return { lists: lists.map(({ list }) => withKnownFields('lists', list)), tasks, repeats };
 }
 
-/** Null as soon as the text passes the limit. */
-function* layOut(records: Records, now: Date, layout: Layout): Steps<string | null> {
+/** Null as soon as it passes `limit` bytes. */
+function* layOut(records: Sections, now: Date, layout: Layout, limit = Infinity): Steps<Bytes | null> {
   const total = records.lists.length + records.tasks.length + records.repeats.length;
-  const encoder = new TextEncoder();
-  const parts: string[] = [];
+  const parts: Bytes[] = [];
   let bytes = 0;
   let written = 0;
-  const append = (part: string) => {
+  const append = (text: string) => {
+    const part = encodeJson(text);
     parts.push(part);
-    bytes += encoder.encode(part).length;
+    bytes += part.length;
   };
 
   append(`{\n  "format": "${BACKUP_FORMAT}",\n  "version": ${BACKUP_VERSION}`);
@@ -74,21 +71,20 @@ function* layOut(records: Records, now: Date, layout: Layout): Steps<string | nu
     for (let start = 0; start < length; start += RECORDS_PER_STEP) {
       const batch = records[section].slice(start, start + RECORDS_PER_STEP);
       append(start === 0 ? '\n' : ',\n');
-      append(layout(batch).replaceAll(LOST_CHARACTER, '\\ufffd'));
-      if (bytes > MAX_BYTES) return null;
+      append(layout(batch));
+      if (bytes > limit) return null;
       yield (written += batch.length) / total;
     }
     append(length === 0 ? ']' : '\n  ]');
   }
   append('\n}\n');
-  return bytes > MAX_BYTES ? null : parts.join('');
+  return bytes > limit ? null : joinBytes(parts);
 }
 
-/**
- * The backup's text, as things stand at the first step; later edits do not reach it.
- * Null if even the tighter layout would be too large to import again.
- */
-export function* writeBackup(tree: Tree, now: Date): Steps<string | null> {
+/** The backup as things stand at the first step; later edits do not reach it. It is indented if that fits. */
+export function* writeBackup(tree: Tree, now: Date): Steps<Bytes> {
   const records = inReadingOrder(tree);
-  return (yield* layOut(records, now, fieldPerLine)) ?? (yield* layOut(records, now, recordPerLine));
+  return (
+    (yield* layOut(records, now, fieldPerLine, MAX_BYTES)) ?? (yield* layOut(records, now, recordPerLine))!
+  );
 }

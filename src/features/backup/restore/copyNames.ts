@@ -1,21 +1,26 @@
 import { LIMITS } from '@/tree';
 
-function numbered(name: string, number: number): string {
-  const suffix = ` (${number})`;
-  const kept = Array.from(name).slice(0, LIMITS.name - suffix.length);
-  return kept.join('').trimEnd() + suffix;
-}
+/** As much of a name as leaves room for a number of that many digits. */
+const stemOf = (name: string, digits: number): string =>
+  Array.from(name)
+    .slice(0, LIMITS.name - ' ()'.length - digits)
+    .join('')
+    .trimEnd();
 
 /** Names copies of lists "Work (2)", "Work (3)" and so on, passing over the names in use. */
 export function createCopyNamer(inUse: readonly string[]): (name: string) => string {
   const taken = new Set(inUse);
-  const lastNumbers = new Map<string, number>();
+  // Counted by stem, which long names can share, so that no name is tried twice.
+  const nextNumbers = new Map<string, number>();
   return (name) => {
-    let number = (lastNumbers.get(name) ?? 1) + 1;
-    while (taken.has(numbered(name, number))) number++;
-    const copy = numbered(name, number);
-    lastNumbers.set(name, number);
-    taken.add(copy);
-    return copy;
+    for (let digits = 1; ; digits++) {
+      const stem = stemOf(name, digits);
+      const series = `${digits} ${stem}`;
+      const end = 10 ** digits;
+      let number = nextNumbers.get(series) ?? Math.max(end / 10, 2);
+      while (number < end && taken.has(`${stem} (${number})`)) number++;
+      nextNumbers.set(series, number + 1);
+      if (number < end) return `${stem} (${number})`;
+    }
   };
 }

@@ -1,3 +1,4 @@
+import type { Section } from '@/storage';
 import {
   countProblem,
   created,
@@ -13,7 +14,7 @@ import {
   type TaskList,
   type Tree,
 } from '@/tree';
-import type { Backup, Section } from '../file/format';
+import type { Backup } from '../file/format';
 import { createCopyNamer } from './copyNames';
 
 /** How many of the backup's tasks are already here, and so would come in as copies. */
@@ -26,13 +27,14 @@ export function countCopies(tree: Tree, backup: Backup): number {
 function appendLists(tree: Tree, incoming: Tree, listIdOf: (id: Id) => Id): Revision<TaskList>[] {
   const here = listsInOrder(tree);
   const arriving = listsInOrder(incoming);
+  const namesHere = new Set(here.map(({ list }) => list.name));
   const nameCopy = createCopyNamer(here.concat(arriving).map(({ list }) => list.name));
   const { first, step, renumbered } = makeRoom(here, (node) => node.list, here.length, arriving.length);
   const added = arriving.map(({ list }, index) =>
     created({
       ...list,
       id: listIdOf(list.id),
-      name: tree.lists.has(list.id) ? nameCopy(list.name) : list.name,
+      name: namesHere.has(list.name) ? nameCopy(list.name) : list.name,
       position: first + index * step,
     }),
   );

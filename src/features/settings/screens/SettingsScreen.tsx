@@ -1,6 +1,6 @@
 import { Group, LIST_END_SPACE, NavBar, OptionRow, Screen, SectionLabel, Txt } from '@/components';
 import { AdFreeRow } from '@/features/ads';
-import { ExportRow, ImportRow } from '@/features/backup';
+import { ExportRow, ImportRow, SetAsideFiles } from '@/features/backup';
 import { NotificationRows } from '@/features/reminders';
 import { t } from '@/i18n';
 import { GUTTER, space } from '@/theme';
@@ -31,6 +31,7 @@ export function SettingsScreen() {
             onPress={() => navigation.navigate('Privacy')}
           />
         </Group>
+        <SetAsideFiles />
         <SectionLabel title={t('settings.reminders')} />
         <NotificationRows />
         <SectionLabel title={t('settings.ads')} />
