@@ -3,7 +3,7 @@ import { t } from '@/i18n';
 import type { TaskStore } from '@/state';
 import { containerAt, parentAt, type Place, type Task } from '@/tree';
 import { setStringAsync } from 'expo-clipboard';
-import { MAX_LINES } from './parseOutline';
+import { MAX_LINES } from './reading';
 import { writeOutline } from './writeOutline';
 
 function describeCopy(tasks: readonly Task[]): string {

@@ -1,9 +1,9 @@
 import { walk, type Task, type TaskNode } from '@/tree';
-import { MAX_LINES } from './parseOutline';
+import { escapeTitle, LINE_END, MAX_LINES } from './reading';
 
 function taskLine({ done, title, dueDate, dueTime }: Task): string {
   const due = dueDate === null ? '' : ` @due(${dueTime === null ? dueDate : `${dueDate} ${dueTime}`})`;
-  return `- [${done ? 'x' : ' '}] ${title}${due}`;
+  return `- [${done ? 'x' : ' '}] ${escapeTitle(title.split(LINE_END).join(' '))}${due}`;
 }
 
 /** Branches as a Markdown task list. Null if that takes more lines than a paste may have. */
@@ -20,7 +20,7 @@ export function writeOutline(roots: readonly TaskNode[]): { text: string; tasks:
     tasks.push(task);
     lines.push(indent + taskLine(task));
     if (task.notes === '') return;
-    for (const note of task.notes.split('\n')) lines.push(`${indent}  >${note && ` ${note}`}`);
+    for (const note of task.notes.split(LINE_END)) lines.push(`${indent}  >${note && ` ${note}`}`);
   });
   return lines.length > MAX_LINES ? null : { text: lines.join('\n'), tasks };
 }

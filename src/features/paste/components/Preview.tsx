@@ -1,31 +1,46 @@
-import { rowLook, TreeRow, useTreeMetrics, VirtualList } from '@/components';
+import { Hint, rowLook, SectionLabel, TreeRow, useTreeMetrics, VirtualList } from '@/components';
 import { t } from '@/i18n';
 import { useToday } from '@/state';
-import { useTheme } from '@/theme';
-import type { OutlineLine, TaskList } from '@/tree';
-import { memo, useMemo } from 'react';
-import { Keyboard } from 'react-native';
+import { GUTTER, useTheme } from '@/theme';
+import type { TaskList } from '@/tree';
+import type { ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { previewRows } from '../previewRows';
+import type { Outline } from '../reading';
 
-export const Preview = memo(function Preview({
-  list,
-  lines,
-}: {
+interface Props {
   list: TaskList;
-  lines: readonly OutlineLine[];
-}) {
-  const rows = useMemo(() => previewRows(list, lines), [list, lines]);
+  outline: Outline;
+  /** They scroll with the rows, which leaves those room above a keyboard. */
+  chips: ReactNode;
+}
+
+export function Preview({ list, outline: { lines, levels, reopened, skipped }, chips }: Props) {
+  const rows = previewRows(list, lines);
   const setting = { ...useTreeMetrics(), color: useTheme().shade(list.color), today: useToday() };
   return (
     <VirtualList
-      role="list"
+      role="group"
       aria-label={t('paste.preview')}
       tabIndex={0}
       data={rows}
+      ListHeaderComponent={
+        <View style={styles.summary}>
+          <SectionLabel
+            title={t('paste.preview')}
+            note={`${t('common.tasks', { count: lines.length })} · ${t('paste.levels', { count: levels })}`}
+          />
+          {chips}
+          {skipped > 0 && <Hint quiet>{t('paste.skipped', { count: skipped })}</Hint>}
+          {reopened > 0 && <Hint quiet>{t('paste.reopened', { count: reopened })}</Hint>}
+        </View>
+      }
       renderItem={({ item, index }) => (
         <TreeRow look={rowLook(item, rows[index + 1], setting.lastColumn)} setting={setting} />
       )}
       onScrollBeginDrag={Keyboard.dismiss}
     />
   );
-});
+}
+
+const styles = StyleSheet.create({ summary: { paddingHorizontal: GUTTER } });

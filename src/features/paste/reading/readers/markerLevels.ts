@@ -1,0 +1,44 @@
+import { counterOf, isLabel } from '../labels';
+import { isListItem, isTask, PLAIN_RANK, reviseTasks, type Line, type Reader } from '../line';
+import { GLYPH } from '../markers';
+
+const STARTS_WITH_GLYPH = new RegExp(`^(?:${GLYPH}|[o§Ø]$)`);
+
+/** Solid, hollow, square: the order in which word processors go inwards. */
+const TIERS = ['•●·∙\uf0b7', 'o◦○', '§▪■\uf0a7'];
+
+/** What all the markers of one level share. An "i" is a letter after "h", and otherwise a numeral. */
+function styleOf(marker: string, lastLetter: string): string {
+  if (!isLabel(marker)) return TIERS.find((tier) => tier.includes(marker[0]!)) ?? marker;
+  const counter = counterOf(marker);
+  if (/\d/.test(counter)) return marker.replace(counter, '1');
+  const nextLetter = counter.length === 1 && counter.charCodeAt(0) === lastLetter.charCodeAt(0) + 1;
+  const first = /^[ivx]+$/i.test(counter) && !nextLetter ? 'i' : 'a';
+  return marker.replace(counter, counter === counter.toLowerCase() ? first : first.toUpperCase());
+}
+
+// People mix "-", "*" and "1." freely when they type. A word processor puts a tab after its own.
+const isTypeset = ({ marker, body }: Line): boolean =>
+  body[marker.length] === '\t' || STARTS_WITH_GLYPH.test(marker);
+
+/** A word processor's list, which loses its indent on the clipboard but keeps one kind of marker a level. */
+export const readMarkerLevels: Reader = (lines) => {
+  const margin = lines.find(isTask)?.indent;
+  if (lines.some((line) => isTask(line) && (line.indent !== margin || line.rank > PLAIN_RANK))) return false;
+  const open: string[] = [];
+  let lastLetter = '';
+
+  return reviseTasks(lines, (line) => {
+    if (!isListItem(line) || !isTypeset(line)) {
+      if (open.length > 0) open.length = 0;
+      return false;
+    }
+    const style = styleOf(line.marker, lastLetter);
+    if (/a/i.test(style)) lastLetter = counterOf(line.marker);
+    const tier = TIERS.indexOf(style);
+    const seen = open.findIndex((outer) => outer === style || (tier >= 0 && TIERS.indexOf(outer) > tier));
+    while (seen >= 0 && open.length > seen) open.pop();
+    line.rank += open.length;
+    return open.push(style) > 1;
+  });
+};

@@ -1,0 +1,87 @@
+import { isMarked, isTask, makeNote, reviseTasks, skip, type Dialect, type Line, type Reader } from '../line';
+import { AMOUNT } from '../markers';
+import { PLANNING } from './dates';
+import { STARS } from './headings';
+
+export const PROPERTY = /^[\w.-]+::(?:\s|$)/;
+
+const COMPARISON = new RegExp(`^>(?:${AMOUNT}|[=\\d])`);
+const RULE = /^(?:[-*_=—─][-*_=—─ ]{2,}|(?:```|~~~)\w*)$/;
+const ORG_LOG = /^(?:State "|Note taken on \[|Rescheduled from |CLOSING NOTE \[)/;
+
+/** Markdown's "> " lines. Those that open a text are a quoted e-mail, and stay tasks. */
+export const readQuotes: Reader = (lines) => {
+  let task: Line | undefined;
+  return reviseTasks(lines, (line, index) => {
+    const inQuote = task?.escapes || (index > 0 && lines[index - 1]!.role === 'note');
+    if (line.body[0] !== '>' || (!inQuote && COMPARISON.test(line.body))) {
+      task = line;
+      return false;
+    }
+    if (!task) return false;
+    // Spaces at the end are the note's own, unless something has padded the other lines too.
+    const verbatim = task.escapes && task.source.endsWith(task.body);
+    const quote = verbatim ? line.source.slice(line.source.indexOf('>')) : line.body;
+    return makeNote(line, quote.slice(/\s/.test(quote[1] ?? '') ? 2 : 1));
+  });
+};
+
+const opensQuote = ({ body }: Line): boolean => body[0] === '"' || body[0] === '“';
+const closesQuote = ({ body }: Line): boolean => body.endsWith('"') || body.endsWith('”');
+const isUnbalanced = ({ body }: Line): boolean => body.split(/["“”]/).length % 2 === 0;
+
+/** Where the note that opens at `start` closes, or -1. */
+function endOfQuotedNote(lines: readonly Line[], start: number): number {
+  const first = lines[start]!;
+  if (first.body.length > 1 && closesQuote(first)) return start;
+  if (!isUnbalanced(first)) return -1;
+  for (let end = start + 1; end < lines.length; end++) {
+    const line = lines[end]!;
+    if (isMarked(line) && line.indent.length < first.indent.length) break;
+    if (closesQuote(line) && isUnbalanced(line)) return end;
+    if (opensQuote(line)) break;
+  }
+  return -1;
+}
+
+/** An outliner's note: in double quotes, straight under a bulleted line. */
+export const readQuotedNotes: Reader = (lines) =>
+  reviseTasks(lines, (line, index) => {
+    const above = opensQuote(line) ? lines[index - 1] : undefined;
+    if (!above || !isTask(above) || above.marker === '' || line.indent.length < above.indent.length)
+      return false;
+    const note = lines.slice(index, endOfQuotedNote(lines, index) + 1);
+    note.forEach((part, at) =>
+      makeNote(part, part.body.slice(at === 0 ? 1 : 0, at === note.length - 1 ? -1 : undefined)),
+    );
+    return note.length > 0;
+  });
+
+/** Horizontal rules, and a fence that closes nothing. */
+export const readRules: Reader = (lines) => reviseTasks(lines, (line) => RULE.test(line.body) && skip(line));
+
+/** "key:: value", and Org's line of dates. */
+export const readProperties: Reader = (lines) =>
+  reviseTasks(
+    lines,
+    (line) => !isMarked(line) && (PROPERTY.test(line.body) || PLANNING.test(line.body)) && makeNote(line),
+  );
+
+/** TaskPaper's "Errands:", which tags may follow. */
+export const isProject = (line: Line): boolean =>
+  !isMarked(line) && line.body.split(' @', 1)[0]!.endsWith(':');
+
+const IS_BODY: Partial<Record<Dialect, (line: Line) => boolean>> = {
+  org: (line) => (isMarked(line) ? line.marker === '-' && ORG_LOG.test(line.text) : !STARS.test(line.body)),
+  logseq: (line) => !isMarked(line) && line.indent !== '',
+  taskPaper: (line) => !isMarked(line) && !isProject(line),
+};
+
+/** In apps that mark every task, an unmarked line is about the task above it. */
+export const readBodies: Reader = (lines, dialect) => {
+  const first = lines.findIndex((line) => isTask(line) && !IS_BODY[dialect]!(line));
+  return (
+    first >= 0 &&
+    reviseTasks(lines, (line, index) => index > first && IS_BODY[dialect]!(line) && makeNote(line))
+  );
+};
