@@ -68,12 +68,12 @@ test('the bell beside the time sets a reminder', async ({ app }) => {
 
 test('scenario: a removed chip stays gone as typing goes on', async ({ app, page }) => {
   await app.startInList('');
-  await app.id('quick-add-input').pressSequentially('Watch Black Friday');
+  await app.id('quick-add-input').pressSequentially('Call Sam friday');
   await app.id('chip-date').tap();
-  await page.keyboard.type(' ad');
+  await page.keyboard.type(' re rent');
   await expect(app.id('chip-date')).toHaveCount(0);
   await page.keyboard.press('Enter');
-  await app.expectPlan('Watch Black Friday ad');
+  await app.expectPlan('Call Sam friday re rent');
   await expect(app.id('task-due')).toHaveCount(0);
 });
 

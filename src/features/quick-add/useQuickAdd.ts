@@ -1,72 +1,102 @@
-import { writeReminder } from '@/calendar';
+import { NO_SCHEDULE, writeReminder } from '@/calendar';
 import { deviceLocale, explain, t } from '@/i18n';
-import { useDraft, useTaskStore } from '@/state';
-import { addTask, isRefusal, oneLine, titleProblem, type Id, type Refusal, type Slot } from '@/tree';
-import { dateStyleOf, followEdit, readQuickAdd, type Match, type Span } from './grammar';
+import { useDraft, useMinute, useTaskStore } from '@/state';
+import { addTask, isRefusal, oneLine, titleProblem, type Id, type Slot } from '@/tree';
+import { barOf, BLANK_ENTRY, EMPTY_BAR, withLost, type Entry } from './entry';
+import {
+  dateStyleOf,
+  followEdit,
+  keptWithout,
+  readQuickAdd,
+  type ChipKind,
+  type DateStyle,
+  type Reading,
+} from './grammar';
 
-const dateStyle = dateStyleOf(deviceLocale);
+const NOTHING_READ: Reading = { title: '', schedule: NO_SCHEDULE, matches: [], offer: null };
 
-interface Entry {
-  readonly text: string;
-  /** Words whose chip was removed. */
-  readonly kept: readonly Span[];
-  readonly remind: boolean;
-  /** Why the last submit was refused. */
-  readonly refusal: Refusal | null;
+let dateStyle: DateStyle | undefined;
+
+function optionsFor({ kept, accepted }: Entry, now: Date) {
+  dateStyle ??= dateStyleOf(deviceLocale);
+  return { now, dateStyle, kept, accepted };
 }
 
-const BLANK: Entry = { text: '', kept: [], remind: false, refusal: null };
+function read(entry: Entry, now: Date): Reading {
+  // The grammar loads at its first use, which an empty bar must not be.
+  if (entry.text === '') return NOTHING_READ;
+  const reading = readQuickAdd(entry.text, optionsFor(entry, now));
+  const { dueDate: day, dueTime: time } = reading.schedule;
+  if (!entry.remind || !day || !time) return reading;
+  return { ...reading, schedule: { ...reading.schedule, reminderAt: writeReminder({ day, time }) } };
+}
 
-const read = ({ text, kept }: Entry) => readQuickAdd(text, { now: new Date(), dateStyle, kept });
+function retyped(entry: Entry, text: string): Entry {
+  if (text === '') return BLANK_ENTRY;
+  const kept = followEdit(entry.kept, entry.text, text);
+  const accepted = followEdit(entry.accepted, entry.text, text);
+  return { ...BLANK_ENTRY, text, kept, accepted, remind: entry.remind };
+}
 
 export type QuickAdd = ReturnType<typeof useQuickAdd>;
 
 /** What is being typed into a list's bar, what it is read as, and how it becomes a task. */
 export function useQuickAdd(slot: Slot) {
   const store = useTaskStore();
-  const [entry, setEntry] = useDraft(`quick-add/${slot.listId}`, BLANK);
-  const reading = read(entry);
+  // Submit reads by this clock too, so it saves what the chips show.
+  const now = useMinute();
+  const [{ entry, waiting }, setBar, barNow] = useDraft(`quick-add/${slot.listId}`, EMPTY_BAR);
+  const reading = read(entry, now);
   const problem = titleProblem(oneLine(reading.title));
+  const unfinished = problem?.refused === 'blankTitle';
+  const shownProblem = entry.refusal ?? (entry.text === '' ? null : problem);
 
-  function hint(): string | null {
-    if (problem?.refused === 'blankTitle' && reading.matches.length > 0) return t('quickAdd.needsTitle');
-    const shown = entry.refusal ?? (entry.text === '' ? null : problem);
-    return shown && explain(shown);
+  function change(edit: (latest: Entry) => Partial<Entry>): void {
+    const bar = barNow();
+    setBar({ ...bar, entry: { ...bar.entry, ...edit(bar.entry) } });
   }
 
   return {
     text: entry.text,
-    remind: entry.remind,
-    reading,
     /** What the task would be called. */
     title: reading.title,
+    schedule: reading.schedule,
+    offer: reading.offer?.schedule ?? null,
     highlights: reading.matches,
-    hint: hint(),
+    hint:
+      unfinished && reading.matches.length > 0
+        ? t('quickAdd.needsTitle')
+        : shownProblem && explain(shownProblem),
     /** The hint is only a prompt to go on typing. */
-    unfinished: problem?.refused === 'blankTitle',
+    unfinished,
     ready: problem === null,
+    waiting,
 
-    type: (text: string) =>
-      setEntry(
-        text === ''
-          ? BLANK
-          : { ...entry, text, kept: followEdit(entry.kept, entry.text, text), refusal: null },
-      ),
+    type: (text: string) => change((latest) => retyped(latest, text)),
+    removeChip: (kind: ChipKind) =>
+      change((latest) => ({ kept: keptWithout(kind, latest.text, optionsFor(latest, now)) })),
+    takeOffer: () => change((latest) => ({ accepted: read(latest, now).offer?.spans ?? latest.accepted })),
+    toggleReminder: () => change(({ remind }) => ({ remind: !remind })),
 
-    removeChip: (kind: Match['kind']) =>
-      setEntry({ ...entry, kept: entry.kept.concat(reading.matches.filter((match) => match.kind === kind)) }),
-
-    toggleReminder: () => setEntry({ ...entry, remind: !entry.remind }),
+    /** Swaps what is in the bar for the first entry that is waiting. */
+    takeWaiting(): void {
+      const bar = barNow();
+      setBar(barOf([...bar.waiting, bar.entry]));
+    },
 
     /** Returns the new task's id, if one was added. */
     submit(): Id | null {
-      // Read afresh: the bar may have been waiting since yesterday.
-      const { title, dueDate, dueTime, repeat } = read(entry);
-      const reminderAt =
-        entry.remind && dueDate && dueTime ? writeReminder({ day: dueDate, time: dueTime }) : null;
-      const outcome = store.commit(addTask(slot, { title, dueDate, dueTime, repeat, reminderAt }));
-      setEntry(isRefusal(outcome) ? { ...entry, refusal: outcome } : BLANK);
-      return isRefusal(outcome) ? null : outcome.subjectId;
+      const bar = barNow();
+      const { title, schedule } = read(bar.entry, now);
+      const outcome = store.commit(addTask(slot, { title, ...schedule }), {
+        onLost: () => setBar(withLost(barNow(), bar.entry)),
+      });
+      if (isRefusal(outcome)) {
+        change(() => ({ refusal: outcome }));
+        return null;
+      }
+      setBar(barOf(bar.waiting));
+      return outcome.subjectId;
     },
   };
 }

@@ -16,3 +16,17 @@ test.each([
 ])('%s', (locale, yearFirst, dayFirst, separator) => {
   expect(dateStyleOf(locale)).toEqual({ yearFirst, dayFirst, separator });
 });
+
+test.each([
+  ['fa-IR', 'persian', true, false],
+  ['th-TH', 'buddhist', false, true],
+  ['ar-SA', 'islamic-umalqura', false, true],
+])('%s keeps its order where Intl insists on the %s calendar', (locale, calendar, yearFirst, dayFirst) => {
+  const { DateTimeFormat } = Intl;
+  const stubborn = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation((_, options) => new DateTimeFormat(locale, { ...options, calendar }));
+  const style = dateStyleOf(locale);
+  stubborn.mockRestore();
+  expect(style).toEqual({ yearFirst, dayFirst, separator: '/' });
+});

@@ -1,8 +1,12 @@
-import { Chip, ChipRow, type IconName } from '@/components';
-import { describeRepeat, formatDay, formatTime, t } from '@/i18n';
+import type { Day, Schedule } from '@/calendar';
+import { Chip, ChipRow, ignoreSecondTap, type IconName } from '@/components';
+import { BellNotice } from '@/features/reminders';
+import { describeRepeat, excerpt, formatDay, formatDue, formatTime, t } from '@/i18n';
 import { useToday } from '@/state';
-import type { Match } from '../grammar';
+import type { ChipKind } from '../grammar';
 import type { QuickAdd } from '../useQuickAdd';
+
+const WAITING_TEXT_LENGTH = 16;
 
 interface Props {
   entry: QuickAdd;
@@ -11,54 +15,86 @@ interface Props {
   onUsed: () => void;
 }
 
+function describeOffer({ dueDate, dueTime, repeat }: Schedule, today: Day): string {
+  if (!repeat) return formatDue(dueDate ?? today, dueTime, today);
+  return dueTime ? `${describeRepeat(repeat)}, ${formatTime(dueTime)}` : describeRepeat(repeat);
+}
+
 /** What was read from the text, shown before it is saved. */
 export function ReadingChips({ entry, color, onUsed }: Props) {
-  const {
-    reading: { dueDate, dueTime, repeat, matches },
-    remind,
-  } = entry;
+  const { schedule, offer, waiting } = entry;
+  const { dueDate, dueTime, reminderAt, repeat } = schedule;
   const today = useToday();
-  if (!dueDate) return null;
+  if (!dueDate && !offer && waiting.length === 0) return null;
 
-  const chip = (kind: Match['kind'], icon: IconName, text: string, source = kind) => (
+  // Each of these taps puts another chip under the finger.
+  const rearranging = (action: () => void) => () => {
+    ignoreSecondTap();
+    action();
+    onUsed();
+  };
+
+  const applied = (kind: ChipKind, icon: IconName, text: string) => (
     <Chip
       testID={`chip-${kind}`}
       removable
-      icon={icon}
+      // Four chips share a small phone's line only without their icons.
+      icon={dueTime && repeat ? undefined : icon}
       text={text}
       label={t('quickAdd.remove', { text })}
       color={color}
-      onPress={() => {
-        entry.removeChip(source);
-        onUsed();
-      }}
+      onPress={rearranging(() => entry.removeChip(kind))}
     />
   );
-  // A date that was never typed goes when the phrase that implies it does.
-  const dateSource = matches.some((match) => match.kind === 'date') ? 'date' : repeat ? 'repeat' : 'time';
 
   return (
-    <ChipRow aria-live="polite">
-      {chip(
-        'date',
-        'calendar-clear-outline',
-        formatDay(dueDate, today, repeat ? 'short' : 'medium'),
-        dateSource,
-      )}
-      {dueTime !== null && chip('time', 'time-outline', formatTime(dueTime))}
-      {dueTime !== null && (
-        <Chip
-          testID="chip-reminder"
-          role="switch"
-          aria-checked={remind}
-          icon={remind ? 'notifications' : 'notifications-off-outline'}
-          text=""
-          label={t('quickAdd.remind')}
-          color={remind ? color : undefined}
-          onPress={entry.toggleReminder}
-        />
-      )}
-      {repeat && chip('repeat', 'repeat', describeRepeat(repeat))}
-    </ChipRow>
+    <>
+      <ChipRow aria-live="polite">
+        {dueDate !== null &&
+          applied('date', 'calendar-clear-outline', formatDay(dueDate, today, repeat ? 'short' : 'medium'))}
+        {dueTime !== null && applied('time', 'time-outline', formatTime(dueTime))}
+        {dueTime !== null && (
+          <Chip
+            testID="chip-reminder"
+            role="switch"
+            aria-checked={reminderAt !== null}
+            icon={reminderAt ? 'notifications' : 'notifications-off-outline'}
+            text=""
+            label={t('quickAdd.remind')}
+            color={reminderAt ? color : undefined}
+            onPress={() => {
+              entry.toggleReminder();
+              onUsed();
+            }}
+          />
+        )}
+        {repeat && applied('repeat', 'repeat', describeRepeat(repeat))}
+        {offer && (
+          <Chip
+            testID="chip-offer"
+            offered
+            icon={offer.repeat ? 'repeat' : 'calendar-clear-outline'}
+            text={describeOffer(offer, today)}
+            label={t('quickAdd.offer', { text: describeOffer(offer, today) })}
+            color={color}
+            onPress={rearranging(entry.takeOffer)}
+          />
+        )}
+        {waiting[0] && (
+          <Chip
+            testID="chip-unsaved"
+            icon="arrow-undo"
+            text={t('quickAdd.unsaved', {
+              count: waiting.length,
+              more: waiting.length - 1,
+              text: excerpt(waiting[0].text, WAITING_TEXT_LENGTH),
+            })}
+            label={t('quickAdd.takeUnsaved', { text: waiting[0].text })}
+            onPress={rearranging(entry.takeWaiting)}
+          />
+        )}
+      </ChipRow>
+      <BellNotice schedule={schedule} />
+    </>
   );
 }

@@ -8,24 +8,31 @@ export interface DateStyle {
 
 const MOST_COUNTRIES: DateStyle = { yearFirst: false, dayFirst: true, separator: '/' };
 
-/** Formats a known day and finds its numbers, because Hermes on iOS only guesses `formatToParts`. */
+/**
+ * Formats two days running and sees which number changes. That holds in any calendar and digits,
+ * and needs no `formatToParts`, which Hermes on iOS only guesses.
+ */
 export function dateStyleOf(locale: string): DateStyle {
-  // Extensions may pick a calendar or digits in which the known day would not be found.
-  const tag = `${locale.replace(/_/g, '-').replace(/-[a-z]-.*/i, '')}-u-ca-gregory-nu-latn`;
-  const write = (options: Intl.DateTimeFormatOptions): string =>
-    new Intl.DateTimeFormat(tag, { month: 'numeric', day: 'numeric', ...options }).format(
-      new Date(2033, 10, 22, 12),
-    );
+  // An extension may pick a calendar that spells its months.
+  const tag = locale.replace(/_/g, '-').replace(/-[a-z]-.*/i, '');
+
+  function write(options: Intl.DateTimeFormatOptions) {
+    const format = new Intl.DateTimeFormat(tag, {
+      month: 'numeric',
+      day: 'numeric',
+      ...options,
+    });
+    const texts = [10, 11].map((date) => format.format(new Date(2033, 10, date, 12)));
+    const [first, second] = texts.map((text) => text.match(/\p{Nd}+/gu));
+    return { text: texts[0]!, placeOfDay: first?.findIndex((number, place) => number !== second?.[place]) };
+  }
 
   try {
     const full = write({ year: 'numeric' });
-    const short = write({});
-    const [year, month, day] = [full.indexOf('33'), full.indexOf('11'), full.indexOf('22')];
-    if (Math.min(year, month, day) < 0) return MOST_COUNTRIES;
     return {
-      yearFirst: year < month,
-      dayFirst: short.indexOf('22') < short.indexOf('11'),
-      separator: /[./-]/.exec(full)?.[0] ?? '/',
+      yearFirst: full.placeOfDay === 2,
+      dayFirst: write({}).placeOfDay !== 1,
+      separator: /[./-]/.exec(full.text)?.[0] ?? '/',
     };
   } catch {
     // A malformed locale tag must not stop anyone from adding a task.

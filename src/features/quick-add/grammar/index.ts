@@ -1,4 +1,5 @@
 export { dateStyleOf, type DateStyle } from './dateStyle';
 export { followEdit } from './followEdit';
-export { readQuickAdd, type Match, type Reading } from './readQuickAdd';
+export type { ChipKind } from './meaning';
+export { keptWithout, readQuickAdd, type Reading } from './readQuickAdd';
 export type { Span } from './span';

@@ -1,138 +1,63 @@
-import { dayOf } from '@/calendar';
-import { findCandidates, type Candidate } from './candidates';
-import { isAfterthought, matchAt, NOTHING_BEFORE, wordsAfter, wordsBefore } from './clause';
-import type { DateStyle } from './dateStyle';
-import { isLinked, type Surroundings } from './guards';
-import { OTHER_TIME } from './neighbours';
-import type { Meaning, Setting } from './rule';
-import { REPEATS } from './rules/repeats';
-import { overlap, type Span } from './span';
+// Step 3: group neighbouring parts into phrases.
 
-/** Words that say when, with their lead. */
-export interface Phrase extends Span {
-  words: string;
-  meaning: Meaning;
-  isKept: boolean;
-  /** Nothing but other phrases stands before it. */
-  opens: boolean;
+import type { Day } from '@/calendar';
+import { chipsFor, namesDay, type Meaning } from './meaning';
+import { DOUBTFUL_LEADS, joinerOf, type Part } from './parts';
+import { dayNamed } from './schedule';
+import type { Word } from './words';
+
+const clashes = (said: Meaning, added: Meaning): boolean =>
+  Object.keys(added).some((key) => key in said && key !== 'doubt' && key !== 'unread');
+
+/** "For Saturday today" holds two dates, but "Friday 6 March" and "next week on Friday" one each. */
+function isSecondDate(said: Meaning, { meaning, lead }: Part): boolean {
+  if (!chipsFor(said).includes('date') || !chipsFor(meaning).includes('date')) return false;
+  if (meaning.day || clashes(said, meaning) || DOUBTFUL_LEADS.has(lead)) return true;
+  if (said.unknownDay || meaning.unknownDay)
+    return (lead === '' ? (said.weekday ?? meaning.weekday) : said.weekday) === undefined;
+  if (said.day && !namesDay(meaning)) return false;
+  return (
+    namesDay(said) &&
+    (lead === 'by' || lead === 'due' || (lead === 'on' && meaning.weekday !== undefined && !said.day))
+  );
 }
 
-// A sticky lookbehind reads leftwards from a phrase, so it costs the same however long the text is.
-// What is "for tomorrow" is due by then, but a table "for Saturday" is booked before it.
-const LEAD =
-  /(?<=(?:^|[\s([,;—])((?:(?:due|starting|beginning)\s+)?(on|at|by|from|for(?=\s+t(?:o[dmn]|mr)))\s+|(due|starting|beginning):?\s+|@\s*(?=\d)))/y;
-const QUOTATION = /["“„«](?<![^\s([].)[^"“”„«»]*["”“»]|['‘](?<![^\s([].)[^'‘’]*['’](?![a-z])/g;
-const ONLY_PUNCTUATION = /^[\s,;:([—–-]*$/;
-const RANGE_WORD = /^\s+(?:to|or|and|&|until|till|through)\s+$/;
-const RANGE_DASH = /^\s+[-–]\s+$/;
-
-/** Keeps every offset. The Turkish İ is the one letter whose lower case is longer. */
-function lowerCased(text: string): string {
-  const lowerText = text.toLowerCase();
-  return lowerText.length === text.length ? lowerText : text.replace(/İ/g, 'I').toLowerCase();
-}
-
-function outsideQuotations(lowerText: string, candidates: Candidate[]): Candidate[] {
-  let outside = candidates;
-  for (let found = matchAt(QUOTATION, lowerText, 0); found; found = QUOTATION.exec(lowerText)) {
-    const quoted = { start: found.index, end: QUOTATION.lastIndex };
-    outside = outside.filter((candidate) => !overlap(quoted, candidate));
+/** What a part adds to the phrase before it, or null if it starts a new one. */
+function contribution(said: Meaning, part: Part, joiner: string, word: Word, today: Day): Meaning | null {
+  const { meaning, lead } = part;
+  const [has, adds] = [chipsFor(said), chipsFor(meaning)];
+  if (has.includes('repeat') && adds.includes('date')) {
+    if (lead === 'until' || joiner === 'to') return { doubt: 'range' };
+    if (lead === 'starting' || lead === 'from') {
+      const from = dayNamed(meaning, today);
+      return from ? { from, ...(meaning.part && { part: meaning.part }) } : { unread: true };
+    }
   }
-  return outside;
+  const isAlike = adds.some((kind) => has.includes(kind));
+  const isSecond = isSecondDate(said, part);
+  const isClash = isSecond || clashes(said, meaning);
+  if (isAlike && (lead === 'until' || /to|and|or/.test(joiner) || (/[-/]/.test(joiner) && isClash)))
+    return adds.includes('repeat') ? { unread: true } : { doubt: 'range' };
+  if (isSecond) return null;
+  if (isClash) return adds.includes('date') ? null : { doubt: 'range' };
+  if (DOUBTFUL_LEADS.has(lead)) return { doubt: 'guess', ...meaning };
+  // "Dentist Friday 3" is probably an hour, and "Friday 20" could be anything.
+  const bare = part.lookalike === 'amount' && !lead && word.term.kind === 'NUMBER' && word.lower.length < 3;
+  if (bare && !said.part && !meaning.doubt)
+    return meaning.clock?.exact ? { unread: true } : { ...meaning, doubt: 'guess' };
+  return meaning;
 }
 
-/** A candidate with its lead, and where it stands among the others. */
-interface Placed extends Span {
-  candidate: Candidate;
-  lead: string;
-  /** Between the previous candidate, or the start of the text, and this one's lead. */
-  gap: string;
-  adjoins: boolean;
-  opens: boolean;
-}
-
-function place(lowerText: string, candidates: readonly Candidate[]): Placed[] {
-  let previousEnd = 0;
-  let opens = true;
-  let followsRepeat = false;
-  return candidates.map((candidate) => {
-    const found = matchAt(LEAD, lowerText, candidate.start);
-    let lead = found ? (found[2] ?? found[3] ?? 'at') : '';
-    // "Every week from Friday" starts then, but "photos from Friday" are not due then.
-    if (lead === 'from' && !followsRepeat) lead = '';
-    const start = Math.max(previousEnd, candidate.start - (lead ? (found?.[1]?.length ?? 0) : 0));
-    const gap = lowerText.slice(previousEnd, start);
-    const adjoins = ONLY_PUNCTUATION.test(gap);
-    opens &&= adjoins;
-    previousEnd = candidate.end;
-    followsRepeat = candidate.fits.some(({ rule }) => REPEATS.includes(rule));
-    return { start, end: candidate.end, candidate, lead, gap, adjoins, opens };
+/** Each phrase is a run of parts, whose meanings can be put together without loss. */
+export function groupPhrases(words: readonly Word[], parts: readonly Part[], today: Day): Part[][] {
+  const phrases: Part[][] = [];
+  let said: Meaning = {};
+  parts.forEach((part, index) => {
+    const joiner = joinerOf(words, parts[index - 1], part);
+    const meaning = joiner === null ? null : contribution(said, part, joiner, words[part.first]!, today);
+    if (meaning) phrases.at(-1)!.push({ ...part, meaning, leadStart: parts[index - 1]!.end });
+    else phrases.push([part]);
+    said = meaning ? { ...said, ...meaning } : part.meaning;
   });
-}
-
-function meaningOf({ fits }: Candidate, around: Surroundings, setting: Setting): Meaning | null {
-  const fit = fits.find(({ rule }) => rule.when(around));
-  return fit ? fit.rule.read(fit.found.slice(1), setting) : null;
-}
-
-/** "Monday or Tuesday" and "3pm - 5pm" name no single moment. */
-function isRange(first: Placed | undefined, second: Placed, aroundSecond: Surroundings): boolean {
-  if (!first) return false;
-  const areAlike = first.candidate.fits[0]?.rule === second.candidate.fits[0]?.rule;
-  return RANGE_WORD.test(second.gap)
-    ? areAlike || isLinked(aroundSecond)
-    : areAlike && RANGE_DASH.test(second.gap);
-}
-
-function surroundingsOf(
-  text: string,
-  placed: Placed,
-  isPhraseNext: boolean,
-  { dateStyle }: Setting,
-): Surroundings {
-  const { candidate, start, end, lead, adjoins, opens } = placed;
-  const { before, earlier } = adjoins ? NOTHING_BEFORE : wordsBefore(text, start);
-  const after = isPhraseNext ? [] : wordsAfter(text, end);
-  const phrase = text.slice(candidate.start, end);
-  const lowerAfter = after.map((word) => word.toLowerCase());
-  const following = !opens && isAfterthought(lowerAfter, phrase) ? [] : lowerAfter;
-  return {
-    lead,
-    before: before.toLowerCase(),
-    earlier: earlier.toLowerCase(),
-    next: following[0] ?? '',
-    following,
-    opens,
-    typed: { before, phrase, next: after[0] ?? '', text },
-    dateStyle,
-  };
-}
-
-/** Every phrase of the text, in order. */
-export function findPhrases(text: string, kept: readonly Span[], now: Date, dateStyle: DateStyle): Phrase[] {
-  const lowerText = lowerCased(text);
-  const candidates = findCandidates(lowerText, kept);
-  if (candidates.length === 0) return [];
-
-  const setting = { today: dayOf(now), dateStyle };
-  const placed = place(lowerText, outsideQuotations(lowerText, candidates));
-  const phrases: Phrase[] = [];
-
-  // From the right, because a phrase speaks for the one before it: "sat 3pm", but "sat 2nd row".
-  let isPhraseNext = false;
-  let isRangeEndNext = false;
-  for (let current = placed.pop(); current; current = placed.pop()) {
-    const { candidate, start, end, adjoins, opens } = current;
-    const around = surroundingsOf(text, current, isPhraseNext, setting);
-    const endsRange = isRange(placed.at(-1), current, around);
-    const meaning = endsRange || isRangeEndNext ? null : meaningOf(candidate, around, setting);
-    if (meaning)
-      phrases.push({ start, end, words: around.typed.phrase, meaning, isKept: candidate.isKept, opens });
-    // In "move it to Friday at 3" the time is Friday's, so it stays with it.
-    else if (isPhraseNext && OTHER_TIME.has(around.before) && phrases.at(-1)?.meaning.kind === 'time')
-      phrases.pop();
-    isPhraseNext = meaning !== null && adjoins;
-    isRangeEndNext = endsRange;
-  }
-  return phrases.reverse();
+  return phrases;
 }
