@@ -29,7 +29,7 @@ export function Button({ kind = 'primary', icon, color, style, ...props }: Props
     >
       {tone === 'onAction' && <View style={styles.shade} />}
       {icon && <Icon name={icon} tone={tone} />}
-      <Txt variant="strong" tone={tone} numberOfLines={2} style={styles.label}>
+      <Txt variant="strong" tone={tone} style={styles.label}>
         {props.label}
       </Txt>
     </Touchable>

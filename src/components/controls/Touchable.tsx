@@ -1,35 +1,40 @@
-import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import {
-  createAnimatedComponent,
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-} from 'react-native-reanimated';
+import { motion, useTheme } from '@/theme';
+import { useState, type ReactNode } from 'react';
+import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { createAnimatedComponent } from 'react-native-reanimated';
 
-const PRESSED_SCALE = 0.96;
-const SPRING = { duration: 200, dampingRatio: 0.8 };
+const PRESSED = { transform: [{ scale: 0.96 }] };
+const RELEASED = { transform: [{ scale: 1 }] };
+const EASED = {
+  transitionProperty: 'transform',
+  transitionDuration: `${motion.fade}ms`,
+  transitionTimingFunction: 'ease-out',
+} as ViewStyle;
 
-const AnimatedPressable = createAnimatedComponent(Pressable);
+// A browser runs a transition itself. On a phone, Reanimated does.
+const Surface = Platform.OS === 'web' ? Pressable : createAnimatedComponent(Pressable);
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'children' | 'onPressIn' | 'onPressOut'
+> {
   /** What a screen reader says. */
   label: string;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-/** A button that gives under the thumb. */
+/** A button that gives under the thumb. Until it is first pressed, it has no transform or transition. */
 export function Touchable({ label, style, ...props }: TouchableProps) {
-  const scale = useSharedValue(1);
-  const pressed = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const { reducedMotion } = useTheme();
+  const [scale, setScale] = useState<ViewStyle | null>(null);
   return (
-    <AnimatedPressable
+    <Surface
       role="button"
       aria-label={label}
-      onPressIn={() => scale.set(withSpring(PRESSED_SCALE, SPRING))}
-      onPressOut={() => scale.set(withSpring(1, SPRING))}
-      style={[style, pressed]}
+      onPressIn={() => setScale(PRESSED)}
+      onPressOut={() => setScale(RELEASED)}
+      style={scale ? [style, scale, !reducedMotion && EASED] : style}
       {...props}
     />
   );
