@@ -1,9 +1,10 @@
 import { t } from '@/i18n';
 import { GUTTER, space } from '@/theme';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GlyphButton } from '../controls/GlyphButton';
 import { Txt } from '../Txt';
+import { useReportDrawn } from './CloseWhenEmpty';
 import { sheet, useSheet } from './sheet';
 
 interface Props {
@@ -17,21 +18,10 @@ interface Props {
   children?: ReactNode;
 }
 
-let pagesDrawn = 0;
-
 export function SheetPage({ title, headless, tall, footer, children }: Props) {
   const nested = useSheet(({ pages }) => pages.length > 1);
   const { height } = useWindowDimensions();
-
-  // A page whose task has gone draws nothing, and must not leave the sheet open and empty.
-  useEffect(() => {
-    const { pages } = useSheet.getState();
-    pagesDrawn++;
-    return () => {
-      pagesDrawn--;
-      queueMicrotask(() => pagesDrawn === 0 && useSheet.getState().pages === pages && sheet.close());
-    };
-  }, []);
+  useReportDrawn();
 
   return (
     <View role="dialog" aria-label={title} style={[styles.page, tall && { height }]}>
@@ -45,7 +35,7 @@ export function SheetPage({ title, headless, tall, footer, children }: Props) {
               onPress={sheet.back}
             />
           )}
-          <Txt variant="heading" role="heading" numberOfLines={2} style={styles.title}>
+          <Txt variant="heading" role="heading" style={styles.title}>
             {title}
           </Txt>
         </View>

@@ -6,20 +6,24 @@ interface SheetState {
   /** The last one shows. They stay while the sheet slides away. */
   readonly pages: readonly { key: number; content: ReactElement }[];
   readonly open: boolean;
+  /** How many pages there have been, which gives each a key of its own. */
+  readonly shown: number;
 }
 
-export const useSheet = create<SheetState>(() => ({ pages: [], open: false }));
-
-let pagesShown = 0;
+export const useSheet = create<SheetState>(() => ({ pages: [], open: false, shown: 0 }));
 
 /** The app has one bottom sheet, and swaps its content: iOS cannot present a modal beside another. */
 export const sheet = {
   /** Opens the sheet with a `SheetPage` or, if it is open, goes on to that page. */
   show(content: ReactElement): void {
     Keyboard.dismiss();
-    const page = { key: ++pagesShown, content };
-    useSheet.setState(({ pages, open }) => ({ pages: open ? [...pages, page] : [page], open: true }));
+    const { pages, open, shown } = useSheet.getState();
+    const page = { key: shown, content };
+    useSheet.setState({ pages: open ? [...pages, page] : [page], open: true, shown: shown + 1 });
   },
+
+  /** False from the moment it starts to slide away. */
+  isOpen: (): boolean => useSheet.getState().open,
 
   back(): void {
     const { pages } = useSheet.getState();
@@ -28,7 +32,7 @@ export const sheet = {
   },
 
   close(): void {
-    if (!useSheet.getState().open) return;
+    if (!sheet.isOpen()) return;
     Keyboard.dismiss();
     useSheet.setState({ open: false });
   },
