@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { noAds } from '../../dev/noAds';
 import { NOW } from '../support/plans';
 import { checkbox, press, rowButton, startInList, startPhone, wait } from './phone';
 
@@ -91,14 +92,34 @@ test('an ad that loads only after the next tick is skipped', async () => {
   expect(phone.ads.showInterstitial).not.toHaveBeenCalled();
 });
 
+const NO_VIDEO = 'No video is available. Every feature is free without one';
+
+test('with no video to show, the row says so before it is tapped, and grants nothing', async () => {
+  const phone = await startPhone('', { ...due(), ads: noAds });
+  await press('open-settings');
+  expect(screen.getByText(NO_VIDEO)).toBeOnTheScreen();
+  await press('watch-video');
+  expect(screen.getByText(NO_VIDEO)).toBeOnTheScreen();
+  expect(adState(phone).adFreeUntil).toBeNull();
+});
+
 test.each([
-  ['loadRewarded', 'unavailable', 'No video is available right now'],
-  ['showRewarded', 'shown', 'The video wasn’t finished, so nothing changed'],
-])('%s answering %s grants nothing', async (call, answer, note) => {
+  ['is closed early', async () => 'shown', 'The video wasn’t finished, so nothing changed'],
+  ['fails to play', () => Promise.reject(new Error('Offline')), NO_VIDEO],
+])('a video that %s grants nothing', async (_how, showRewarded, note) => {
   const phone = await startPhone('', due());
-  phone.ads[call].mockResolvedValueOnce(answer);
+  phone.ads.showRewarded.mockImplementation(showRewarded);
   await press('open-settings');
   await press('watch-video');
   expect(screen.getByText(note)).toBeOnTheScreen();
   expect(adState(phone).adFreeUntil).toBeNull();
+});
+
+test('the ad-free time counts down, and gives way to the offer', async () => {
+  await startPhone('', due({ adFreeUntil: fromNow(2 * MINUTE) }));
+  await press('open-settings');
+  for (const caption of ['0 h 2 min left', '0 h 1 min left', 'Every feature is free either way']) {
+    expect(screen.getByText(caption)).toBeOnTheScreen();
+    await wait(MINUTE);
+  }
 });

@@ -1,4 +1,5 @@
 import type { TaskStore } from '@/state';
+import type { Change } from '@/tree';
 import type { AdProvider } from './adProvider';
 import { AD_FREE_MS, AD_STATE, mayInterrupt } from './adRules';
 
@@ -23,27 +24,37 @@ async function interrupt(store: TaskStore, provider: AdProvider): Promise<void> 
   store.record(AD_STATE).setState({ topLevelCompletions: 0, lastInterstitialAt: new Date().toISOString() });
 }
 
+const completesTopLevel = ({ kind, subjectId, tasks }: Change): boolean =>
+  kind === 'complete' && tasks.some(({ before }) => before?.id === subjectId && before.parentId === null);
+
 /** Counts top-level completions, and follows one with an ad when the rules allow. Returns how to stop. */
 export function watchCompletions(store: TaskStore, provider: AdProvider): () => void {
   const ads = store.record(AD_STATE);
-  return store.onChange((last) => {
-    if (last?.change.kind !== 'complete' || last.change.subjectId === null) return;
-    if (store.getState().tree.tasks.get(last.change.subjectId)?.parent !== null) return;
-    const topLevelCompletions = Math.max(
-      ads.getState().topLevelCompletions + (last.by === 'undo' ? -1 : 1),
-      0,
-    );
-    ads.setState({ topLevelCompletions });
-    if (last.by === 'commit' && mayInterrupt(ads.getState(), Date.now())) void interrupt(store, provider);
+  // Redo puts back only what Undo took, which is nothing once an ad has reset the count.
+  const takenOff = new WeakSet<Change>();
+  return store.onChange((applied) => {
+    if (!applied || !completesTopLevel(applied.change)) return;
+    const { change, by } = applied;
+    const count = ads.getState().topLevelCompletions;
+    if (by === 'undo' && count > 0) {
+      takenOff.add(change);
+      ads.setState({ topLevelCompletions: count - 1 });
+    } else if (by === 'commit' || (by === 'redo' && takenOff.delete(change))) {
+      ads.setState({ topLevelCompletions: count + 1 });
+    }
+    if (by === 'commit' && mayInterrupt(ads.getState(), Date.now())) void interrupt(store, provider);
   });
 }
+
+export const loadVideo = (provider: AdProvider): ReturnType<AdProvider['loadRewarded']> =>
+  provider.loadRewarded().catch(unavailable);
 
 /** Only a video watched to its end turns ads off. */
 export async function watchVideo(
   store: TaskStore,
   provider: AdProvider,
 ): ReturnType<AdProvider['showRewarded']> {
-  if ((await provider.loadRewarded().catch(unavailable)) === 'unavailable') return 'unavailable';
+  if ((await loadVideo(provider)) === 'unavailable') return 'unavailable';
   const result = await provider.showRewarded().catch(unavailable);
   if (result === 'rewarded')
     store.record(AD_STATE).setState({ adFreeUntil: new Date(Date.now() + AD_FREE_MS).toISOString() });

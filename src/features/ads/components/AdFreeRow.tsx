@@ -1,33 +1,32 @@
 import { OptionRow } from '@/components';
 import { t } from '@/i18n';
-import { useRecord, useTaskStore } from '@/state';
+import { useMinute, useRecord, useTaskStore } from '@/state';
 import { use, useEffect, useState } from 'react';
 import { AD_STATE, adFreeMsLeft } from '../adRules';
-import { watchVideo } from '../showAds';
+import { loadVideo, watchVideo } from '../showAds';
 import { AdProviderContext } from './AdsProvider';
 
 const MINUTE_MS = 60_000;
-const NOTES = { rewarded: null, shown: 'unfinished', unavailable: 'unavailable' } as const;
+const NOTES = { ready: null, rewarded: null, shown: 'unfinished', unavailable: 'unavailable' } as const;
 
 export function AdFreeRow() {
   const store = useTaskStore();
-  const provider = use(AdProviderContext);
+  const provider = use(AdProviderContext)!;
   const [ads] = useRecord(AD_STATE);
+  const minute = useMinute();
   const [note, setNote] = useState<'loading' | 'unfinished' | 'unavailable' | null>(null);
-  const [now, setNow] = useState(Date.now);
+
+  // Asked at once, so that the row does not offer a video that is not there.
   useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), MINUTE_MS / 4);
-    return () => clearInterval(timer);
-  }, []);
+    void loadVideo(provider).then((answer) => setNote((newer) => newer ?? NOTES[answer]));
+  }, [provider]);
 
   const watch = async () => {
-    if (!provider) return;
     setNote('loading');
     setNote(NOTES[await watchVideo(store, provider)]);
-    setNow(Date.now());
   };
 
-  const minutes = Math.ceil(adFreeMsLeft(ads, now) / MINUTE_MS);
+  const minutes = Math.floor(adFreeMsLeft(ads, minute.getTime()) / MINUTE_MS);
   const left = minutes > 0 && t('ads.left', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
   const caption = [left, note && t(`ads.${note}`)].filter(Boolean).join(' · ') || t('ads.offer');
   return (
@@ -36,6 +35,7 @@ export function AdFreeRow() {
       icon="play-circle-outline"
       title={t('ads.watch')}
       caption={caption}
+      accessory={note === 'unavailable' ? null : undefined}
       disabled={note === 'loading'}
       onPress={watch}
     />
