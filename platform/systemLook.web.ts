@@ -1,11 +1,11 @@
 import { SCHEME_COLORS, type SystemLook } from '@/theme';
-import { setBackgroundColorAsync } from 'expo-system-ui';
 
 export const systemLook: SystemLook = {
   accent: () => null,
 
+  // The page's background follows its colour scheme: see public/index.html.
   follow(_choice, scheme) {
     document.documentElement.style.colorScheme = scheme;
-    void setBackgroundColorAsync(SCHEME_COLORS[scheme].canvas);
+    document.querySelector('meta[name=theme-color]')?.setAttribute('content', SCHEME_COLORS[scheme].canvas);
   },
 };

@@ -7,18 +7,12 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="color-scheme" content="light dark" />
-    <meta name="theme-color" media="(prefers-color-scheme: light)" content="#f1f3f8" />
-    <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#070910" />
+    <meta name="theme-color" />
     <title>%WEB_TITLE%</title>
     <style>
       /* The app's canvas colours, so that nothing flashes before its scripts load. */
       html {
-        background: #f1f3f8;
-      }
-      @media (prefers-color-scheme: dark) {
-        html {
-          background: #070910;
-        }
+        background: light-dark(#f1f3f8, #070910);
       }
 
       /* The app fills the window and does its own scrolling. */
@@ -44,6 +38,18 @@
         text-align: center;
       }
     </style>
+    <script>
+      // The chosen theme, before the first paint. The app takes over once it has read its settings.
+      try {
+        const { theme } = JSON.parse(localStorage.getItem('sprigline/settings'));
+        if (theme === 'light' || theme === 'dark') document.documentElement.style.colorScheme = theme;
+      } catch {
+        // With no readable choice, the page follows the system.
+      }
+      document.querySelector('meta[name=theme-color]').content = getComputedStyle(
+        document.documentElement,
+      ).backgroundColor;
+    </script>
   </head>
   <body>
     <noscript><p>Turn on JavaScript to use Sprigline.</p></noscript>
