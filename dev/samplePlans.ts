@@ -73,3 +73,35 @@ export const sampleDetails = {
   'Weekly clean': { dueDate: '2026-03-07', repeat: { freq: 'weekly' } },
   'Call the bank': { dueDate: '2026-03-03', dueTime: '15:00', reminderAt: '2026-03-03T14:30:00+00:00' },
 };
+
+/** What a month of use adds to those lists. */
+export const laterPlans = {
+  'Christmas shopping 2026': `
+    Mum
+      [x] Scarf
+      Photo book
+    The twins
+      Ask Priya what they are into`,
+  'Christmas shopping 2027': 'Buy cards in the January sales',
+  'Groceries 🛒': `
+    [x] Oat milk
+    Market
+      Leeks
+      [x] Eggs 🥚
+    Washing-up liquid`,
+  'Things to ask the surveyor before we exchange contracts': `
+    Damp in the back bedroom
+      Is the gutter the cause?
+    Age of the boiler`,
+  'Tax return': `
+    [x] Gather the papers
+      [x] Payslips
+      [x] Interest statements
+    [x] File it`,
+  '🎸': `
+    Restring
+    Learn Blackbird
+      [x] The opening bars
+      The bridge`,
+  Someday: '',
+};

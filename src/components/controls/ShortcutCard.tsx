@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '../Icon';
 import { Txt } from '../Txt';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useCardColumns } from './useCardColumns';
 
 interface Props extends Pick<TouchableProps, 'onPress' | 'testID'> {
   icon: IconName;
@@ -12,11 +13,16 @@ interface Props extends Pick<TouchableProps, 'onPress' | 'testID'> {
   warning?: string | null;
 }
 
-/** A way into a view across all lists, with its counts. Two share a row. */
+/** A way into a view across all lists, with its counts. It goes in a row that wraps. */
 export function ShortcutCard({ icon, color, title, summary, warning = null, ...props }: Props) {
   const styles = useStyles();
+  const alone = useCardColumns() === 1;
   return (
-    <Touchable label={[title, summary, warning].filter(Boolean).join(', ')} style={styles.card} {...props}>
+    <Touchable
+      label={[title, summary, warning].filter(Boolean).join(', ')}
+      style={[styles.card, alone && styles.alone]}
+      {...props}
+    >
       <View style={styles.heading}>
         <Icon name={icon} color={color} />
         <Txt variant="subheading" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
@@ -36,7 +42,8 @@ export function ShortcutCard({ icon, color, title, summary, warning = null, ...p
 
 const useStyles = makeStyles((colors) => ({
   card: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '40%',
     gap: space.xs,
     padding: space.md,
     borderRadius: radius.lg,
@@ -44,6 +51,7 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.edge,
     backgroundColor: colors.panel,
   },
+  alone: { flexBasis: '100%' },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 6, marginRight: -10 },
   title: { flexShrink: 1 },
 }));

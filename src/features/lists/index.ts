@@ -1,2 +1,2 @@
-export * from './components/ListSheet';
-export * from './screens/HomeScreen';
+export { ListSheet } from './components/ListSheet';
+export { HomeNotice, HomeScreen } from './screens/HomeScreen';

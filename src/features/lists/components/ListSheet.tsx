@@ -1,29 +1,53 @@
-import { Button, Confirmation, Disc, SectionLabel, sheet, SheetPage } from '@/components';
+import { Button, Disc, SectionLabel, sheet, SheetPage } from '@/components';
 import { useSheetText } from '@/features/task';
 import { t } from '@/i18n';
-import { useTaskStore, useTree } from '@/state';
-import { deleteList, editList, listsInOrder, nameProblem, oneLine, type Id, type TaskList } from '@/tree';
+import { useTaskState, useTaskStore } from '@/state';
+import { useTheme } from '@/theme';
+import {
+  editList,
+  listsInOrder,
+  nameProblem,
+  oneLine,
+  refuse,
+  type Edit,
+  type Id,
+  type ListDraft,
+  type TaskList,
+} from '@/tree';
 import { StyleSheet, View } from 'react-native';
 import { reorderList } from '../reorder';
+import { DeleteList } from './DeleteList';
 import { ListFields } from './ListFields';
 
 interface Props {
   list: TaskList;
-  taskCount: number;
   index: number;
   listCount: number;
 }
 
-function ListEditor({ list, taskCount, index, listCount }: Props) {
+/** Takes the other field from the list as it is when the edit runs, which can be after a pause in typing. */
+const editField =
+  (id: Id, field: Partial<ListDraft>): Edit =>
+  (tree, context) => {
+    const list = tree.lists.get(id)?.list;
+    return list ? editList(id, { ...list, ...field })(tree, context) : refuse('gone');
+  };
+
+function ListEditor({ list, index, listCount }: Props) {
   const store = useTaskStore();
-  const { id, color } = list;
+  const { shade } = useTheme();
+  const { id, name, color } = list;
   const { text, hint, change, save } = useSheetText({
     key: `name/${id}`,
-    saved: list.name,
+    saved: name,
     problemOf: (typed) => nameProblem(oneLine(typed)),
-    edit: (typed) => editList(id, { name: typed, color }),
+    edit: (typed) => editField(id, { name: typed }),
   });
-  const name = hint === null ? oneLine(text) : list.name;
+
+  const recolor = (picked: string) => {
+    save();
+    store.commit(editField(id, { color: picked }));
+  };
 
   const moveTo = (place: number) => {
     // Saved afterwards, the name would end this move's Undo.
@@ -31,21 +55,17 @@ function ListEditor({ list, taskCount, index, listCount }: Props) {
     reorderList(store, id, place);
   };
 
-  const askToDelete = () =>
-    sheet.show(
-      <Confirmation
-        title={t('lists.deleteTitle', { name })}
-        message={t('lists.deleteMessage', { count: taskCount })}
-        action={t('lists.delete')}
-        onConfirm={() => store.commit(deleteList(id), { announce: () => t('lists.deleted', { name }) })}
-      />,
-    );
-
   return (
     <SheetPage
       title={t('lists.edit')}
       footer={
-        <Button testID="list-save" label={t('common.done')} disabled={hint !== null} onPress={sheet.close} />
+        <Button
+          testID="list-save"
+          label={t('common.done')}
+          color={shade(color)}
+          disabled={hint !== null}
+          onPress={sheet.close}
+        />
       }
     >
       <ListFields
@@ -53,8 +73,8 @@ function ListEditor({ list, taskCount, index, listCount }: Props) {
         color={color}
         hint={hint}
         onName={change}
-        onColor={(picked) => store.commit(editList(id, { name, color: picked }))}
-        onSubmit={() => hint ?? sheet.close()}
+        onColor={recolor}
+        onSubmit={() => save() ?? sheet.close()}
       />
       <SectionLabel title={t('lists.position', { position: index + 1, total: listCount })} />
       <View style={styles.discs}>
@@ -75,7 +95,7 @@ function ListEditor({ list, taskCount, index, listCount }: Props) {
           icon="trash-outline"
           tone="danger"
           label={t('lists.delete')}
-          onPress={askToDelete}
+          onPress={() => sheet.show(<DeleteList id={id} />)}
         />
       </View>
     </SheetPage>
@@ -84,17 +104,11 @@ function ListEditor({ list, taskCount, index, listCount }: Props) {
 
 /** Renames, recolours, moves or deletes a list. However it is closed, the changes stay. */
 export function ListSheet({ id }: { id: Id }) {
-  const tree = useTree();
-  const node = tree.lists.get(id);
-  if (!node) return null;
-  return (
-    <ListEditor
-      list={node.list}
-      taskCount={node.openCount + node.doneCount}
-      index={listsInOrder(tree).indexOf(node)}
-      listCount={tree.lists.size}
-    />
-  );
+  const props = useTaskState(({ tree }) => {
+    const node = tree.lists.get(id);
+    return node && { list: node.list, index: listsInOrder(tree).indexOf(node), listCount: tree.lists.size };
+  });
+  return props && <ListEditor {...props} />;
 }
 
 const styles = StyleSheet.create({ discs: { flexDirection: 'row' } });

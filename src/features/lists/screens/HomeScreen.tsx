@@ -6,9 +6,13 @@ import { useTaskState } from '@/state';
 import { GUTTER, space, useTheme } from '@/theme';
 import { listsInOrder } from '@/tree';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
-import { ListGrid } from '../components/ListGrid';
+import { createContext, use, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { NewListSheet } from '../components/NewListSheet';
+import { ListGrid } from '../grid/ListGrid';
+
+/** Something that the user must see before their lists. */
+export const HomeNotice = createContext<ReactNode>(null);
 
 const startList = () => sheet.show(<NewListSheet />);
 
@@ -16,12 +20,16 @@ export function HomeScreen() {
   const navigation = useNavigation();
   const { hue } = useTheme();
   const ids = useTaskState(({ tree }) => listsInOrder(tree).map((node) => node.list.id));
+  const notice = use(HomeNotice);
 
-  const shortcuts = (
-    <Rise style={styles.shortcuts}>
-      <TodayCard />
-      <CompletedCard />
-    </Rise>
+  const overview = (
+    <>
+      {notice}
+      <Rise style={styles.shortcuts}>
+        <TodayCard />
+        <CompletedCard />
+      </Rise>
+    </>
   );
 
   return (
@@ -56,14 +64,14 @@ export function HomeScreen() {
         />
       </View>
       {ids.length > 0 ? (
-        <ListGrid ids={ids}>{shortcuts}</ListGrid>
+        <ListGrid ids={ids}>{overview}</ListGrid>
       ) : (
-        <>
-          <View style={styles.gutters}>{shortcuts}</View>
+        <ScrollView contentContainerStyle={styles.firstRun}>
+          <View style={styles.gutters}>{overview}</View>
           <EmptyState title={t('lists.empty.title')} message={t('lists.empty.message')} color={hue('teal')}>
             <Button testID="new-list" label={t('lists.empty.action')} onPress={startList} />
           </EmptyState>
-        </>
+        </ScrollView>
       )}
     </Screen>
   );
@@ -78,7 +86,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   name: { flex: 1 },
-  shortcuts: { flexDirection: 'row', gap: space.md, paddingVertical: space.xs },
+  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md, paddingVertical: space.xs },
+  firstRun: { flexGrow: 1 },
   gutters: { paddingHorizontal: GUTTER },
   newList: { marginHorizontal: GUTTER, marginTop: space.sm, marginBottom: space.md },
 });
