@@ -1,9 +1,7 @@
 import { motion, useTheme } from '@/theme';
-import { useEffect } from 'react';
 import type { ViewProps } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
+import { AnimatedView, createAnimations } from './AnimatedView';
 
-const DISTANCE = 12;
 const LONGEST_QUEUE = 8;
 
 interface Props extends ViewProps {
@@ -14,13 +12,17 @@ interface Props extends ViewProps {
 
 /** Fades and rises into place once, when it mounts. */
 export function Rise({ order = 0, duration = motion.enter, style, ...props }: Props) {
-  const shown = useSharedValue(useTheme().reducedMotion ? 1 : 0);
-  useEffect(() => {
-    shown.set(withDelay(Math.min(order, LONGEST_QUEUE) * motion.stagger, withTiming(1, { duration })));
-  }, [shown, order, duration]);
-  const entering = useAnimatedStyle(() => ({
-    opacity: shown.get(),
-    transform: [{ translateY: (1 - shown.get()) * DISTANCE }],
-  }));
-  return <Animated.View style={[style, entering]} {...props} />;
+  const { reducedMotion } = useTheme();
+  const timing = {
+    animationDuration: `${duration}ms`,
+    animationDelay: `${Math.min(order, LONGEST_QUEUE) * motion.stagger}ms`,
+  } as const;
+  return <AnimatedView style={[style, !reducedMotion && [animations.rising, timing]]} {...props} />;
 }
+
+const animations = createAnimations({
+  rising: {
+    animationName: { from: { opacity: 0, transform: 'translateY(12px)' } },
+    animationFillMode: 'backwards',
+  },
+});

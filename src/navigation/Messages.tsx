@@ -1,4 +1,12 @@
-import { ignoreSecondTap, Snackbar, toast, useCurrentToast, useFooterHeight, useSheet } from '@/components';
+import {
+  ignoreSecondTap,
+  keepsKeyboard,
+  Snackbar,
+  toast,
+  useCurrentToast,
+  useFooterHeight,
+  useSheet,
+} from '@/components';
 import { t } from '@/i18n';
 import { useTaskState, useTaskStore } from '@/state';
 import { COLUMN_WIDTH, space } from '@/theme';
@@ -32,9 +40,17 @@ export function Messages() {
   const notice = useCurrentToast(({ current }) => current);
   const offer = useTaskState((state) => (state.offerHeld ? null : state.offer));
   const undoMs = useScreenReader() ? UNDO_WITH_SCREEN_READER_MS : UNDO_MS;
+  // A refusal or a remark is out of date once something has changed. A failure stays its time.
+  useEffect(
+    () => store.onChange(() => useCurrentToast.getState().current?.failure === false && toast.clear()),
+    [store],
+  );
 
   return (
-    <View style={[styles.stack, sheetOpen ? { top: insets.top } : { bottom: insets.bottom + footerHeight }]}>
+    <View
+      style={[styles.stack, sheetOpen ? { top: insets.top } : { bottom: insets.bottom + footerHeight }]}
+      {...keepsKeyboard}
+    >
       {notice && (
         <Snackbar
           key={`toast/${notice.id}`}

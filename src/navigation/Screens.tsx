@@ -12,6 +12,9 @@ import { ScreenScope } from './ScreenScope';
 
 const Stack = createNativeStackNavigator<Routes>();
 
+// iOS 26 would take a swipe on a row for a swipe back. From the edge, it still goes back.
+const SWIPES_ROWS = { fullScreenGestureEnabled: false };
+
 export function Screens() {
   const { reducedMotion } = useTheme();
   return (
@@ -20,10 +23,9 @@ export function Screens() {
       screenLayout={({ children }) => <ScreenScope>{children}</ScreenScope>}
     >
       <Stack.Screen name="Home" component={HomeScreen} />
-      {/* iOS 26 would take a swipe to indent for a swipe back. From the edge, it still goes back. */}
-      <Stack.Screen name="List" component={ListScreen} options={{ fullScreenGestureEnabled: false }} />
+      <Stack.Screen name="List" component={ListScreen} options={SWIPES_ROWS} />
       <Stack.Screen name="Paste" component={PasteScreen} />
-      <Stack.Screen name="Today" component={TodayScreen} />
+      <Stack.Screen name="Today" component={TodayScreen} options={SWIPES_ROWS} />
       <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="Completed" component={CompletedScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -1,7 +1,7 @@
 import { toast } from '@/components';
 import { AD_STATE } from '@/features/ads';
 import { explainFailure } from '@/features/backup';
-import { HINTS_SHOWN } from '@/features/outline';
+import { HIDE_DONE, HINTS_SHOWN } from '@/features/outline';
 import { SETTINGS } from '@/features/settings';
 import { t } from '@/i18n';
 import { createTaskStore, type TaskStore } from '@/state';
@@ -37,7 +37,10 @@ function createStoreOn({ files, keyValues }: Services): TaskStore {
 
 async function start(store: TaskStore, { files }: Services, show: () => void): Promise<void> {
   // A font that fails to load must not keep the user from their tasks.
-  const look = Promise.allSettled([loadFonts(), ...[SETTINGS, AD_STATE, HINTS_SHOWN].map(store.openRecord)]);
+  const look = Promise.allSettled([
+    loadFonts(),
+    ...[SETTINGS, AD_STATE, HINTS_SHOWN, HIDE_DONE].map(store.openRecord),
+  ]);
   await files.claim?.(() => void look.then(show));
   await Promise.all([look, store.openRecord(NOTICES).then(store.load)]);
   show();

@@ -1,8 +1,9 @@
 import { colord, extend } from 'colord';
 import a11y from 'colord/plugins/a11y';
+import mix from 'colord/plugins/mix';
 import type { ColorValue } from 'react-native';
 
-extend([a11y]);
+extend([a11y, mix]);
 
 export type Scheme = 'light' | 'dark';
 
@@ -19,9 +20,9 @@ const dark = {
   panel: '#131823',
   raised: '#1b2130',
   edge: '#283044',
-  rail: '#616d8e',
-  /** `rail` at 60% over the canvas. Opaque, so that strokes can overlap without darkening. */
-  line: '#3d455c',
+  rail: '#7885a8',
+  /** The open line. Opaque, so that strokes can overlap without darkening. */
+  line: '#566180',
   ink: '#eef1f8',
   inkSoft: '#a3acc0',
   inkQuiet: '#848ea6',
@@ -40,7 +41,7 @@ const light: typeof dark = {
   raised: '#e8ebf3',
   edge: '#d5dae6',
   rail: '#7a849e',
-  line: '#aab0c2',
+  line: '#a0a7bb',
   ink: '#12151f',
   inkSoft: '#4b546a',
   inkQuiet: '#5d677f',
@@ -91,6 +92,35 @@ export function shadeOf(stored: string, scheme: Scheme): string {
     shades.set(stored, pair);
   }
   return pair[scheme];
+}
+
+export const SETTLED_OPACITY = 0.55;
+
+/** What a list's colour is drawn with where it is not text. */
+interface Tints {
+  /** Fills and strokes. They need only 3:1, so amber can be amber on a light page, and not brown. */
+  readonly vivid: string;
+  /** A done branch, which must not outshine what is still to do. */
+  readonly settled: string;
+  /** Light cast on the page. A dark shade would stain it. */
+  readonly glow: string;
+}
+
+const VIVID_ON_LIGHT: Record<string, string> = {
+  [HUES.amber.light]: '#c47d00',
+  [HUES.orange.light]: '#dd5a0c',
+};
+
+const tints = { light: new Map<string, Tints>(), dark: new Map<string, Tints>() };
+
+export function tintsOf(shade: string, scheme: Scheme): Tints {
+  let found = tints[scheme].get(shade);
+  if (!found) {
+    const vivid = VIVID_ON_LIGHT[shade] ?? shade;
+    const settled = colord(SCHEME_COLORS[scheme].canvas).mix(vivid, SETTLED_OPACITY).toHex();
+    tints[scheme].set(shade, (found = { vivid, settled, glow: shadeOf(shade, 'dark') }));
+  }
+  return found;
 }
 
 export const withAlpha = (hex: string, alpha: number): string => colord(hex).alpha(alpha).toHex();

@@ -7,6 +7,7 @@ export const motion = { enter: 320, stagger: 40, reflow: 220, fade: 160, shake: 
 export const GUTTER = space.lg;
 export const TOUCH_TARGET = 44;
 export const COLUMN_WIDTH = 560;
+export const INDENT_STEP = 26;
 
 export const typeface = {
   display: 'SpaceGrotesk_700Bold',

@@ -1,4 +1,4 @@
-import type { TaskNode } from './nodes';
+import type { Container, TaskNode } from './nodes';
 import type { Id } from './records';
 
 /** Rows deeper than this are indented no further, and share its column of the line. */
@@ -17,13 +17,20 @@ export interface Row {
   readonly expanded: boolean;
 }
 
+interface RowOptions {
+  readonly limit?: number;
+  /** For a view that leaves some tasks out, or puts something among them. */
+  readonly childrenOf?: (container: Container) => readonly TaskNode[];
+}
+
 /** The branches in display order, less whatever is under a collapsed task. */
 export function visibleRows(
   roots: readonly TaskNode[],
-  collapsed?: ReadonlySet<Id>,
-  limit = Infinity,
+  collapsed?: Pick<ReadonlySet<Id>, 'has'>,
+  { limit = Infinity, childrenOf }: RowOptions = {},
 ): Row[] {
   const rows: Row[] = [];
+  const resumeIn: (readonly TaskNode[])[] = [];
   const resumeAt: number[] = [];
   let parent = null as Row | null;
   let siblings = roots;
@@ -33,20 +40,22 @@ export function visibleRows(
     if (at === siblings.length) {
       if (!parent) break;
       parent = parent.parent;
-      siblings = parent ? parent.node.children : roots;
-      at = resumeAt[--depth]!;
+      siblings = resumeIn[--depth]!;
+      at = resumeAt[depth]!;
       continue;
     }
     const node = siblings[at++]!;
     let rails = parent ? parent.rails : 0;
     if (parent && at < siblings.length) rails |= 1 << (depth > DEEPEST_COLUMN ? DEEPEST_COLUMN : depth - 1);
-    const expanded = node.children.length > 0 && !collapsed?.has(node.task.id);
+    const children = childrenOf ? childrenOf(node) : node.children;
+    const expanded = (children.length > 0 || node.doneChildren > 0) && !collapsed?.has(node.task.id);
     const row: Row = { node, index, depth, parent, rails, expanded };
     rows[index++] = row;
     if (expanded) {
+      resumeIn[depth] = siblings;
       resumeAt[depth++] = at;
       parent = row;
-      siblings = node.children;
+      siblings = children;
       at = 0;
     }
   }

@@ -1,7 +1,7 @@
 import type { Change } from './change';
 import { LIMITS } from './limits';
 import type { Tree } from './nodes';
-import type { Task, TaskList } from './records';
+import type { Id, Task, TaskList } from './records';
 
 /** As a phone's file manager counts it. */
 export const MEGABYTE = 1_000_000;
@@ -24,10 +24,27 @@ const bytesOf = (text: string): number =>
     ? text.length
     : encoder.encode(JSON.stringify(text).replaceAll('\ufffd', '\\ufffd')).length;
 
-const listSize = (list: TaskList | null): number => (list ? LIST_ROOM + bytesOf(list.name) : 0);
+const UUID_LENGTH = 36;
 
-const taskSize = (task: Task | null): number =>
-  task ? TASK_ROOM + bytesOf(task.title) + bytesOf(task.notes) : 0;
+/** An imported id can be of any length. */
+const excessOf = (id: Id | null): number => (id === null ? 0 : Math.max(bytesOf(id) - UUID_LENGTH, 0));
+
+const isSameSize = (a: Task, b: Task): boolean =>
+  a.title === b.title &&
+  a.notes === b.notes &&
+  a.listId === b.listId &&
+  a.parentId === b.parentId &&
+  a.repeatId === b.repeatId;
+
+const listSize = (list: TaskList | null): number =>
+  list ? LIST_ROOM + bytesOf(list.name) + excessOf(list.id) : 0;
+
+function taskSize(task: Task | null): number {
+  if (!task) return 0;
+  const ids =
+    excessOf(task.id) + excessOf(task.listId) + excessOf(task.parentId) + 2 * excessOf(task.repeatId);
+  return TASK_ROOM + bytesOf(task.title) + bytesOf(task.notes) + ids;
+}
 
 /** The most bytes that an unindented export of these lists and tasks can come to. */
 export function sizeOf(tree: Tree): number {
@@ -43,7 +60,7 @@ export function growthOf({ lists, tasks }: Change): number {
   for (const { before, after } of lists) bytes += listSize(after) - listSize(before);
   for (let index = 0; index < tasks.length; index++) {
     const { before, after } = tasks[index]!;
-    if (before && after && before.title === after.title && before.notes === after.notes) continue;
+    if (before && after && isSameSize(before, after)) continue;
     bytes += taskSize(after) - taskSize(before);
   }
   return bytes;

@@ -35,13 +35,13 @@ test('scenario: depth 30 is usable at 360 wide, and Focus adds under the focused
 
   await app.row('Level 30').getByText('L30').tap();
   await app.add('Deep down');
-  await app.expectPlan('Level 30', '  Level 31', 'Deep down');
+  await app.expectPlan('Level 29', '  Level 30', '    Level 31', '  Deep down');
   await expect.poll(async () => (await app.saved())?.tasks.at(-1).parentId).toBe('Level 29');
 
   await app.swipe('Deep down', -100);
-  await expect(app.text('already at the top level')).toBeVisible();
+  await expect(app.text('Focus stops it here')).toBeVisible();
   await app.button('Back up to Level 28').tap();
-  await app.expectPlan('Level 29', '  Level 30', '    Level 31', '  Deep down');
+  await app.expectPlan('Level 28', '  Level 29', '    Level 30', '      Level 31', '    Deep down');
   await app.id('back').tap();
   await expect(app.row('Level 28')).toHaveAttribute('aria-level', '28');
 });

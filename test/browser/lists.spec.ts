@@ -60,7 +60,7 @@ test('a card is dragged to another place', async ({ app, page }) => {
 
 test('deleting a list states its count, asks first, and can be undone', async ({ app }) => {
   await app.startInList('A\n  B\n    [x] C');
-  await app.id('list-menu').tap();
+  await app.menu('edit');
   await app.id('list-delete').tap();
   await expect(app.text('Its 3 tasks will be deleted too.')).toBeVisible();
   await app.id('confirm').tap();

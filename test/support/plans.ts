@@ -48,6 +48,10 @@ export function recordsFrom(plans, fields = {}) {
 /** A flat plan of "Task 0", "Task 1" and so on. */
 export const numbered = (count) => Array.from({ length: count }, (_, index) => `Task ${index}`).join('\n');
 
+/** "Level 1", with "Level 2" under it, and so on. */
+export const chain = (levels) =>
+  Array.from({ length: levels }, (_, depth) => `${'  '.repeat(depth)}Level ${depth + 1}`).join('\n');
+
 /** A list as lines in the form that `recordsFrom` reads. */
 export const planOf = (tree, listId) =>
   visibleRows(tree.lists.get(listId).children).map(

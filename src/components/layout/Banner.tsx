@@ -1,9 +1,9 @@
-import { COLUMN_WIDTH, motion, useTheme } from '@/theme';
-import { memo, useId } from 'react';
+import { COLUMN_WIDTH, motion, tintsOf, useTheme } from '@/theme';
+import { useId } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Defs, LinearGradient, Path, Stop, Svg } from 'react-native-svg';
+import { AnimatedView } from '../AnimatedView';
 import { Glow } from './Glow';
 
 const HEIGHT = 130;
@@ -30,13 +30,14 @@ function dotPath(): string {
 const DOTS = dotPath();
 
 /** Dots and a glow in a list's colour, behind the top of a screen until it is scrolled. */
-export const Banner = memo(function Banner({ color, scrolled }: { color: string; scrolled: boolean }) {
-  const { reducedMotion } = useTheme();
+export function Banner({ color, scrolled }: { color: string; scrolled: boolean }) {
+  const { reducedMotion, scheme } = useTheme();
+  const { vivid } = tintsOf(color, scheme);
   const id = useId();
   const inset = useWindowDimensions().width > COLUMN_WIDTH;
   const height = HEIGHT + useSafeAreaInsets().top;
   return (
-    <Animated.View
+    <AnimatedView
       aria-hidden
       style={[
         styles.banner,
@@ -44,7 +45,7 @@ export const Banner = memo(function Banner({ color, scrolled }: { color: string;
           height,
           opacity: scrolled ? 0 : 1,
           transitionProperty: 'opacity',
-          transitionDuration: reducedMotion ? 0 : motion.reflow,
+          transitionDuration: `${reducedMotion ? 0 : motion.reflow}ms`,
         },
       ]}
     >
@@ -54,15 +55,15 @@ export const Banner = memo(function Banner({ color, scrolled }: { color: string;
       <Svg width={COLUMN_WIDTH} height={height}>
         <Defs>
           <LinearGradient id={id} gradientUnits="userSpaceOnUse" x1={0} y1={0} x2={0} y2={height - 15}>
-            <Stop offset={0} stopColor={color} stopOpacity={0.65} />
-            <Stop offset={1} stopColor={color} stopOpacity={0} />
+            <Stop offset={0} stopColor={vivid} stopOpacity={0.65} />
+            <Stop offset={1} stopColor={vivid} stopOpacity={0} />
           </LinearGradient>
         </Defs>
         <Path d={DOTS} fill={`url(#${id})`} />
       </Svg>
-    </Animated.View>
+    </AnimatedView>
   );
-});
+}
 
 const styles = StyleSheet.create({
   banner: { position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden', pointerEvents: 'none' },

@@ -1,3 +1,4 @@
+import { tintsOf, useTheme } from '@/theme';
 import { useId } from 'react';
 import { StyleSheet } from 'react-native';
 import { Defs, RadialGradient, Rect, Stop, Svg } from 'react-native-svg';
@@ -9,7 +10,8 @@ interface Props {
 }
 
 /** A soft oval of light that fills its parent. */
-export function Glow({ color, opacity }: Props) {
+export function Glow({ color: shade, opacity }: Props) {
+  const color = tintsOf(shade, useTheme().scheme).glow;
   const id = useId();
   return (
     <Svg

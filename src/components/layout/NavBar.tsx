@@ -9,6 +9,8 @@ import { Txt } from '../Txt';
 
 const LARGE_TITLE_GONE_AT = 34;
 
+export const isPastTitle = (offset: number): boolean => offset > LARGE_TITLE_GONE_AT;
+
 /**
  * Whether a list has scrolled its `LargeTitle` out of sight, and the scroll handler that finds out.
  * Change `listKey` when that list is replaced, since the new one starts at its top.
@@ -19,7 +21,7 @@ export function useScrolledPastTitle(listKey: unknown) {
   const [scrolledList, setScrolledList] = useState<object | null>(null);
   const onScroll = useCallback(
     (event: NativeSyntheticEvent<NativeScrollEvent>) =>
-      setScrolledList(event.nativeEvent.contentOffset.y > LARGE_TITLE_GONE_AT ? list : null),
+      setScrolledList(isPastTitle(event.nativeEvent.contentOffset.y) ? list : null),
     [list],
   );
   return [scrolledList === list, onScroll] as const;
@@ -29,34 +31,51 @@ interface Props {
   title?: string;
   /** Above a `LargeTitle`, the bar's own title waits until that has scrolled away. */
   scrolled?: boolean;
+  /** A second line, shown with the title. */
+  subtitle?: string;
+  /** A row of its own, under the buttons. */
+  below?: ReactNode;
   onBack?: () => void;
   /** Buttons after the title, or whatever stands in its place. */
   children?: ReactNode;
 }
 
-export function NavBar({ title, scrolled, onBack, children }: Props) {
+export function NavBar({ title, scrolled, subtitle, below, onBack, children }: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
   return (
-    <View style={[styles.bar, scrolled && styles.ruled]}>
-      <GlyphButton
-        testID="back"
-        icon="chevron-back"
-        label={t('common.back')}
-        onPress={onBack ?? navigation.goBack}
-      />
-      {title !== undefined && (
-        <View style={styles.title}>
-          {scrolled !== false && (
-            <Rise duration={motion.fade}>
-              <Txt variant="subheading" role="heading" numberOfLines={1} style={!children && styles.centred}>
-                {title}
-              </Txt>
-            </Rise>
-          )}
-        </View>
-      )}
-      {children}
+    <View style={[styles.frame, scrolled && styles.ruled]}>
+      <View style={[styles.bar, !below && styles.spaced]}>
+        <GlyphButton
+          testID="back"
+          icon="chevron-back"
+          label={t('common.back')}
+          onPress={onBack ?? navigation.goBack}
+        />
+        {title !== undefined && (
+          <View style={styles.title}>
+            {scrolled !== false && (
+              <Rise duration={motion.fade}>
+                <Txt
+                  variant="subheading"
+                  role="heading"
+                  numberOfLines={1}
+                  style={!children && styles.centred}
+                >
+                  {title}
+                </Txt>
+                {subtitle !== undefined && (
+                  <Txt testID="bar-subtitle" variant="caption" tone="inkSoft" numberOfLines={1}>
+                    {subtitle}
+                  </Txt>
+                )}
+              </Rise>
+            )}
+          </View>
+        )}
+        {children}
+      </View>
+      {below}
     </View>
   );
 }
@@ -70,10 +89,9 @@ const useStyles = makeStyles((colors) => ({
     gap: GAP,
     paddingHorizontal: GUTTER,
     paddingTop: space.md,
-    paddingBottom: space.sm,
-    borderBottomWidth: 1,
-    borderColor: 'transparent',
   },
+  spaced: { paddingBottom: space.sm },
+  frame: { borderBottomWidth: 1, borderColor: 'transparent' },
   ruled: { borderColor: colors.edge },
   title: { flex: 1 },
   centred: { textAlign: 'center', marginRight: TOUCH_TARGET + GAP },

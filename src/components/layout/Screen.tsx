@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { keepsKeyboard } from '../keepsKeyboard';
 
 /** How much of the front screen's foot is taken, so that messages can float clear of it. */
 export const useFooterHeight = create(() => 0);
@@ -29,7 +30,11 @@ export function Screen({ backdrop, footer, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View role="main" style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+    <View
+      role="main"
+      style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+      {...keepsKeyboard}
+    >
       {backdrop}
       <View style={styles.content}>{children}</View>
       <Footer>{footer}</Footer>

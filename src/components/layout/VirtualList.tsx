@@ -10,6 +10,8 @@ export const DRAW_DISTANCE = 250;
 const CONTENT = { paddingBottom: LIST_END_SPACE };
 // Left on, the list would chase its top row whenever that task moves.
 const FREE = { disabled: true };
+// By default the first screen is drawn two rows at a time, and measured after each pair.
+const WHOLE_SCREEN = { initialDrawBatchSize: 20 };
 
 export const VirtualList = <Item,>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) => (
   <FlashList
@@ -17,6 +19,7 @@ export const VirtualList = <Item,>(props: FlashListProps<Item> & { ref?: Ref<Fla
     drawDistance={DRAW_DISTANCE}
     maintainVisibleContentPosition={FREE}
     contentContainerStyle={CONTENT}
+    overrideProps={WHOLE_SCREEN}
     {...props}
   />
 );

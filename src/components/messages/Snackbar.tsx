@@ -1,9 +1,10 @@
-import { radius, SCHEME_COLORS, space, useTheme } from '@/theme';
+import { motion, radius, SCHEME_COLORS, space, useTheme } from '@/theme';
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { css } from 'react-native-reanimated';
+import { AnimatedView, createAnimations } from '../AnimatedView';
 import { Touchable, type TouchableProps } from '../controls/Touchable';
 import { Icon } from '../Icon';
+import { Rise } from '../Rise';
 import { Txt } from '../Txt';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -30,10 +31,7 @@ export function Snackbar({ message, announcement = message, failure, action, dur
   }, [duration]);
 
   return (
-    <Animated.View
-      role="alert"
-      style={[styles.bar, !action && styles.untouchable, !reducedMotion && animations.enter]}
-    >
+    <Rise duration={motion.fade} role="alert" style={[styles.bar, !action && styles.untouchable]}>
       {failure && <Icon name="alert-circle" color={dark.danger} />}
       <Txt color={dark.ink} style={styles.message}>
         {message}
@@ -46,22 +44,15 @@ export function Snackbar({ message, announcement = message, failure, action, dur
         </Touchable>
       )}
       {action && !reducedMotion && (
-        <Animated.View style={[styles.fuse, animations.burn, { animationDuration: duration }]} />
+        <AnimatedView style={[styles.fuse, animations.burn, { animationDuration: `${duration}ms` }]} />
       )}
-    </Animated.View>
+    </Rise>
   );
 }
 
-const animations = css.create({
-  enter: {
-    animationName: css.keyframes({ from: { opacity: 0, transform: [{ translateY: 12 }] } }),
-    animationDuration: 160,
-  },
+const animations = createAnimations({
   burn: {
-    animationName: css.keyframes({
-      from: { transform: [{ scaleX: 1 }] },
-      to: { transform: [{ scaleX: 0 }] },
-    }),
+    animationName: { from: { transform: 'scaleX(1)' }, to: { transform: 'scaleX(0)' } },
     animationTimingFunction: 'linear',
     animationFillMode: 'forwards',
   },

@@ -1,11 +1,10 @@
-import { useTheme } from '@/theme';
-import { memo } from 'react';
+import { tintsOf, useTheme } from '@/theme';
 import { StyleSheet, View } from 'react-native';
-import Animated, { css } from 'react-native-reanimated';
 import { Path, Svg } from 'react-native-svg';
+import { AnimatedView, createAnimations } from '../AnimatedView';
 import { Icon } from '../Icon';
 import { CHECK_SIZE } from './geometry';
-import { FILL_MS, type InkWave } from './inkWave';
+import { FILL_MS, SETTLING, waveTiming, type InkWave } from './inkWave';
 
 const CENTRE = CHECK_SIZE / 2;
 const RING_WIDTH = 2.75;
@@ -21,33 +20,36 @@ function arc(fraction: number): string {
 export interface CheckMarkProps {
   done: boolean;
   color: string;
+  /** The open circle's colour, if it is not to be grey. */
+  outline?: string;
   doneChildren?: number;
   childCount?: number;
   wave?: InkWave | null;
 }
 
 /** A task's circle, which on a parent is also its progress ring. */
-export const CheckMark = memo(function CheckMark({
-  done,
-  color,
-  doneChildren = 0,
-  childCount = 0,
-  wave,
-}: CheckMarkProps) {
-  const { colors } = useTheme();
+export function CheckMark({ done, color, outline, doneChildren = 0, childCount = 0, wave }: CheckMarkProps) {
+  const { colors, scheme } = useTheme();
+  const { vivid, settled } = tintsOf(color, scheme);
   const flip = wave && wave.from.task.done !== done ? wave : null;
   // Until the ink arrives, the ring stays as it was.
   const ringed = flip && done ? flip.from.doneChildren : doneChildren;
   const tick = <Icon name="checkmark-sharp" size={17} tone="onColor" />;
 
-  if (done && !flip) return <View style={[styles.circle, { backgroundColor: color }]}>{tick}</View>;
+  if (done && !flip) return <View style={[styles.circle, { backgroundColor: settled }]}>{tick}</View>;
   return (
-    <View style={[styles.circle, styles.open, { borderColor: colors.rail }]}>
+    <View
+      style={[
+        styles.circle,
+        styles.open,
+        { borderColor: outline ? tintsOf(outline, scheme).vivid : colors.rail },
+      ]}
+    >
       {ringed > 0 && (
         <Svg width={CHECK_SIZE} height={CHECK_SIZE} style={styles.over}>
           <Path
             d={arc(ringed / childCount)}
-            stroke={color}
+            stroke={vivid}
             strokeWidth={RING_WIDTH}
             strokeLinecap="round"
             fill="none"
@@ -55,38 +57,33 @@ export const CheckMark = memo(function CheckMark({
         </Svg>
       )}
       {flip && (
-        <Animated.View
+        <AnimatedView
           key={String(done)}
           style={[
             styles.circle,
             styles.over,
             done ? fill.arriving : fill.leaving,
-            { backgroundColor: color, animationDelay: flip.delay },
+            { backgroundColor: done ? vivid : settled },
+            waveTiming(flip, FILL_MS, done),
           ]}
         >
           {tick}
-        </Animated.View>
+        </AnimatedView>
       )}
     </View>
   );
-});
+}
 
 const OUTLINE = 2;
-const EMPTY = { opacity: 0, transform: [{ scale: 0.4 }] };
-const FULL = { opacity: 1, transform: [{ scale: 1 }] };
-const timing = { animationDuration: FILL_MS, animationFillMode: 'both' } as const;
+const EMPTY = { opacity: 0, transform: 'scale(0.4)' };
+const FULL = { opacity: 1, transform: 'scale(1)' };
 
-const fill = css.create({
+const fill = createAnimations({
   arriving: {
     ...EMPTY,
-    ...timing,
-    animationName: css.keyframes({
-      from: EMPTY,
-      '60%': { opacity: 1, transform: [{ scale: 1.18 }] },
-      to: FULL,
-    }),
+    animationName: [{ from: EMPTY, '60%': { opacity: 1, transform: 'scale(1.18)' }, to: FULL }, SETTLING],
   },
-  leaving: { ...FULL, ...timing, animationName: css.keyframes({ from: FULL, to: EMPTY }) },
+  leaving: { ...FULL, animationName: { from: FULL, to: EMPTY } },
 });
 
 const styles = StyleSheet.create({

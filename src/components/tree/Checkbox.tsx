@@ -1,18 +1,14 @@
 import { TOUCH_TARGET } from '@/theme';
-import { Pressable, StyleSheet, type PressableStateCallbackType } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { CheckMark, type CheckMarkProps } from './CheckMark';
 import { ROW_HEIGHT } from './geometry';
+import type { RowControlProps } from './rowControlProps';
 
-interface Props extends CheckMarkProps {
+interface Props extends CheckMarkProps, RowControlProps {
   label: string;
-  /** Without it, the checkbox only shows its state. */
-  onPress?: () => void;
-  testID?: string;
 }
 
-const target = ({ pressed }: PressableStateCallbackType) => [styles.target, pressed && styles.pressed];
-
-export const Checkbox = ({ label, onPress, testID = 'task-check', ...mark }: Props) => (
+export const Checkbox = ({ label, onPress, onPressIn, style, testID = 'task-check', ...mark }: Props) => (
   <Pressable
     testID={testID}
     role="checkbox"
@@ -20,7 +16,8 @@ export const Checkbox = ({ label, onPress, testID = 'task-check', ...mark }: Pro
     aria-label={label}
     disabled={!onPress}
     onPress={onPress}
-    style={target}
+    onPressIn={onPressIn}
+    style={({ pressed }) => [styles.target, pressed && styles.pressed, style]}
   >
     <CheckMark {...mark} />
   </Pressable>

@@ -1,23 +1,27 @@
 import { t } from '@/i18n';
 import { space, TOUCH_TARGET } from '@/theme';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type PressableStateCallbackType } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '../Icon';
 import { ROW_HEIGHT } from './geometry';
+import type { RowControlProps } from './rowControlProps';
 
-interface Props {
+interface Props extends RowControlProps {
   title: string;
   expanded: boolean;
-  /** Without it there is no chevron, only the children. */
-  onPress?: () => void;
-  testID?: string;
   /** Shown before the chevron, inside its touch target. */
   children?: ReactNode;
 }
 
-const target = ({ pressed }: PressableStateCallbackType) => [styles.target, pressed && styles.pressed];
-
-export function FoldButton({ title, expanded, onPress, testID = 'task-collapse', children }: Props) {
+export function FoldButton({
+  title,
+  expanded,
+  onPress,
+  onPressIn,
+  style,
+  testID = 'task-collapse',
+  children,
+}: Props) {
   if (!onPress) return <View style={styles.target}>{children}</View>;
   return (
     <Pressable
@@ -26,7 +30,8 @@ export function FoldButton({ title, expanded, onPress, testID = 'task-collapse',
       aria-expanded={expanded}
       aria-label={t(expanded ? 'common.row.collapse' : 'common.row.expand', { title })}
       onPress={onPress}
-      style={target}
+      onPressIn={onPressIn}
+      style={({ pressed }) => [styles.target, pressed && styles.pressed, style]}
     >
       {children}
       <Icon name={expanded ? 'chevron-down' : 'chevron-forward'} size={16} />

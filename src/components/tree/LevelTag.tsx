@@ -1,8 +1,9 @@
 import { t } from '@/i18n';
 import { radius, space, TOUCH_TARGET, withAlpha } from '@/theme';
-import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../Icon';
 import { Txt } from '../Txt';
+import type { RowControlProps } from './rowControlProps';
 
 /** A short count or level in a list's colour. */
 export const Tag = ({ text, color, icon }: { text: string; color: string; icon?: IconName }) => (
@@ -14,22 +15,20 @@ export const Tag = ({ text, color, icon }: { text: string; color: string; icon?:
   </View>
 );
 
-interface Props {
+interface Props extends RowControlProps {
   level: number;
   color: string;
-  /** Focuses the task's parent. */
-  onPress?: () => void;
-  style?: StyleProp<ViewStyle>;
 }
 
-/** Says how deep a row is once the indent no longer does. */
-export const LevelTag = ({ level, color, onPress, style }: Props) => (
+/** Says how deep a row is once the indent no longer does. A tap focuses the task's parent. */
+export const LevelTag = ({ level, color, onPress, onPressIn, style }: Props) => (
   <Pressable
     testID="task-level"
     role="button"
     aria-label={t('common.row.focusParent', { level })}
     disabled={!onPress}
     onPress={onPress}
+    onPressIn={onPressIn}
     style={({ pressed }) => [styles.target, pressed && styles.pressed, style]}
   >
     <Tag text={t('common.row.levelTag', { level })} color={color} icon={onPress && 'scan-outline'} />

@@ -1,5 +1,6 @@
+import { tintsOf, useTheme } from '@/theme';
 import { visibleRows, type Container, type Id, type Task } from '@/tree';
-import { Fragment, memo } from 'react';
+import { Fragment } from 'react';
 import { Circle, Path, Svg } from 'react-native-svg';
 
 export interface SketchRow {
@@ -13,7 +14,7 @@ const MOST_ROWS = 5;
 const LONG_TITLE = 24;
 
 export const tasksToSketch = (list: Container | undefined, collapsed?: ReadonlySet<Id>): Task[] =>
-  visibleRows(list?.children ?? [], collapsed, MOST_ROWS).map((row) => row.node.task);
+  visibleRows(list?.children ?? [], collapsed, { limit: MOST_ROWS }).map((row) => row.node.task);
 
 export function sketchOf(tasks: readonly Task[]): SketchRow[] {
   const depths = new Map<Id | null, number>();
@@ -47,7 +48,8 @@ interface Props {
 }
 
 /** A tree in miniature, drawn with the same line. */
-export const Sketch = memo(function Sketch({ rows, color, width }: Props) {
+export function Sketch({ rows, color: shade, width }: Props) {
+  const color = tintsOf(shade, useTheme().scheme).vivid;
   const yOf = (index: number) => HEIGHT / 2 + (index - (rows.length - 1) / 2) * PITCH;
   return (
     <Svg
@@ -83,4 +85,4 @@ export const Sketch = memo(function Sketch({ rows, color, width }: Props) {
       })}
     </Svg>
   );
-});
+}

@@ -1,5 +1,5 @@
 import type { Day } from '@/calendar';
-import { excerpt, formatDue } from '@/i18n';
+import { excerpt, formatDue, t } from '@/i18n';
 import { oneLine, type Task } from '@/tree';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../Icon';
@@ -15,8 +15,19 @@ export const hasBadges = (task: Task): boolean =>
 export const notesShown = ({ dueDate, notes }: Task): string =>
   dueDate === null ? excerpt(oneLine(notes.slice(0, 200)), 60) : '';
 
+export const overdueText = (count: number): string =>
+  count > 0 ? t('common.row.hiddenOverdue', { count }) : '';
+
+interface Props {
+  task: Task;
+  today: Day;
+  color: string;
+  /** How many overdue tasks its fold hides. */
+  hiddenOverdue?: number;
+}
+
 /** The due date, and an icon each for a repeat, a reminder and notes. */
-export function TaskBadges({ task, today, color }: { task: Task; today: Day; color: string }) {
+export function TaskBadges({ task, today, color, hiddenOverdue = 0 }: Props) {
   const { dueDate, dueTime, done } = task;
   const due: Tinted = {
     tone: isOverdue(task, today) ? 'danger' : done ? 'inkQuiet' : 'inkSoft',
@@ -24,6 +35,11 @@ export function TaskBadges({ task, today, color }: { task: Task; today: Day; col
   };
   return (
     <View style={styles.row}>
+      {hiddenOverdue > 0 && (
+        <Txt testID="task-overdue" variant="captionStrong" tone="danger" style={styles.text}>
+          {overdueText(hiddenOverdue)}
+        </Txt>
+      )}
       {dueDate !== null && <Icon name="calendar-clear-outline" size={GLYPH} {...due} />}
       {dueDate !== null && (
         <Txt testID="task-due" variant="caption" style={styles.text} {...due}>

@@ -5,6 +5,7 @@ import { Txt } from '../Txt';
 interface Props {
   done: boolean;
   strong?: boolean;
+  variant?: 'body' | 'strong' | 'heading';
   numberOfLines?: number;
   testID?: string;
   children: ReactNode;

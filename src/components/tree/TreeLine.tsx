@@ -1,9 +1,9 @@
-import { useTheme } from '@/theme';
-import { memo, type ReactElement } from 'react';
-import { Platform, View, type ViewStyle } from 'react-native';
-import Animated, { css } from 'react-native-reanimated';
+import { tintsOf, useTheme } from '@/theme';
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { AnimatedView, createAnimations } from '../AnimatedView';
 import { CHECK_SIZE, columnX, CORNER_RADIUS, ROW_HEIGHT } from './geometry';
-import type { InkWave } from './inkWave';
+import { SETTLING, waveTiming, type InkWave } from './inkWave';
 import { LEAD_IN, STEM } from './rowLook';
 
 // Browsers round a border down, which would leave the open line faint.
@@ -13,14 +13,15 @@ const RIM = CHECK_SIZE / 2 - 0.5;
 // Reaches into the next row, so that rounding leaves no gap between the two.
 const OVERLAP = -1;
 
+/** `column` is one past the last for a row that is deeper than the indent goes. */
 function strokeStyle(
   stroke: number,
-  depth: number,
+  column: number,
   lastColumn: number,
   width: number,
   color: string,
 ): ViewStyle {
-  const column = Math.min(depth, lastColumn);
+  const own = Math.min(column, lastColumn);
   // Straight strokes are borders too, so that they round to pixels exactly as the curve does.
   const upright = (at: number) =>
     ({
@@ -30,17 +31,32 @@ function strokeStyle(
       borderLeftWidth: width,
       borderColor: color,
     }) as const;
-  if (stroke === STEM) return { ...upright(column), top: MIDDLE + RIM, bottom: OVERLAP };
+  if (stroke === STEM) return { ...upright(own), top: MIDDLE + RIM, bottom: OVERLAP };
   if (stroke !== LEAD_IN) return { ...upright(31 - Math.clz32(stroke)), bottom: OVERLAP };
-  if (depth > lastColumn) return { ...upright(column), height: MIDDLE - RIM };
-  const drop = upright(column - 1);
+  if (column > lastColumn) return { ...upright(own), height: MIDDLE - RIM };
+  const drop = upright(own - 1);
   return {
     ...drop,
-    width: columnX(column) - RIM - drop.left,
+    width: columnX(own) - RIM - drop.left,
     height: MIDDLE + width / 2,
     borderBottomWidth: width,
     borderBottomLeftRadius: CORNER_RADIUS,
   };
+}
+
+// There are few distinct strokes. React passes over an element that it already has, so a
+// recycled row pays only for the strokes in which it differs from the row before it.
+const strokeViews = new Map<string, ReactElement>();
+
+function strokeView(stroke: number, depth: number, lastColumn: number, width: number, color: string) {
+  const column = stroke < LEAD_IN ? 0 : Math.min(depth, lastColumn + 1);
+  const name = `${stroke} ${column} ${lastColumn} ${width} ${color}`;
+  let view = strokeViews.get(name);
+  if (!view) {
+    const { style } = StyleSheet.create({ style: strokeStyle(stroke, column, lastColumn, width, color) });
+    strokeViews.set(name, (view = <View key={stroke} style={style} />));
+  }
+  return view;
 }
 
 interface Props {
@@ -53,15 +69,24 @@ interface Props {
 }
 
 /** One row's share of the drawn line. It stretches to the row's height, whatever that is. */
-export const TreeLine = memo(function TreeLine({ depth, lastColumn, strokes, inked, color, wave }: Props) {
-  const { colors } = useTheme();
+export function TreeLine({ depth, lastColumn, strokes, inked, color, wave }: Props) {
+  const { colors, scheme } = useTheme();
+  const { vivid, settled } = tintsOf(color, scheme);
 
-  const draw = (which: number, inkedOnes: number) => {
+  const draw = (which: number, inkedOnes: number, ink: string) => {
     const views: ReactElement[] = [];
     for (let stroke = 1; stroke <= which; stroke <<= 1) {
       if (!(which & stroke)) continue;
-      const [width, paint] = inkedOnes & stroke ? [INKED_WIDTH, color] : [OPEN_WIDTH, colors.line];
-      views.push(<View key={views.length} style={strokeStyle(stroke, depth, lastColumn, width, paint)} />);
+      const isInked = (inkedOnes & stroke) !== 0;
+      views.push(
+        strokeView(
+          stroke,
+          depth,
+          lastColumn,
+          isInked ? INKED_WIDTH : OPEN_WIDTH,
+          isInked ? ink : colors.line,
+        ),
+      );
     }
     return views;
   };
@@ -70,24 +95,24 @@ export const TreeLine = memo(function TreeLine({ depth, lastColumn, strokes, ink
   const arriving = (changing & inked) !== 0;
   return (
     <>
-      {draw(strokes, inked & ~changing)}
+      {draw(strokes, inked & ~changing, settled)}
       {wave && changing !== 0 && (
-        <Animated.View
+        <AnimatedView
           key={String(arriving)}
           style={[
             styles.ink,
             arriving ? styles.arriving : styles.leaving,
-            { animationDelay: wave.delay, animationDuration: wave.duration },
+            waveTiming(wave, wave.duration, arriving),
           ]}
         >
-          {draw(changing, changing)}
-        </Animated.View>
+          {draw(changing, changing, arriving ? vivid : settled)}
+        </AnimatedView>
       )}
     </>
   );
-});
+}
 
-const styles = css.create({
+const styles = createAnimations({
   ink: {
     position: 'absolute',
     top: 0,
@@ -95,14 +120,7 @@ const styles = css.create({
     right: 0,
     overflow: 'hidden',
     animationTimingFunction: 'linear',
-    animationFillMode: 'both',
   },
-  arriving: {
-    height: '0%',
-    animationName: css.keyframes({ from: { height: '0%' }, to: { height: '100%' } }),
-  },
-  leaving: {
-    height: '100%',
-    animationName: css.keyframes({ from: { height: '100%' }, to: { height: '0%' } }),
-  },
+  arriving: { height: '0%', animationName: [{ from: { height: '0%' }, to: { height: '100%' } }, SETTLING] },
+  leaving: { height: '100%', animationName: { from: { height: '100%' }, to: { height: '0%' } } },
 });

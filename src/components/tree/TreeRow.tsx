@@ -6,23 +6,26 @@ import { Pressable, StyleSheet, View, type AccessibilityActionInfo } from 'react
 import { Checkbox } from './Checkbox';
 import { describeTask } from './describeTask';
 import { FoldButton } from './FoldButton';
-import { columnX, ROW_HEIGHT, type TreeMetrics } from './geometry';
+import { indentOf, ROW_HEIGHT, type TreeMetrics } from './geometry';
 import type { InkWave } from './inkWave';
 import { LevelTag } from './LevelTag';
 import { Progress, progressText } from './Progress';
 import type { RowLook } from './rowLook';
-import { hasBadges, notesShown, TaskBadges } from './TaskBadges';
+import { hasBadges, notesShown, overdueText, TaskBadges } from './TaskBadges';
 import { TaskTitle } from './TaskTitle';
 import { TreeLine } from './TreeLine';
 
+/** A control whose handler is left out only shows its state. */
 export interface RowHandlers {
   toggle: (task: Task) => void;
   open: (task: Task) => void;
-  fold: (task: Task, collapsed: boolean) => void;
-  focusParent: (task: Task) => void;
+  toggleFold?: (task: Task) => void;
+  focusParent?: (task: Task) => void;
+  /** Told, as a finger lands on a control, what a tap there would do. */
+  touch?: (tap: () => void) => void;
   /** What a screen reader offers in place of the gestures. */
-  actions: readonly AccessibilityActionInfo[];
-  act: (task: Task, action: string) => void;
+  actions?: readonly AccessibilityActionInfo[];
+  act?: (task: Task, action: string) => void;
 }
 
 /** What all rows of one tree share. Keep it stable, or they all render again. */
@@ -37,27 +40,56 @@ interface Props {
   look: RowLook;
   setting: TreeSetting;
   wave?: InkWave | null;
-  /** Of the task, not of the line that passes it. */
-  opacity?: number;
 }
 
-export const TreeRow = memo(function TreeRow({ look, setting, wave, opacity }: Props) {
-  const { task, depth, expanded, childCount, doneChildren } = look;
-  const { color, today, lastColumn, tagBelow, titleTop, on } = setting;
+const pressing = (task: Task, on?: RowHandlers, handler?: (task: Task) => void) =>
+  handler && { onPress: () => handler(task), onPressIn: () => on?.touch?.(() => handler(task)) };
+
+export const TreeRow = memo(function TreeRow({ look, setting, wave }: Props) {
+  const { task, depth, expanded, childCount, doneChildren, heading, hiddenOverdue = 0, opacity } = look;
+  const { color, today, lastColumn, titleTop, on } = setting;
   const level = depth + 1;
   const progress = { doneChildren, childCount, color };
-  const paddingLeft = columnX(Math.min(depth, lastColumn)) - TOUCH_TARGET / 2;
-  const tag = depth > lastColumn && (
+  const faded = opacity !== undefined && { opacity };
+  const tagged = depth > lastColumn;
+  // A row with no counter has that room for its tag.
+  const tagBelow = tagged && setting.tagBelow && childCount > 0;
+  const tag = tagged && (
     <LevelTag
       level={level}
       color={color}
-      onPress={on && (() => on.focusParent(task))}
-      style={tagBelow ? styles.tagBelow : styles.tagBeside}
+      style={[tagBelow ? styles.tagBelow : styles.tagBeside, faded]}
+      {...pressing(task, on, on?.focusParent)}
     />
   );
 
+  const text = (
+    <Pressable
+      role="button"
+      aria-label={describeTask(look, today, [overdueText(hiddenOverdue), notesShown(task)])}
+      accessibilityActions={heading ? undefined : on?.actions}
+      onAccessibilityAction={({ nativeEvent }) => on?.act?.(task, nativeEvent.actionName)}
+      disabled={!on}
+      style={({ pressed }) => [
+        styles.text,
+        tagBelow ? styles.aboveTag : styles.fill,
+        { paddingTop: heading ? titleTop - HEADING_RISE : titleTop },
+        pressed && styles.pressed,
+        faded,
+      ]}
+      {...pressing(task, on, on?.open)}
+    >
+      <TaskTitle done={task.done} variant={heading ? 'heading' : childCount > 0 ? 'strong' : 'body'}>
+        {task.title}
+      </TaskTitle>
+      {(hasBadges(task) || hiddenOverdue > 0) && (
+        <TaskBadges task={task} today={today} color={color} hiddenOverdue={hiddenOverdue} />
+      )}
+    </Pressable>
+  );
+
   return (
-    <View testID="task-row" role="listitem" aria-level={level}>
+    <View testID="task-row" role="listitem" aria-level={level} style={styles.row}>
       <TreeLine
         depth={depth}
         lastColumn={lastColumn}
@@ -66,51 +98,46 @@ export const TreeRow = memo(function TreeRow({ look, setting, wave, opacity }: P
         color={color}
         wave={wave}
       />
-      <View style={[styles.content, { paddingLeft, opacity }]}>
-        <Checkbox
-          label={task.title}
-          done={task.done}
-          wave={wave}
-          onPress={on && (() => on.toggle(task))}
-          {...progress}
-        />
-        <View style={styles.middle}>
-          <Pressable
-            role="button"
-            aria-label={describeTask(look, today, [notesShown(task)])}
-            accessibilityActions={on?.actions}
-            onAccessibilityAction={({ nativeEvent }) => on?.act(task, nativeEvent.actionName)}
-            disabled={!on}
-            onPress={() => on?.open(task)}
-            style={({ pressed }) => [styles.text, { paddingTop: titleTop }, pressed && styles.pressed]}
-          >
-            <TaskTitle done={task.done} strong={childCount > 0}>
-              {task.title}
-            </TaskTitle>
-            {hasBadges(task) && <TaskBadges task={task} today={today} color={color} />}
-          </Pressable>
-          {tagBelow && tag}
+      <Checkbox
+        label={task.title}
+        done={task.done}
+        wave={wave}
+        style={[{ marginLeft: indentOf(depth, lastColumn) }, faded]}
+        {...pressing(task, on, on?.toggle)}
+        {...progress}
+      />
+      {tagBelow ? (
+        <View style={styles.fill}>
+          {text}
+          {tag}
         </View>
-        {!tagBelow && tag}
-        {childCount > 0 && (
-          <FoldButton
-            title={`${task.title}, ${progressText(progress)}`}
-            expanded={expanded}
-            onPress={on && (() => on.fold(task, expanded))}
-          >
-            <Progress {...progress} />
-          </FoldButton>
-        )}
-      </View>
+      ) : (
+        text
+      )}
+      {!tagBelow && tag}
+      {childCount > 0 && (
+        <FoldButton
+          title={`${task.title}, ${progressText(progress)}`}
+          expanded={expanded}
+          style={faded}
+          {...(!heading && pressing(task, on, on?.toggleFold))}
+        >
+          <Progress {...progress} />
+        </FoldButton>
+      )}
     </View>
   );
 });
 
+/** Half of what a heading's line is taller than a title's. */
+const HEADING_RISE = 3;
+
 const styles = StyleSheet.create({
-  content: { flexDirection: 'row', paddingRight: space.sm },
-  middle: { flex: 1, paddingRight: space.xs },
-  text: { minHeight: ROW_HEIGHT, paddingBottom: space.sm },
+  row: { flexDirection: 'row', paddingRight: space.sm },
+  fill: { flex: 1 },
+  text: { minHeight: ROW_HEIGHT, paddingBottom: space.sm, paddingRight: space.xs },
+  aboveTag: { minHeight: TOUCH_TARGET, paddingBottom: 6 },
   pressed: { opacity: 0.6 },
-  tagBelow: { marginTop: -18, marginBottom: -4 },
+  tagBelow: { justifyContent: 'flex-start' },
   tagBeside: { marginTop: 2, marginRight: 6 },
 });

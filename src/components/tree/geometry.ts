@@ -1,11 +1,9 @@
-import { COLUMN_WIDTH, GUTTER, TOUCH_TARGET } from '@/theme';
+import { COLUMN_WIDTH, GUTTER, INDENT_STEP, TOUCH_TARGET } from '@/theme';
 import { DEEPEST_COLUMN } from '@/tree';
-import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 export const ROW_HEIGHT = 48;
 export const CHECK_SIZE = 22;
-export const INDENT_STEP = 26;
 export const CORNER_RADIUS = 10;
 
 const NARROW_STEP = 18;
@@ -20,6 +18,10 @@ export const columnX = (column: number): number =>
   CHECK_SIZE / 2 +
   INDENT_STEP * Math.min(column, WIDE_STEPS) +
   NARROW_STEP * Math.max(column - WIDE_STEPS, 0);
+
+/** Where a row's checkbox starts, its touch target included. */
+export const indentOf = (depth: number, lastColumn: number): number =>
+  columnX(Math.min(depth, lastColumn)) - TOUCH_TARGET / 2;
 
 export interface TreeMetrics {
   /** Where the indent stops on this screen. */
@@ -44,5 +46,5 @@ function treeMetrics(windowWidth: number, fontScale: number): TreeMetrics {
 
 export function useTreeMetrics(): TreeMetrics {
   const { width, fontScale } = useWindowDimensions();
-  return useMemo(() => treeMetrics(width, fontScale), [width, fontScale]);
+  return treeMetrics(width, fontScale);
 }

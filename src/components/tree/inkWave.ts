@@ -1,11 +1,18 @@
+import { SETTLED_OPACITY } from '@/theme';
 import type { Id, Row } from '@/tree';
 import { useEffect, useState } from 'react';
+import type { CSSAnimationSettings } from 'react-native-reanimated';
 import type { RowLook } from './rowLook';
 
 const MS_PER_ROW = 45;
 const LONGEST_MS = 400;
 const ROWS_ON_A_SCREEN = 16;
 export const FILL_MS = 180;
+const SETTLES_AT_MS = LONGEST_MS + FILL_MS;
+const SETTLE_MS = 320;
+
+/** Fresh ink is bright, and then quietens to the shade of a done branch. */
+export const SETTLING = { from: { opacity: 1 }, to: { opacity: SETTLED_OPACITY } };
 
 export interface InkTiming {
   readonly delay: number;
@@ -16,6 +23,20 @@ export interface InkTiming {
 export interface InkWave extends InkTiming {
   readonly from: RowLook;
 }
+
+/** Ink that arrives has a second animation, `SETTLING`. */
+export const waveTiming = (
+  { delay }: InkTiming,
+  duration: number,
+  arriving: boolean,
+): CSSAnimationSettings =>
+  arriving
+    ? {
+        animationDelay: [`${delay}ms`, `${SETTLES_AT_MS}ms`],
+        animationDuration: [`${duration}ms`, `${SETTLE_MS}ms`],
+        animationFillMode: ['both', 'forwards'],
+      }
+    : { animationDelay: `${delay}ms`, animationDuration: `${duration}ms`, animationFillMode: 'both' };
 
 /** When the ink that starts at `sourceId` passes this row. Outside that branch it does not wait. */
 export function inkTiming(
@@ -52,7 +73,7 @@ export function useInkWave(look: RowLook, timing: () => InkTiming | null): InkWa
   const { wave } = seen;
   useEffect(() => {
     if (!wave) return;
-    const timer = setTimeout(() => setSeen((state) => ({ ...state, wave: null })), LONGEST_MS + 2 * FILL_MS);
+    const timer = setTimeout(() => setSeen((state) => ({ ...state, wave: null })), SETTLES_AT_MS + SETTLE_MS);
     return () => clearTimeout(timer);
   }, [wave]);
   return wave;

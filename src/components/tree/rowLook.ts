@@ -16,6 +16,11 @@ export interface RowLook {
   readonly strokes: number;
   /** The strokes that are inside a done branch. */
   readonly inked: number;
+  /** It is the focused task, at the head of its branch. */
+  readonly heading?: boolean;
+  readonly hiddenOverdue?: number;
+  /** Of the task, not of the line that passes it. */
+  readonly opacity?: number;
 }
 
 /** The columns whose line drops from this row or an ancestor of it that is done. */

@@ -1,2 +1,3 @@
 export { HINTS_SHOWN } from './components/GestureHint';
-export * from './screens/ListScreen';
+export { ListScreen, type ListParams } from './screens/ListScreen';
+export { HIDE_DONE } from './view/hideDone';

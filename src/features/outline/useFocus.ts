@@ -1,42 +1,32 @@
-import { useTaskState } from '@/state';
 import type { Id } from '@/tree';
-import { useFocusEffect, useNavigation, type NavigationProp } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useIsFocused, useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** The task's id for as long as it is in this list, else null. */
-export const useIdInList = (listId: Id, id: Id | undefined): Id | null =>
-  useTaskState(({ tree }) => (id !== undefined && tree.tasks.get(id)?.task.listId === listId ? id : null));
-
-/** The branch that the screen shows as if it were the list. Android's back button leaves it first. */
-export function useFocus(listId: Id, wantedId: Id | undefined) {
+/** Goes into and out of the branch that the screen shows as if it were the list. */
+export function useFocus(focusId: Id | null) {
   const navigation = useNavigation<NavigationProp<ReactNavigation.RootParamList, 'List'>>();
-  const focusId = useIdInList(listId, wantedId);
+  const inFront = useIsFocused();
 
-  const focusOn = useCallback(
-    (id: Id | null) => navigation.setParams({ focusId: id ?? undefined, addUnder: undefined }),
-    [navigation],
-  );
+  const focusOn = (id: Id | null) => navigation.setParams({ focusId: id ?? undefined });
 
   /** Steps back out, to the task that was focused. */
-  const widenTo = useCallback(
-    (id: Id | null) => {
-      focusOn(id);
-      if (focusId !== null) navigation.setParams({ reveal: { id: focusId } });
-    },
-    [navigation, focusOn, focusId],
-  );
+  const widenTo = (id: Id | null) =>
+    navigation.setParams({
+      focusId: id ?? undefined,
+      reveal: focusId === null ? undefined : { id: focusId },
+    });
 
-  useFocusEffect(
-    useCallback(() => {
-      if (focusId === null || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        widenTo(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [focusId, widenTo]),
-  );
+  const leave = useEffectEvent(() => widenTo(null));
+  const takesBack = inFront && focusId !== null && Platform.OS === 'android';
+  useEffect(() => {
+    if (!takesBack) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      leave();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [takesBack]);
 
-  return { focusId, focusOn, widenTo };
+  return { focusOn, widenTo };
 }

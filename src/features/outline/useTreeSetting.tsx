@@ -3,32 +3,33 @@ import { moveBranch, TaskSheet, toggleTask } from '@/features/task';
 import { t } from '@/i18n';
 import { useTaskStore, useToday } from '@/state';
 import { NUDGES, nudgeSlot, slotOf, type Id } from '@/tree';
-import { useMemo } from 'react';
+import type { RowMover } from './reshape/rowMover';
+import type { OutlineView } from './view/outlineView';
 
 /** What the rows of a list share, and what their controls do. */
 export function useTreeSetting(
+  view: OutlineView,
+  mover: RowMover,
   color: string,
-  focusId: Id | null,
-  focusOn: (id: Id | null) => void,
+  onFocus: (id: Id | null) => void,
 ): TreeSetting {
   const store = useTaskStore();
   const metrics = useTreeMetrics();
   const today = useToday();
 
-  return useMemo(() => {
-    const on: RowHandlers = {
-      toggle: ({ id }) => toggleTask(store, id),
-      open: ({ id }) => sheet.show(<TaskSheet id={id} />),
-      fold: ({ id }, collapsed) => store.setCollapsed([id], collapsed),
-      focusParent: ({ parentId }) => focusOn(parentId),
-      actions: NUDGES.map((name) => ({ name, label: t(`outline.nudge.${name}`) })),
-      act: (task, action) => {
-        const { tree } = store.getState();
-        const node = tree.tasks.get(task.id);
-        const nudge = NUDGES.find((name) => name === action);
-        if (node && nudge) moveBranch(store, task, nudgeSlot(tree, slotOf(node), nudge, { focusId }));
-      },
-    };
-    return { ...metrics, color, today, on };
-  }, [store, metrics, color, today, focusId, focusOn]);
+  const on: RowHandlers = {
+    toggle: ({ id, done }) => toggleTask(store, id, { hidesLater: !done && view.state.getState().hidesDone }),
+    open: ({ id }) => sheet.show(<TaskSheet id={id} />),
+    toggleFold: ({ id }) => view.setCollapsed([id], !view.state.getState().isFolded(id)),
+    focusParent: ({ parentId }) => onFocus(parentId),
+    touch: mover.touch,
+    actions: NUDGES.map((name) => ({ name, label: t(`outline.nudge.${name}`) })),
+    act: (task, action) => {
+      const { tree, scope } = view.state.getState();
+      const node = tree.tasks.get(task.id);
+      const nudge = NUDGES.find((name) => name === action);
+      if (node && nudge) moveBranch(store, task, nudgeSlot(tree, slotOf(node), nudge, scope));
+    },
+  };
+  return { ...metrics, color, today, on };
 }

@@ -17,32 +17,55 @@ import {
   type Tree,
 } from '@/tree';
 
-function showRefusal(refusal: Refusal): void {
+export function showRefusal(refusal: Refusal): void {
   haptics.refuse();
   toast.say(explain(refusal));
 }
 
-function describeTick({ kind, tasks }: Change, offered: boolean): string | null {
+function describeTick({ kind, tasks }: Change, evenAlone: boolean): string | null {
   const count = tasks.length;
-  if (kind === 'reopen') return offered ? t('task.reopened', { count }) : null;
   const ticked = tasks[0]?.after;
-  if (ticked?.dueDate && !ticked.done)
+  if (kind === 'complete' && ticked?.dueDate && !ticked.done) {
     return t('task.next', { day: formatDay(ticked.dueDate, dayOf(new Date())) });
-  return offered ? t('task.completed', { count }) : null;
+  }
+  return count === 1 && !evenAlone
+    ? null
+    : t(kind === 'reopen' ? 'task.reopened' : 'task.completed', { count });
+}
+
+interface TickOptions {
+  /** The row leaves at once, or is in a sheet. */
+  offerUndo?: boolean;
+  hidesLater?: boolean;
 }
 
 /** A single tick that stays in view is undone by ticking again. Any other is offered Undo. */
-export function toggleTask(store: TaskStore, id: Id, { offerUndo = false } = {}): void {
-  const node = store.getState().tree.tasks.get(id);
+export function toggleTask(
+  store: TaskStore,
+  id: Id,
+  { offerUndo = false, hidesLater = false }: TickOptions = {},
+): void {
+  const { tree, offer, history } = store.getState();
+  const node = tree.tasks.get(id);
   if (!node) return;
-  const { done } = node.task;
-  const offered = offerUndo || (!done && node.children.length > 0);
-  store.commit(done ? reopenTask(id) : completeTask(id), {
-    announce: (change) => describeTick(change, offered),
-  });
+  const { done, repeatId, title } = node.task;
+  const offered = offer?.direction === 'undo' ? history.done.at(-1)?.change : undefined;
+
+  if (done && offered?.kind === 'complete' && offered.subjectId === id && offered.tasks.length > 1) {
+    // Tapping the box again is how people take back a slip, but it reopens only this task.
+    store.commit(reopenTask(id), {
+      joinsOffer: true,
+      announce: () => t('task.reopenedAlone', { title: excerpt(title, 24), count: offered.tasks.length - 1 }),
+    });
+  } else {
+    const evenAlone = offerUndo || hidesLater || (!done && node.children.length > 0);
+    store.commit(done ? reopenTask(id) : completeTask(id), {
+      announce: (change) => describeTick(change, evenAlone),
+    });
+  }
   if (!done) haptics.tap();
-  // A second tick would take the place of this one's Undo.
-  if (store.getState().offer) ignoreSecondTap();
+  // A second tap would tick the row that takes its place, or step a repeat twice.
+  if (offerUndo || repeatId !== null) ignoreSecondTap();
 }
 
 function describeMove(tree: Tree, task: Task, slot: Slot): string {

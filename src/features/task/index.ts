@@ -1,4 +1,4 @@
-export { moveBranch, toggleTask } from './actions';
+export { moveBranch, showRefusal, toggleTask } from './actions';
 export * from './components/TaskCards';
 export * from './components/TaskSheet';
 export * from './components/TaskCardsScreen';

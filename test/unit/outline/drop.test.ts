@@ -23,7 +23,8 @@ test('a drop lands exactly where its marker showed, and no other task changes pa
     const aim = {
       index: random.pick(rows).index,
       lowerHalf: random.chance(0.5),
-      steps: random.between(-4, 4),
+      dx: random.between(-120, 120),
+      room: random.between(16, 300),
     };
     const drop = dropAt(tree, rows, top, lifted, aim);
     expect(isRefusal(drop)).toBe(aim.index > row.index && aim.index < end);
@@ -46,7 +47,12 @@ test('a drop into a collapsed task goes after its hidden children', () => {
   edit(
     moveTask(
       'C',
-      dropAt(tree, rows, topOf('Home'), lift(rows, rows[1]), { index: 1, lowerHalf: false, steps: 3 }).slot,
+      dropAt(tree, rows, topOf('Home'), lift(rows, rows[1]), {
+        index: 1,
+        lowerHalf: false,
+        dx: 80,
+        room: 200,
+      }).slot,
     ),
   );
   expect(plan()).toBe('A\n  B\n  C');

@@ -1,11 +1,10 @@
-import { Icon, Touchable, Txt } from '@/components';
+import { Icon, sheet, Touchable, Txt } from '@/components';
 import { t } from '@/i18n';
-import { useTaskState } from '@/state';
-import { TOUCH_TARGET } from '@/theme';
-import type { Id, Task } from '@/tree';
+import { useTask } from '@/state';
+import { GUTTER, TOUCH_TARGET } from '@/theme';
+import type { Id } from '@/tree';
 import { StyleSheet, View } from 'react-native';
-
-const NAMED_ANCESTORS = 2;
+import { AncestorsPage } from './AncestorsPage';
 
 interface Props {
   listName: string;
@@ -14,52 +13,70 @@ interface Props {
   onFocus: (id: Id | null) => void;
 }
 
-/** The way back up from a focused task: the list, the nearest ancestors, and "…" for the one above those. */
-export function Breadcrumb({ listName, focusId, color, onFocus }: Props) {
-  const ancestors = useTaskState(({ tree }) => {
-    const nearest: Task[] = [];
-    let node = tree.tasks.get(focusId)?.parent;
-    for (; node && nearest.length <= NAMED_ANCESTORS; node = node.parent) nearest.unshift(node.task);
-    return nearest;
-  });
-  const crumbs = [{ id: null, title: listName }, ...ancestors];
+/** The way back up from a focused task: the list, its parent, and "…" for all that lies between. */
+export function Breadcrumb(props: Props) {
+  const { listName, focusId, color, onFocus } = props;
+  const parent = useTask(useTask(focusId)?.parentId ?? null);
+  const separator = <Icon name="chevron-forward" size={12} />;
 
   return (
-    <View style={styles.trail}>
-      {crumbs.map(({ id, title }, index) => (
+    <View testID="breadcrumb" style={styles.trail}>
+      <Touchable
+        testID="crumb"
+        label={t('outline.leaveFocusTo', { title: listName })}
+        onPress={() => onFocus(null)}
+        style={[styles.crumb, parent ? styles.first : styles.text]}
+      >
+        <Txt
+          variant="caption"
+          tone="inkSoft"
+          color={parent ? undefined : color}
+          numberOfLines={2}
+          style={styles.text}
+        >
+          {listName}
+        </Txt>
+        {separator}
+      </Touchable>
+      {parent && parent.parentId !== null && (
         <Touchable
-          key={index}
           testID="crumb"
-          label={t('outline.leaveFocusTo', { title })}
-          onPress={() => onFocus(id)}
+          label={t('outline.ancestors.open')}
+          onPress={() => sheet.show(<AncestorsPage {...props} />)}
           style={styles.crumb}
         >
-          <Txt
-            variant="caption"
-            tone="inkSoft"
-            color={index === ancestors.length ? color : undefined}
-            numberOfLines={1}
-            style={styles.title}
-          >
-            {index === 1 && ancestors.length > NAMED_ANCESTORS ? '…' : title}
+          <Txt variant="captionStrong" tone="inkSoft">
+            …
           </Txt>
-          {index < ancestors.length && <Icon name="chevron-forward" size={12} />}
+          {separator}
         </Touchable>
-      ))}
+      )}
+      {parent && (
+        <Touchable
+          testID="crumb"
+          label={t('outline.leaveFocusTo', { title: parent.title })}
+          onPress={() => onFocus(parent.id)}
+          style={[styles.crumb, styles.text]}
+        >
+          <Txt variant="caption" color={color} numberOfLines={2} style={styles.text}>
+            {parent.title}
+          </Txt>
+        </Touchable>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  trail: { flexDirection: 'row', gap: 4, marginTop: -14, marginBottom: -10 },
+  trail: { flexDirection: 'row', gap: 2, paddingHorizontal: GUTTER },
   crumb: {
-    flexShrink: 1,
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-around',
+    justifyContent: 'space-evenly',
     gap: 4,
   },
-  title: { flexShrink: 1, textAlign: 'left' },
+  first: { maxWidth: '28%' },
+  text: { flexShrink: 1, textAlign: 'left' },
 });

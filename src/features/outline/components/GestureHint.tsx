@@ -3,8 +3,8 @@ import { t } from '@/i18n';
 import { useRecord } from '@/state';
 import type { SmallRecord } from '@/storage';
 import { makeStyles, radius, space, TOUCH_TARGET } from '@/theme';
-import { useEffect, useState, useSyncExternalStore } from 'react';
-import { Keyboard, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import * as v from 'valibot';
 
 export const HINTS_SHOWN: SmallRecord<{ gestures: boolean }> = {
@@ -18,22 +18,14 @@ const TIPS = [
   ['move', 'outline.hint.drag'],
 ] as const;
 
-function watchKeyboard(onChange: () => void): () => void {
-  const watches = [
-    Keyboard.addListener('keyboardDidShow', onChange),
-    Keyboard.addListener('keyboardDidHide', onChange),
-  ];
-  return () => watches.forEach((watch) => watch.remove());
-}
+const SHORTEST_WINDOW = 520;
 
 /** Teaches the two gestures, the first time a list has enough tasks to use them on. */
-export function GestureHint({ color }: { color: string }) {
+export function GestureHint({ color, suitable }: { color: string; suitable: boolean }) {
   const styles = useStyles();
   const [shown, markShown] = useRecord(HINTS_SHOWN);
   const [wanted, setWanted] = useState(!shown.gestures);
-  // Above a keyboard it would leave no room for the tasks that it speaks of.
-  const typing = useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
-  const visible = wanted && !typing;
+  const visible = useWindowDimensions().height >= SHORTEST_WINDOW && wanted && suitable;
   useEffect(() => {
     if (visible) markShown({ gestures: true });
   }, [visible, markShown]);

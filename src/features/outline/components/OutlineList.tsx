@@ -1,71 +1,102 @@
-import { VirtualList, type TreeSetting } from '@/components';
+import { ROW_HEIGHT, VirtualList } from '@/components';
 import { useTaskStore } from '@/state';
-import type { Place, Row } from '@/tree';
-import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useTheme } from '@/theme';
+import type { Id, Row } from '@/tree';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type Animated from 'react-native-reanimated';
 import { useAnimatedRef, useScrollOffset, useSharedValue } from 'react-native-reanimated';
-import { createHand } from '../reshape/hand';
-import { HandOverlay } from '../reshape/HandOverlay';
+import { MoveOverlay } from '../reshape/MoveOverlay';
+import { boxNear } from '../reshape/rowBoxes';
+import { createRowMover } from '../reshape/rowMover';
 import { useReshapeGesture } from '../reshape/useReshapeGesture';
 import { useTouchLock } from '../reshape/useTouchLock';
-import { useReveal, type Sought } from '../useReveal';
+import { useKeepInView } from '../useKeepInView';
+import { useTreeSetting } from '../useTreeSetting';
+import { SLOT_NODE } from '../view/layOutRows';
+import type { OutlineView } from '../view/outlineView';
+import { useViewState } from '../view/useOutlineView';
+import { prepareGlide } from './glide';
+import { HiddenDone } from './HiddenDone';
 import { OutlineCell } from './OutlineCell';
 import { OutlineContext } from './outlineContext';
 import { OutlineRow } from './OutlineRow';
+import { SlotRow } from './SlotRow';
 
-interface Props extends Pick<FlashListProps<Row>, 'ListHeaderComponent' | 'onScroll'> {
-  rows: readonly Row[];
-  /** The list's top level, or the focused task. */
-  top: Place;
-  setting: TreeSetting;
-  sought: Sought | null;
-  found: () => void;
+interface Props {
+  view: OutlineView;
+  color: string;
+  header: ReactElement | null;
+  onFocus: (id: Id | null) => void;
+  /** How far it has scrolled, and the parent of the top row, which is then out of sight. */
+  onScroll: (offset: number, parentId: Id | null) => void;
 }
 
-const keyOf = (row: Row) => row.node.task.id;
-const renderRow = ({ item }: { item: Row }) => <OutlineRow row={item} />;
+const keyOf = (row: Row) => `row/${row.node.task.id}`;
+const renderRow = ({ item }: { item: Row }) =>
+  item.node === SLOT_NODE ? <SlotRow row={item} /> : <OutlineRow row={item} />;
 
 /** The tree itself: virtualised rows, under one detector for swipes and drags. */
-export function OutlineList({ rows, top, setting, sought, found, ...listProps }: Props) {
+export function OutlineList({ view, color, header, onFocus, onScroll }: Props) {
   const store = useTaskStore();
+  const { reducedMotion } = useTheme();
+  const rows = useViewState(view, (state) => state.rows);
   const frame = useRef<View>(null);
   const list = useRef<FlashListRef<Row>>(null);
-  const [hand] = useState(() => createHand(store));
+  const [mover] = useState(() => createRowMover(store, view));
   const [loaded, setLoaded] = useState(false);
-  const markLoaded = useCallback(() => setLoaded(true), []);
+  const setting = useTreeSetting(view, mover, color, onFocus);
 
   const scroller = useAnimatedRef<Animated.ScrollView>();
-  useLayoutEffect(() => void scroller(list.current?.getNativeScrollRef() as Animated.ScrollView), [scroller]);
+  useLayoutEffect(() => {
+    scroller(list.current?.getNativeScrollRef() as Animated.ScrollView);
+    mover.attach(list.current);
+  }, [scroller, mover]);
   const scrollY = useScrollOffset(scroller);
   const height = useSharedValue(0);
   const contentHeight = useSharedValue(0);
-  const measureContent = useCallback(
-    (_width: number, measured: number) => contentHeight.set(measured),
-    [contentHeight],
+
+  const { gesture, finger } = useReshapeGesture(mover, scrollY);
+  useTouchLock(frame, mover);
+  const showSlot = useKeepInView(list, view, loaded);
+
+  useEffect(
+    () =>
+      view.state.subscribe((state, previous) => {
+        if (state.rows === previous.rows) return;
+        // Whatever is held was measured against the old rows.
+        mover.putDown();
+        if (list.current && !reducedMotion) prepareGlide(list.current, previous.rows);
+      }),
+    [view, mover, reducedMotion],
   );
 
-  const { gesture, finger } = useReshapeGesture(hand, scrollY);
-  useTouchLock(frame, hand);
-  useLayoutEffect(() => {
-    if (list.current) hand.setScene({ list: list.current, rows, top });
-  }, [hand, rows, top]);
-  useReveal(list, { sought, found, rows, topId: top.parentId, loaded });
+  const subscribe = (listener: () => void) => {
+    const stops = [view.state.subscribe(listener), mover.state.subscribe(listener)];
+    return () => stops.forEach((stop) => stop());
+  };
 
-  const spotlitId = sought?.id ?? null;
-  const outline = useMemo(() => ({ rows, setting, hand, spotlitId }), [rows, setting, hand, spotlitId]);
+  const reportScroll = () => {
+    if (!list.current || !loaded) return;
+    const offset = list.current.getAbsoluteLastScrollOffset();
+    const topRow = rows[boxNear(list.current, offset + ROW_HEIGHT / 2)?.index ?? 0];
+    onScroll(offset, topRow?.parent?.node.task.id ?? null);
+  };
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         ref={frame}
         collapsable={false}
-        onLayout={(event) => height.set(event.nativeEvent.layout.height)}
+        onLayout={(event) => {
+          height.set(event.nativeEvent.layout.height);
+          showSlot();
+        }}
         style={styles.frame}
       >
-        <OutlineContext value={outline}>
+        <OutlineContext value={{ view, mover, setting, subscribe, showSlot }}>
           <VirtualList
             ref={list}
             testID="outline"
@@ -73,14 +104,19 @@ export function OutlineList({ rows, top, setting, sought, found, ...listProps }:
             keyExtractor={keyOf}
             renderItem={renderRow}
             CellRendererComponent={OutlineCell}
-            onLoad={markLoaded}
-            onContentSizeChange={measureContent}
+            ListHeaderComponent={header}
+            ListFooterComponent={<HiddenDone view={view} color={color} />}
+            onLoad={() => setLoaded(true)}
+            onScroll={reportScroll}
+            onContentSizeChange={(_width, measured) => {
+              contentHeight.set(measured);
+              reportScroll();
+            }}
             onScrollBeginDrag={Keyboard.dismiss}
-            {...listProps}
           />
         </OutlineContext>
-        <HandOverlay
-          hand={hand}
+        <MoveOverlay
+          mover={mover}
           finger={finger}
           viewport={{ scroller, scrollY, height, contentHeight }}
           setting={setting}

@@ -1,39 +1,50 @@
-import { inkTiming, rowLook, TreeRow, useInkWave } from '@/components';
-import { useTaskState, useTaskStore } from '@/state';
+import { AnimatedView, createAnimations, inkTiming, rowLook, TreeRow, useInkWave } from '@/components';
+import { useTaskStore } from '@/state';
 import { radius, space, useTheme, withAlpha } from '@/theme';
 import type { Row } from '@/tree';
-import Animated, { css } from 'react-native-reanimated';
-import { useStore } from 'zustand';
-import type { HandState } from '../reshape/hand';
-import { SPOTLIGHT_MS } from '../useReveal';
+import { useSyncExternalStore } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import type { MoveState } from '../reshape/rowMover';
+import { SPOTLIGHT_MS } from '../useKeepInView';
 import { useOutline } from './outlineContext';
 
 const LEFT_BEHIND = 0.3;
 
 /** A swiped row is redrawn under the finger; a dragged branch stays where it was, dimmed. */
-function opacityOf({ grip }: HandState, index: number): number | undefined {
-  if (!grip || index < grip.row.index || index >= grip.end) return undefined;
-  if (grip.mode === 'drag') return LEFT_BEHIND;
-  return index === grip.row.index ? 0 : undefined;
+function opacityOf({ held }: MoveState, index: number): number | undefined {
+  if (!held || index < held.row.index || index >= held.end) return undefined;
+  if (held.mode === 'drag') return LEFT_BEHIND;
+  return index === held.row.index ? 0 : undefined;
 }
 
 export function OutlineRow({ row }: { row: Row }) {
   const store = useTaskStore();
   const { reducedMotion } = useTheme();
-  const { rows, setting, hand, spotlitId } = useOutline();
-  const look = useTaskState(() => rowLook(row, rows[row.index + 1], setting.lastColumn));
-  const opacity = useStore(hand.state, (state) => opacityOf(state, row.index));
+  const { view, mover, setting, subscribe } = useOutline();
+
+  const select = useShallow(() => {
+    const { rows, top, reveal } = view.state.getState();
+    const { node, index, expanded } = row;
+    return {
+      ...rowLook(row, rows[index + 1], setting.lastColumn),
+      heading: node.task.id === top.parentId,
+      hiddenOverdue: !expanded && node.children.length > 0 ? view.overdueUnder(node, setting.today) : 0,
+      opacity: opacityOf(mover.state.getState(), index),
+      lit: reveal?.id === node.task.id && !reveal.quietly,
+    };
+  });
+  const look = useSyncExternalStore(subscribe, () => select(null));
 
   const wave = useInkWave(look, () => {
     const { last } = store.getState();
     if (reducedMotion || (last?.change.kind !== 'complete' && last?.change.kind !== 'reopen')) return null;
-    return inkTiming(rows, row, last.change.subjectId, last.by === 'undo');
+    return inkTiming(view.state.getState().rows, row, last.change.subjectId, last.by === 'undo');
   });
 
   return (
     <>
-      {spotlitId === look.task.id && (
-        <Animated.View
+      {look.lit && (
+        <AnimatedView
           style={[
             styles.spotlight,
             !reducedMotion && styles.fading,
@@ -41,12 +52,12 @@ export function OutlineRow({ row }: { row: Row }) {
           ]}
         />
       )}
-      <TreeRow look={look} setting={setting} wave={wave} opacity={opacity} />
+      <TreeRow look={look} setting={setting} wave={wave} />
     </>
   );
 }
 
-const styles = css.create({
+const styles = createAnimations({
   spotlight: {
     position: 'absolute',
     top: 0,
@@ -56,8 +67,8 @@ const styles = css.create({
     borderRadius: radius.md,
   },
   fading: {
-    animationName: css.keyframes({ '40%': { opacity: 1 }, to: { opacity: 0 } }),
-    animationDuration: SPOTLIGHT_MS,
+    animationName: { '40%': { opacity: 1 }, to: { opacity: 0 } },
+    animationDuration: `${SPOTLIGHT_MS}ms`,
     animationFillMode: 'forwards',
   },
 });

@@ -1,14 +1,15 @@
 import type { TreeSetting } from '@/components';
-import type { Id, Row } from '@/tree';
 import { createContext, use } from 'react';
-import type { Hand } from '../reshape/hand';
+import type { RowMover } from '../reshape/rowMover';
+import type { OutlineView } from '../view/outlineView';
 
 interface Outline {
-  readonly rows: readonly Row[];
+  readonly view: OutlineView;
+  readonly mover: RowMover;
   readonly setting: TreeSetting;
-  readonly hand: Hand;
-  /** The row that has just been brought into view. */
-  readonly spotlitId: Id | null;
+  /** To the view and the mover at once, so that a row has one subscription. */
+  readonly subscribe: (listener: () => void) => () => void;
+  readonly showSlot: () => void;
 }
 
 export const OutlineContext = createContext<Outline | null>(null);

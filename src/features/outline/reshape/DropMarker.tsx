@@ -1,18 +1,9 @@
-import {
-  CHECK_SIZE,
-  columnX,
-  CORNER_RADIUS,
-  inkedColumns,
-  ROW_HEIGHT,
-  TreeLine,
-  type TreeSetting,
-} from '@/components';
+import { CHECK_SIZE, DottedLine, inkedColumns, ROW_HEIGHT, TreeLine, type TreeSetting } from '@/components';
 import { radius, space, withAlpha } from '@/theme';
 import type { Row } from '@/tree';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Path, Svg } from 'react-native-svg';
 import type { Drop } from './drop';
-import type { Grip } from './hand';
+import type { HeldBranch } from './rowMover';
 import { cardLeft } from './HeldRow';
 import { boxOf } from './rowBoxes';
 
@@ -22,7 +13,7 @@ export const GAP_HEIGHT = ROW_HEIGHT;
 export const GAP_ABOVE = 10;
 
 interface Props {
-  grip: Grip;
+  held: HeldBranch;
   drop: Drop;
   setting: TreeSetting;
 }
@@ -33,23 +24,17 @@ function columnsInto({ parent, rails }: Row, lastColumn: number): number {
 }
 
 /** The slot where the branch would land, and a dotted line to it from its would-be parent. */
-export function DropMarker({ grip, drop: { gap, depth, parent }, setting }: Props) {
-  const { list, rows } = grip;
+export function DropMarker({ held, drop: { gap, depth, parent }, setting }: Props) {
+  const { list, rows } = held;
   const { color, lastColumn } = setting;
   const { height: screenHeight } = useWindowDimensions();
-  const parted = gap === grip.row.index ? 0 : GAP_ABOVE;
+  const parted = gap === held.row.index ? 0 : GAP_ABOVE;
   const top = (boxOf(list, gap)?.top ?? boxOf(list, gap - 1)?.bottom ?? 0) - parted;
   const below = rows[gap];
   const left = cardLeft(depth, setting) + 6;
 
   const parentTop = parent && boxOf(list, parent.index)?.top;
   const lineTop = Math.max((parentTop ?? 0) - parted + (ROW_HEIGHT + CHECK_SIZE) / 2, top - screenHeight);
-  const drop = top + GAP_HEIGHT / 2 - lineTop;
-  const x = columnX(Math.min(parent?.depth ?? 0, lastColumn));
-  const ringLeft = columnX(Math.min(depth, lastColumn)) - CHECK_SIZE / 2;
-  const bend = Math.min(CORNER_RADIUS, ringLeft - x);
-  const turn =
-    bend > 0 ? `V${drop - bend}q0 ${bend} ${bend} ${bend}H${ringLeft}` : `V${drop - CHECK_SIZE / 2}`;
 
   return (
     <>
@@ -71,24 +56,13 @@ export function DropMarker({ grip, drop: { gap, depth, parent }, setting }: Prop
           { top: top + 2, left, borderColor: color, backgroundColor: withAlpha(color, 0.1) },
         ]}
       />
-      <View
-        style={[
-          styles.ring,
-          { top: top + (GAP_HEIGHT - CHECK_SIZE) / 2, left: ringLeft, borderColor: color },
-        ]}
+      <DottedLine
+        depth={depth}
+        lastColumn={lastColumn}
+        color={color}
+        from={parent ? lineTop : top}
+        to={top + GAP_HEIGHT / 2}
       />
-      {parent && (
-        <Svg width={x + 30} height={drop + 4} style={[styles.line, { top: lineTop }]}>
-          <Path
-            d={`M${x} 2${turn}`}
-            stroke={color}
-            strokeWidth={2.75}
-            strokeLinecap="round"
-            strokeDasharray="0.1 5.5"
-            fill="none"
-          />
-        </Svg>
-      )}
     </>
   );
 }
@@ -103,12 +77,4 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderStyle: 'dashed',
   },
-  ring: {
-    position: 'absolute',
-    width: CHECK_SIZE,
-    height: CHECK_SIZE,
-    borderRadius: CHECK_SIZE / 2,
-    borderWidth: 2,
-  },
-  line: { position: 'absolute', left: 0 },
 });

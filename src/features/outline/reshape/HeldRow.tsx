@@ -12,7 +12,7 @@ import { makeStyles, radius, space, useTheme } from '@/theme';
 import { countDescendants } from '@/tree';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import type { Grip } from './hand';
+import type { HeldBranch } from './rowMover';
 
 const INSET = 12;
 
@@ -21,7 +21,7 @@ export const cardLeft = (depth: number, { lastColumn }: TreeSetting): number =>
   columnX(Math.min(depth, lastColumn)) - CHECK_SIZE / 2 - INSET;
 
 interface Props {
-  grip: Grip;
+  held: HeldBranch;
   setting: TreeSetting;
   refused: boolean;
   /** Where it would land. It rides on the card's top edge, clear of the thumb. */
@@ -29,7 +29,7 @@ interface Props {
 }
 
 /** The card that follows the finger. */
-export function HeldRow({ grip: { mode, row, box }, setting, refused, label }: Props) {
+export function HeldRow({ held: { mode, row, box }, setting, refused, label }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { task, doneChildren, children } = row.node;

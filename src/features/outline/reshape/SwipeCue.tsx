@@ -5,20 +5,21 @@ import { radius, space, useTheme, withAlpha } from '@/theme';
 import { isRefusal, type Refusal, type Slot } from '@/tree';
 import { StyleSheet } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import type { Grip, SwipeNudge } from './hand';
+import type { HeldBranch } from './rowMover';
+import type { Sideways } from '../view/slotChoice';
 import { cardLeft } from './HeldRow';
 import { SWIPE_THRESHOLD } from './useReshapeGesture';
 
 interface Props {
-  nudge: SwipeNudge;
+  nudge: Sideways;
   slot: Slot | Refusal;
-  grip: Grip;
+  held: HeldBranch;
   setting: TreeSetting;
   dx: SharedValue<number>;
 }
 
 /** What a swipe uncovers: what letting go will do. It is faint until the swipe has gone far enough. */
-export function SwipeCue({ nudge, slot, grip: { row, box }, setting, dx }: Props) {
+export function SwipeCue({ nudge, slot, held: { row, box }, setting, dx }: Props) {
   const { colors } = useTheme();
   const refused = isRefusal(slot);
   const parent = useTask(refused ? null : slot.parentId);
@@ -50,7 +51,7 @@ export function SwipeCue({ nudge, slot, grip: { row, box }, setting, dx }: Props
       />
       <Txt variant="captionStrong" color={color} numberOfLines={1} style={styles.text}>
         {refused
-          ? t(`outline.noSwipe.${nudge}`)
+          ? t(`outline.noSwipe.${slot.refused === 'edgeOfFocus' ? 'focus' : nudge}`)
           : t(`outline.swipe.${nudge}`, { title: excerpt(parent?.title ?? '') })}
       </Txt>
     </Animated.View>

@@ -1,3 +1,4 @@
+import { INDENT_STEP } from '@/theme/tokens';
 import {
   moveProblem,
   placeUnder,
@@ -8,8 +9,9 @@ import {
   type Slot,
   type Tree,
 } from '@/tree';
+import { SLOT_NODE } from '../view/layOutRows';
 
-/** A branch in the hand: its rows run from `row.index` up to `end`. */
+/** A held branch: its rows run from `row.index` up to `end`. */
 export interface Lifted {
   readonly row: Row;
   readonly end: number;
@@ -23,11 +25,20 @@ export interface Drop {
   readonly slot: Slot;
 }
 
-/** Where the finger is: over which row and which half of it, and how many indents to the side. */
+/** Where the finger is: over which row and which half of it, and how far to the side. */
 export interface Aim {
   readonly index: number;
   readonly lowerHalf: boolean;
-  readonly steps: number;
+  readonly dx: number;
+  /** How far it can go that way from where it started, before the screen ends. */
+  readonly room: number;
+}
+
+/** One level to an indent, or less where the screen would otherwise end before the last of `levels`. */
+function levelsCrossed({ dx, room }: Aim, levels: number): number {
+  const step = Math.min(INDENT_STEP, room / levels);
+  // Most of a step, so that a thumb's natural arc does not change the depth.
+  return Math.min(Math.trunc(Math.abs(dx) / step + 0.25), levels);
 }
 
 export function lift(rows: readonly Row[], row: Row): Lifted {
@@ -36,7 +47,7 @@ export function lift(rows: readonly Row[], row: Row): Lifted {
   return { row, end };
 }
 
-/** Where the branch would land. `top` is the place that the rows hang from. */
+/** Where the branch would land. `top` is the place that the rows hang from; a focused task is their first. */
 export function dropAt(
   tree: Tree,
   rows: readonly Row[],
@@ -45,18 +56,28 @@ export function dropAt(
   aim: Aim,
 ): Drop | Refusal {
   const over = rows[aim.index];
-  const refusal = over && over !== row && moveProblem(tree, row.node, placeUnder(over.node.task));
+  const refusal =
+    over &&
+    over !== row &&
+    over.node !== SLOT_NODE &&
+    moveProblem(tree, row.node, placeUnder(over.node.task));
   if (refusal) return refusal;
 
-  const between = aim.index + Number(aim.lowerHalf);
+  const headed = Number(top.parentId !== null);
+  const between = Math.max(aim.index + Number(aim.lowerHalf), headed);
   const home = between >= row.index && between <= end;
   const gap = home ? row.index : between;
   const above = rows[gap - 1] ?? null;
   const below = rows[home ? end : gap];
 
   // Any shallower and it would cut the row below off from its parent.
-  const legal = (depth: number) => Math.max(below?.depth ?? 0, Math.min(depth, above ? above.depth + 1 : 0));
-  const depth = legal(legal(row.depth) + aim.steps);
+  const shallowest = Math.max(below?.depth ?? 0, headed);
+  const deepest = above ? above.depth + Number(above.node !== SLOT_NODE) : 0;
+  const straight = Math.max(shallowest, Math.min(row.depth, deepest));
+  const depth =
+    aim.dx < 0
+      ? straight - levelsCrossed(aim, straight - shallowest)
+      : straight + levelsCrossed(aim, deepest - straight);
   let parent = above;
   while (parent && parent.depth >= depth) parent = parent.parent;
 

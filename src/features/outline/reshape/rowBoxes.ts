@@ -1,7 +1,10 @@
 import type { Row } from '@/tree';
 import type { FlashListRef } from '@shopify/flash-list';
 
-export type RowList = Pick<FlashListRef<Row>, 'getLayout' | 'getFirstItemOffset' | 'getFirstVisibleIndex'>;
+export type RowList = Pick<
+  FlashListRef<Row>,
+  'getLayout' | 'getFirstItemOffset' | 'getFirstVisibleIndex' | 'getWindowSize'
+>;
 
 /** Measured from the top of the scrolling content. */
 export interface RowBox {

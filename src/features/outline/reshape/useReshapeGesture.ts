@@ -1,17 +1,20 @@
-import { haptics, INDENT_STEP } from '@/components';
+import { haptics } from '@/components';
 import { useMemo } from 'react';
 import { Platform } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Hand, SwipeNudge } from './hand';
+import type { Sideways } from '../view/slotChoice';
+import type { RowMover } from './rowMover';
 
 export const SWIPE_THRESHOLD = 56;
 
 const HOLD_MS = 300;
 const STILL_SCROLLING_MS = 120;
-/** JavaScript hears of a drag only when the finger crosses into another band or indent. */
-const BAND = 12;
+/** JavaScript hears of a drag only when the finger crosses into another band. */
+const BAND = { high: 12, wide: 4 };
+/** A held finger that strays no further than this has not moved. */
+const TREMOR = 8;
 /** Left to the system's swipe back. */
 const BACK_EDGE = Platform.OS === 'ios' ? 24 : 0;
 
@@ -22,16 +25,10 @@ export interface Finger {
   readonly dy: SharedValue<number>;
 }
 
-function nudgeFor(dx: number): SwipeNudge | null {
+function nudgeFor(dx: number): Sideways | null {
   'worklet';
   if (Math.abs(dx) < SWIPE_THRESHOLD) return null;
   return dx > 0 ? 'indent' : 'outdent';
-}
-
-function stepsFor(dx: number): number {
-  'worklet';
-  // Most of an indent, so that a thumb's natural arc does not change the depth.
-  return Math.trunc(dx / INDENT_STEP + Math.sign(dx) * 0.25) || 0;
 }
 
 function isFlinging(scrolledAt: number): boolean {
@@ -40,13 +37,14 @@ function isFlinging(scrolledAt: number): boolean {
 }
 
 /** One detector for the whole list: a hold drags, a sideways move swipes, and anything else scrolls. */
-export function useReshapeGesture(hand: Hand, scrollY: SharedValue<number>) {
-  const { grab, aim, endDrag, endSwipe } = hand;
+export function useReshapeGesture(mover: RowMover, scrollY: SharedValue<number>) {
+  const { grab, aim, endDrag, endSwipe, endTouch } = mover;
   const startX = useSharedValue(0);
   const startY = useSharedValue(0);
   const dx = useSharedValue(0);
   const dy = useSharedValue(0);
   const dragging = useSharedValue(false);
+  const moved = useSharedValue(false);
   const scrolledAt = useSharedValue(-Infinity);
 
   useAnimatedReaction(
@@ -58,13 +56,13 @@ export function useReshapeGesture(hand: Hand, scrollY: SharedValue<number>) {
 
   useAnimatedReaction(
     () => {
-      if (!dragging.get()) return null;
+      if (!dragging.get() || !moved.get()) return null;
       const y = scrollY.get() + startY.get() + dy.get();
-      return { y, band: Math.floor(y / BAND), steps: stepsFor(dx.get()) };
+      return { y, across: Math.round(dx.get() / BAND.wide), down: Math.floor(y / BAND.high) };
     },
     (now, previous) => {
-      if (now && (now.band !== previous?.band || now.steps !== previous.steps))
-        scheduleOnRN(aim, now.y, now.steps);
+      if (now && (now.down !== previous?.down || now.across !== previous.across))
+        scheduleOnRN(aim, now.y, dx.get());
     },
   );
 
@@ -91,19 +89,25 @@ export function useReshapeGesture(hand: Hand, scrollY: SharedValue<number>) {
         'worklet';
         dx.set(0);
         dy.set(0);
+        moved.set(false);
         dragging.set(true);
-        scheduleOnRN(grab, 'drag', scrollY.get() + startY.get());
+        scheduleOnRN(grab, 'drag', startX.get(), scrollY.get() + startY.get());
       })
       .onUpdate(({ x, y }) => {
         'worklet';
         dx.set(x - startX.get());
         dy.set(y - startY.get());
+        if (Math.hypot(dx.get(), dy.get()) > TREMOR) moved.set(true);
       })
       .onEnd((_event, released) => {
         'worklet';
         dragging.set(false);
-        scheduleOnRN(aim, scrollY.get() + startY.get() + dy.get(), stepsFor(dx.get()));
-        scheduleOnRN(endDrag, released);
+        if (moved.get()) scheduleOnRN(aim, scrollY.get() + startY.get() + dy.get(), dx.get());
+        scheduleOnRN(endDrag, !released ? 'cancel' : moved.get() ? 'drop' : 'tap');
+      })
+      .onFinalize(() => {
+        'worklet';
+        scheduleOnRN(endTouch);
       });
 
     const swipe = pan('swipe')
@@ -114,13 +118,13 @@ export function useReshapeGesture(hand: Hand, scrollY: SharedValue<number>) {
         'worklet';
         dx.set(x - startX.get());
         dy.set(0);
-        scheduleOnRN(grab, 'swipe', scrollY.get() + startY.get());
+        scheduleOnRN(grab, 'swipe', startX.get(), scrollY.get() + startY.get());
       })
       .onUpdate(({ x }) => {
         'worklet';
-        const moved = x - startX.get();
-        if (nudgeFor(moved) !== nudgeFor(dx.get())) scheduleOnRN(notch);
-        dx.set(moved);
+        const sideways = x - startX.get();
+        if (nudgeFor(sideways) !== nudgeFor(dx.get())) scheduleOnRN(notch);
+        dx.set(sideways);
       })
       .onEnd((_event, released) => {
         'worklet';
@@ -129,5 +133,5 @@ export function useReshapeGesture(hand: Hand, scrollY: SharedValue<number>) {
 
     const finger: Finger = { startY, dx, dy };
     return { gesture: Gesture.Race(drag, swipe), finger };
-  }, [grab, aim, endDrag, endSwipe, scrollY, startX, startY, dx, dy, dragging, scrolledAt]);
+  }, [grab, aim, endDrag, endSwipe, endTouch, moved, scrollY, startX, startY, dx, dy, dragging, scrolledAt]);
 }

@@ -1,16 +1,16 @@
 import { useEffect, type RefObject } from 'react';
 import type { View } from 'react-native';
-import type { Hand } from './hand';
+import type { RowMover } from './rowMover';
 
 /** Stops the browser from scrolling with the finger that holds a row, and from clicking when it lets go. */
-export function useTouchLock(frame: RefObject<View | null>, hand: Hand): void {
+export function useTouchLock(frame: RefObject<View | null>, mover: RowMover): void {
   useEffect(() => {
     const element = frame.current as unknown as HTMLElement;
     const listening = new AbortController();
     const options = { capture: true, passive: false, signal: listening.signal };
-    const holding = () => hand.state.getState().grip !== null && !hand.state.getState().returning;
+    const holding = mover.ownsTouch;
     const keepStill = (event: Event) => holding() && event.cancelable && event.preventDefault();
-    let gripped = false;
+    let wasHolding = false;
 
     element.addEventListener('touchmove', keepStill, options);
     // Edge scrolling can remove the touched element, whose events then no longer pass through the list.
@@ -18,12 +18,12 @@ export function useTouchLock(frame: RefObject<View | null>, hand: Hand): void {
       ...options,
       passive: true,
     });
-    element.addEventListener('pointerup', () => (gripped = holding()), options);
+    element.addEventListener('pointerup', () => (wasHolding = holding()), options);
     element.addEventListener(
       'click',
-      (event) => gripped && event.detail > 0 && event.stopPropagation(),
+      (event) => wasHolding && event.detail > 0 && event.stopPropagation(),
       options,
     );
     return () => listening.abort();
-  }, [frame, hand]);
+  }, [frame, mover]);
 }

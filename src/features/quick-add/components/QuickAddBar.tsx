@@ -1,80 +1,84 @@
-import { Field, GlyphButton, Hint, Icon, Txt } from '@/components';
-import { excerpt, t } from '@/i18n';
-import { useTask } from '@/state';
-import { makeStyles, space } from '@/theme';
-import type { Id, Slot } from '@/tree';
-import { useEffect, useRef } from 'react';
-import { View, type TextInput } from 'react-native';
+import { Field, GlyphButton, Hint } from '@/components';
+import { t } from '@/i18n';
+import { makeStyles, space, tintsOf, useTheme } from '@/theme';
+import type { Slot } from '@/tree';
+import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, Platform, View, type TextInput } from 'react-native';
 import { useQuickAdd } from '../useQuickAdd';
 import { ReadingChips } from './ReadingChips';
 
-const LINE_BREAK = /[\n\r\u2028\u2029]/;
-const PLACEHOLDER_TITLE_LENGTH = 22;
+const LINE_BREAKS = /[\n\r\u2028\u2029]+/g;
 
 interface Props {
   slot: Slot;
   color: string;
-  /** Set when the user chose "Add sub-task". Each new object brings up the keyboard. */
-  chosenParent?: { id: Id };
-  onDropParent: () => void;
-  /** Takes over text of several lines. */
+  placeholder: string;
+  /** Each new object brings up the keyboard. */
+  summons?: object;
+  onTyping: (hasKeyboard: boolean) => void;
+  onTitle: (title: string) => void;
+  onTab: (backwards: boolean) => void;
+  /** Takes over pasted text of several lines. */
   onOutline: (text: string) => void;
+  /** Shown above the chips. */
+  children: ReactNode;
 }
 
-export function QuickAddBar({ slot, color, chosenParent, onDropParent, onOutline }: Props) {
+export function QuickAddBar({
+  slot,
+  color,
+  placeholder,
+  summons,
+  onTyping,
+  onTitle,
+  onTab,
+  onOutline,
+  children,
+}: Props) {
   const styles = useStyles();
+  const { vivid } = tintsOf(color, useTheme().scheme);
   const input = useRef<TextInput>(null);
-  const parent = useTask(slot.parentId);
   const entry = useQuickAdd(slot);
+  useLayoutEffect(() => onTitle(entry.title), [onTitle, entry.title]);
 
   useEffect(() => {
-    if (chosenParent) input.current?.focus();
-  }, [chosenParent]);
+    if (summons) input.current?.focus();
+  }, [summons]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    // The back button puts the keyboard away, but leaves the field focused.
+    const hiding = Keyboard.addListener('keyboardDidHide', () => input.current?.blur());
+    return () => hiding.remove();
+  }, []);
 
   const typeOn = () => input.current?.focus();
 
-  const change = (text: string) => {
-    if (!LINE_BREAK.test(text.trim())) return entry.type(LINE_BREAK.test(text) ? text.trim() : text);
-    entry.type('');
-    input.current?.blur();
-    onOutline(text);
-  };
-
-  const placeholder = () => {
-    if (chosenParent) return t('quickAdd.placeholderSubTask');
-    return parent
-      ? t('quickAdd.placeholderUnder', { title: excerpt(parent.title, PLACEHOLDER_TITLE_LENGTH) })
-      : t('quickAdd.placeholder');
+  const takeOutline = (inserted: string) => {
+    if (inserted.trim().search(LINE_BREAKS) < 0) return false;
+    onOutline(inserted);
+    return true;
   };
 
   return (
     <View style={styles.bar}>
-      {chosenParent && parent && (
-        <View testID="adding-under" style={styles.under}>
-          <Icon name="return-down-forward" size={16} color={color} />
-          <Txt variant="caption" tone="inkSoft" numberOfLines={1} style={styles.fill}>
-            {t('quickAdd.addingUnder')}
-            <Txt variant="captionStrong">{parent.title}</Txt>
-          </Txt>
-          <GlyphButton
-            bare
-            icon="close"
-            label={t('quickAdd.stopAddingUnder', { title: parent.title })}
-            onPress={onDropParent}
-          />
-        </View>
-      )}
+      {children}
       <ReadingChips entry={entry} color={color} onUsed={typeOn} />
       {entry.hint !== null && <Hint quiet={entry.unfinished}>{entry.hint}</Hint>}
       <View style={styles.entry}>
         <Field
           ref={input}
           testID="quick-add-input"
-          label={placeholder()}
-          placeholder={placeholder()}
+          label={placeholder}
+          placeholder={placeholder}
           value={entry.text}
           highlights={entry.highlights}
-          onChangeText={change}
+          onChangeText={(text) => entry.type(text.replace(LINE_BREAKS, ' '))}
+          intercept={takeOutline}
+          onFocus={() => onTyping(true)}
+          onBlur={() => onTyping(false)}
+          // With nothing to place, Tab must still lead out of the field.
+          onTab={entry.text === '' ? undefined : onTab}
           onSubmit={entry.submit}
           enterKeyHint="send"
           color={color}
@@ -91,7 +95,7 @@ export function QuickAddBar({ slot, color, chosenParent, onDropParent, onOutline
             entry.submit();
             typeOn();
           }}
-          style={[styles.submit, entry.ready && { backgroundColor: color, borderColor: color }]}
+          style={[styles.submit, entry.ready && { backgroundColor: vivid, borderColor: vivid }]}
         />
       </View>
     </View>
@@ -106,14 +110,6 @@ const useStyles = makeStyles((colors) => ({
     borderTopWidth: 1,
     borderColor: colors.edge,
     backgroundColor: colors.canvas,
-  },
-  under: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    marginTop: -6,
-    marginBottom: -space.xs,
-    paddingLeft: space.xs,
   },
   fill: { flex: 1 },
   entry: { flexDirection: 'row', alignItems: 'flex-end', gap: 10, paddingTop: space.xs },

@@ -3,6 +3,7 @@ import {
   CheckMark,
   columnX,
   FoldButton,
+  Path,
   ROW_HEIGHT,
   rowLook,
   Tag,
@@ -12,17 +13,19 @@ import {
   useTreeMetrics,
 } from '@/components';
 import { t } from '@/i18n';
-import { useList } from '@/state';
-import { GUTTER, makeStyles, space, useTheme } from '@/theme';
-import type { ListNode, Row } from '@/tree';
+import { useTaskState } from '@/state';
+import { GUTTER, makeStyles, space, tintsOf, useTheme } from '@/theme';
+import { moveProblem, placeUnder, type Id, type Row, type TaskList } from '@/tree';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useTaskSummary } from '../useTaskSummary';
 
 interface DestinationProps {
   /** The task is directly under it already. */
   current: boolean;
   expanded: boolean;
-  disabled?: boolean;
+  /** It stands among the filter's matches, and not in its tree. */
+  filtered: boolean;
   onFold: () => void;
   onChoose: () => void;
 }
@@ -30,22 +33,30 @@ interface DestinationProps {
 interface ChoiceProps extends DestinationProps {
   name: string;
   /** Spoken after the name. */
-  level: string;
+  whereabouts: string;
   /** The level as it is shown, past the indent's end. */
   tag?: string;
   indent: number;
   foldable: boolean;
+  disabled?: boolean;
   children: ReactNode;
 }
 
+const Here = ({ color }: { color: string }) => (
+  <Txt variant="label" color={color}>
+    {t('task.picker.here')}
+  </Txt>
+);
+
 function Choice({
   name,
-  level,
+  whereabouts,
   tag,
   indent,
   foldable,
   current,
   expanded,
+  filtered,
   disabled,
   onFold,
   onChoose,
@@ -57,7 +68,7 @@ function Choice({
       <Pressable
         testID="move-target"
         role="button"
-        aria-label={[name, tag, current && t('task.picker.here'), level].filter(Boolean).join(', ')}
+        aria-label={[name, current && t('task.picker.here'), tag, whereabouts].filter(Boolean).join(', ')}
         disabled={disabled}
         onPress={onChoose}
         style={({ pressed }) => [
@@ -67,43 +78,60 @@ function Choice({
         ]}
       >
         {children}
-        {current && (
-          <Txt variant="label" tone="inkQuiet">
-            {t('task.picker.here')}
-          </Txt>
-        )}
       </Pressable>
-      {foldable && <FoldButton testID="move-fold" title={name} expanded={expanded} onPress={onFold} />}
+      {foldable && !filtered && (
+        <FoldButton testID="move-fold" title={name} expanded={expanded} onPress={onFold} />
+      )}
     </View>
   );
 }
 
-export function ListDestination({ node, ...props }: DestinationProps & { node: ListNode }) {
+export function ListDestination({
+  list,
+  childCount,
+  ...props
+}: DestinationProps & { list: TaskList; childCount: number }) {
   const styles = useStyles();
-  const { name, color } = node.list;
+  const { shade, scheme } = useTheme();
+  const color = shade(list.color);
   return (
     <View style={styles.list}>
       <Choice
-        name={name}
-        level={t('task.picker.topLevel')}
+        name={list.name}
+        whereabouts={t('task.picker.topLevel')}
         indent={GUTTER}
-        foldable={node.children.length > 0}
+        foldable={childCount > 0}
         {...props}
       >
-        <View style={[styles.swatch, { backgroundColor: useTheme().shade(color) }]} />
-        <Txt variant="subheading" numberOfLines={1} style={styles.name}>
-          {name}
-        </Txt>
+        <View style={styles.firstLine}>
+          <View style={[styles.swatch, { backgroundColor: tintsOf(color, scheme).vivid }]} />
+        </View>
+        <View style={styles.text}>
+          <Txt variant="subheading">{list.name}</Txt>
+          {props.current && <Here color={color} />}
+        </View>
       </Choice>
     </View>
   );
 }
 
-export function TaskDestination({ row, next, ...props }: DestinationProps & { row: Row; next?: Row }) {
-  const { shade, colors } = useTheme();
+export function TaskDestination({
+  row,
+  next,
+  movingId,
+  ...props
+}: DestinationProps & { row: Row; next?: Row; movingId: Id }) {
+  const styles = useStyles();
+  const { shade } = useTheme();
   const { lastColumn } = useTreeMetrics();
-  const { task, depth, strokes, inked, childCount, doneChildren } = rowLook(row, next, lastColumn);
-  const color = shade(useList(task.listId)?.color ?? colors.rail);
+  const { task, depth, strokes, inked, childCount, doneChildren, disabled } = useTaskState(({ tree }) => {
+    const moving = tree.tasks.get(movingId);
+    const refused = !moving || moveProblem(tree, moving, placeUnder(row.node.task)) !== null;
+    return { ...rowLook(row, next, lastColumn), disabled: refused };
+  });
+  const summary = useTaskSummary(task.id);
+  if (!summary) return null;
+  const color = shade(summary.list.color);
   const level = depth + 1;
   const tag = depth > lastColumn ? t('common.row.levelTag', { level }) : undefined;
   return (
@@ -111,17 +139,28 @@ export function TaskDestination({ row, next, ...props }: DestinationProps & { ro
       <TreeLine depth={depth} lastColumn={lastColumn} strokes={strokes} inked={inked} color={color} />
       <Choice
         name={task.title}
-        level={t('common.row.level', { level })}
+        whereabouts={props.filtered ? summary.list.name + summary.trail : t('common.row.level', { level })}
         tag={tag}
         indent={columnX(Math.min(depth, lastColumn)) - CHECK_SIZE / 2}
         foldable={childCount > 0}
+        disabled={disabled}
         {...props}
       >
-        <CheckMark done={task.done} color={color} doneChildren={doneChildren} childCount={childCount} />
-        <TaskTitle testID="move-title" done={task.done} numberOfLines={1}>
-          {task.title}
-        </TaskTitle>
-        {tag !== undefined && <Tag text={tag} color={color} />}
+        <View style={styles.firstLine}>
+          <CheckMark done={task.done} color={color} doneChildren={doneChildren} childCount={childCount} />
+        </View>
+        <View style={styles.text}>
+          <TaskTitle testID="move-title" done={task.done}>
+            {task.title}
+          </TaskTitle>
+          {props.current && <Here color={color} />}
+          {props.filtered && <Path list={summary.list} trail={summary.trail} />}
+        </View>
+        {tag !== undefined && (
+          <View style={styles.firstLine}>
+            <Tag text={tag} color={color} />
+          </View>
+        )}
       </Choice>
     </View>
   );
@@ -133,12 +172,12 @@ const useStyles = makeStyles((colors) => ({
     flex: 1,
     minHeight: ROW_HEIGHT,
     flexDirection: 'row',
-    alignItems: 'center',
     gap: 11,
     paddingRight: 12,
   },
   faded: { opacity: 0.35 },
   list: { paddingVertical: 2, borderTopWidth: 1, borderColor: colors.edge, backgroundColor: colors.raised },
   swatch: { width: CHECK_SIZE, height: CHECK_SIZE, borderRadius: 7 },
-  name: { flexShrink: 1 },
+  firstLine: { height: ROW_HEIGHT, justifyContent: 'center' },
+  text: { flex: 1, paddingTop: 13, paddingBottom: space.sm },
 }));

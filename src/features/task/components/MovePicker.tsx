@@ -1,35 +1,40 @@
-import { sheet, SheetPage, VirtualList } from '@/components';
+import { Field, Hint, ROW_HEIGHT, sheet, SheetPage, VirtualList } from '@/components';
 import { excerpt, t } from '@/i18n';
-import { useTask, useTaskStore, useTree } from '@/state';
-import { moveProblem, placeUnder, slotIn, type Id, type Place } from '@/tree';
-import { useMemo, useState } from 'react';
+import { useList, useTask, useTaskStore, useTree } from '@/state';
+import { GUTTER, space, useTheme } from '@/theme';
+import { slotIn, type Id, type Task } from '@/tree';
+import { useDeferredValue, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { moveBranch } from '../actions';
-import { listDestinations, type Destination } from '../destinations';
+import {
+  idOf,
+  isSamePlace,
+  listDestinations,
+  placeOf,
+  startingFolds,
+  type Destination,
+} from '../destinations';
 import { ListDestination, TaskDestination } from './DestinationRows';
 
 const kindOf = (item: Destination) => ('list' in item ? 'list' : 'task');
-const idOf = (item: Destination) => ('list' in item ? item.list.id : item.node.task.id);
 const keyOf = (item: Destination) => `${kindOf(item)}/${idOf(item)}`;
-const placeOf = (item: Destination): Place =>
-  'list' in item ? { listId: item.list.id, parentId: null } : placeUnder(item.node.task);
 
-export function MovePicker({ id }: { id: Id }) {
+const ROWS_ABOVE_PARENT = 3;
+const BELOW_SOME_ROWS = { viewOffset: -ROWS_ABOVE_PARENT * ROW_HEIGHT };
+
+function Destinations({ task, filter }: { task: Task; filter: string }) {
   const store = useTaskStore();
   const tree = useTree();
-  const task = useTask(id);
-  const node = tree.tasks.get(id);
   // Looking around in here leaves the lists' own folds alone.
-  const [folded, setFolded] = useState<ReadonlySet<Id>>(() => new Set(tree.collapsed));
-  const items = useMemo(
-    () => (task ? listDestinations(tree, task.listId, folded) : []),
-    [tree, task, folded],
-  );
-  if (!task || !node) return null;
+  const [folded, setFolded] = useState<ReadonlySet<Id>>(() => startingFolds(tree, task.id));
+  const items = listDestinations(tree, task.listId, folded, filter);
+  const here = filter === '' ? items.findIndex((item) => isSamePlace(placeOf(item), task)) : 0;
 
   const renderItem = ({ item, index }: { item: Destination; index: number }) => {
-    const place = placeOf(item);
+    const current = isSamePlace(placeOf(item), task);
     const props = {
-      current: place.listId === task.listId && place.parentId === task.parentId,
+      current,
+      filtered: filter !== '',
       expanded: !folded.has(idOf(item)),
       onFold: () => {
         const next = new Set(folded);
@@ -38,25 +43,70 @@ export function MovePicker({ id }: { id: Id }) {
       },
       onChoose: () => {
         sheet.close();
-        moveBranch(store, task, slotIn(place));
+        if (!current) moveBranch(store, task, slotIn(placeOf(item)));
       },
     };
-    if ('list' in item) return <ListDestination node={item} {...props} />;
+    if ('list' in item)
+      return <ListDestination list={item.list} childCount={item.children.length} {...props} />;
     const next = items[index + 1];
-    const disabled = moveProblem(tree, node, place) !== null;
     return (
       <TaskDestination
         row={item}
         next={next && 'node' in next ? next : undefined}
-        disabled={disabled}
+        movingId={task.id}
         {...props}
       />
     );
   };
 
+  if (items.length === 0)
+    return (
+      <Hint quiet style={styles.filter}>
+        {t('task.picker.noMatch')}
+      </Hint>
+    );
+  return (
+    <VirtualList
+      key={filter}
+      data={items}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      renderItem={renderItem}
+      initialScrollIndex={here > ROWS_ABOVE_PARENT ? here : undefined}
+      initialScrollIndexParams={BELOW_SOME_ROWS}
+      onScrollBeginDrag={Keyboard.dismiss}
+    />
+  );
+}
+
+export function MovePicker({ id }: { id: Id }) {
+  const { shade } = useTheme();
+  const task = useTask(id);
+  const list = useList(task?.listId ?? null);
+  const [typed, setTyped] = useState('');
+  const filter = useDeferredValue(typed.trim());
+  if (!task || !list) return null;
+
   return (
     <SheetPage title={t('task.picker.title', { title: excerpt(task.title) })} tall>
-      <VirtualList data={items} keyExtractor={keyOf} getItemType={kindOf} renderItem={renderItem} />
+      <View style={styles.filter}>
+        <Field
+          testID="move-filter"
+          onPanel
+          label={t('task.picker.filter')}
+          placeholder={t('task.picker.filter')}
+          value={typed}
+          onChangeText={setTyped}
+          onSubmit={Keyboard.dismiss}
+          enterKeyHint="search"
+          color={shade(list.color)}
+          maxHeight={70}
+        />
+      </View>
+      {/* An Undo can move the task while this is open, and then it starts again from the new parent. */}
+      <Destinations key={`${task.listId}/${task.parentId}`} task={task} filter={filter} />
     </SheetPage>
   );
 }
+
+const styles = StyleSheet.create({ filter: { paddingHorizontal: GUTTER, paddingBottom: space.md } });

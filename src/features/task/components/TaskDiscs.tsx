@@ -1,10 +1,9 @@
-import { Confirmation, Disc, sheet } from '@/components';
+import { Confirmation, Disc, DiscRow, sheet } from '@/components';
+import { copyAsText } from '@/features/paste';
 import { excerpt, t } from '@/i18n';
 import { useTaskStore } from '@/state';
-import { space } from '@/theme';
-import { countDescendants, type Task } from '@/tree';
+import { countDescendants, placeUnder, type Task } from '@/tree';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 import { deleteBranch } from '../actions';
 import { MovePicker } from './MovePicker';
 
@@ -36,12 +35,18 @@ export function TaskDiscs({ task }: { task: Task }) {
   };
 
   return (
-    <View style={styles.discs}>
+    <DiscRow>
       <Disc
         testID="task-add-under"
         icon="return-down-forward"
         label={t('task.addSubTask')}
-        onPress={() => showInList({ addUnder: { id }, reveal: { id } })}
+        onPress={() => showInList({ addAt: { where: 'under', id } })}
+      />
+      <Disc
+        testID="task-add-below"
+        icon="add"
+        label={t('task.addBelow')}
+        onPress={() => showInList({ addAt: { where: 'after', id } })}
       />
       <Disc
         testID="task-move"
@@ -53,7 +58,13 @@ export function TaskDiscs({ task }: { task: Task }) {
         testID="task-focus"
         icon="scan-outline"
         label={t('task.focus')}
-        onPress={() => showInList({ focusId: id, addUnder: undefined })}
+        onPress={() => showInList({ focusId: id })}
+      />
+      <Disc
+        testID="task-copy"
+        icon="copy-outline"
+        label={t('task.copy')}
+        onPress={() => copyAsText(store, placeUnder(task))}
       />
       <Disc
         testID="task-delete"
@@ -62,10 +73,6 @@ export function TaskDiscs({ task }: { task: Task }) {
         label={t('common.delete')}
         onPress={askToDelete}
       />
-    </View>
+    </DiscRow>
   );
 }
-
-const styles = StyleSheet.create({
-  discs: { flexDirection: 'row', marginHorizontal: -space.sm, paddingTop: space.md, paddingBottom: 6 },
-});

@@ -65,6 +65,7 @@ function TaskForm({ task, list, trail, doneChildren, childCount }: TaskSummary) 
         placeholder={t('task.addNotes')}
         value={notes.text}
         onChangeText={notes.change}
+        onBlur={notes.save}
         invalid={notes.hint !== null}
         color={color}
         maxHeight={180}

@@ -14,7 +14,7 @@ import Animated, {
 import { useStore } from 'zustand';
 import { DropMarker, GAP_ABOVE } from './DropMarker';
 import { EdgeScroller, type Viewport } from './EdgeScroller';
-import type { Grip, Hand, HandState } from './hand';
+import type { HeldBranch, RowMover, MoveState } from './rowMover';
 import { HeldRow } from './HeldRow';
 import { SwipeCue } from './SwipeCue';
 import type { Finger } from './useReshapeGesture';
@@ -24,13 +24,13 @@ const SHAKE = [6, -6, 4, 0];
 const LIFT_ASIDE = 52;
 
 interface Props {
-  hand: Hand;
+  mover: RowMover;
   finger: Finger;
   viewport: Viewport;
   setting: TreeSetting;
 }
 
-function describeDrop(drop: HandState['drop']): string | null {
+function describeDrop(drop: MoveState['drop']): string | null {
   if (!drop) return null;
   if (isRefusal(drop)) return t('outline.drop.refused');
   return drop.parent
@@ -38,12 +38,12 @@ function describeDrop(drop: HandState['drop']): string | null {
     : t('outline.drop.top');
 }
 
-function Held({ hand, finger, viewport, setting, grip }: Props & { grip: Grip }) {
-  const { drop, returning } = useStore(hand.state);
+function Held({ mover, finger, viewport, setting, held }: Props & { held: HeldBranch }) {
+  const { drop, returning } = useStore(mover.state);
   const { scrollY } = viewport;
   const { startY, dx, dy } = finger;
-  const home = grip.box.top;
-  const dragged = grip.mode === 'drag';
+  const home = held.box.top;
+  const dragged = held.mode === 'drag';
   const away = useSharedValue(1);
   const shake = useSharedValue(0);
 
@@ -53,9 +53,9 @@ function Held({ hand, finger, viewport, setting, grip }: Props & { grip: Grip })
     away.set(withTiming(0, { duration: motion.fade }));
     const jolts = SHAKE.map((x) => withTiming(x, { duration: motion.shake / SHAKE.length }));
     if (refused) shake.set(withDelay(motion.fade, withSequence(...jolts)));
-    const timer = setTimeout(hand.empty, motion.fade + (refused ? motion.shake : 0));
+    const timer = setTimeout(mover.putDown, motion.fade + (refused ? motion.shake : 0));
     return () => clearTimeout(timer);
-  }, [returning, hand, away, shake]);
+  }, [returning, mover, away, shake]);
 
   const withContent = useAnimatedStyle(() => ({
     transform: [{ translateY: -scrollY.get() }],
@@ -73,14 +73,14 @@ function Held({ hand, finger, viewport, setting, grip }: Props & { grip: Grip })
   return (
     <View aria-hidden style={styles.overlay}>
       <Animated.View style={[StyleSheet.absoluteFill, withContent]}>
-        {drop && !isRefusal(drop) && <DropMarker grip={grip} drop={drop} setting={setting} />}
+        {drop && !isRefusal(drop) && <DropMarker held={held} drop={drop} setting={setting} />}
         {!dragged &&
           (['indent', 'outdent'] as const).map((nudge) => (
             <SwipeCue
               key={nudge}
               nudge={nudge}
-              slot={hand.slotFor(grip, nudge)}
-              grip={grip}
+              slot={mover.slotFor(held, nudge)}
+              held={held}
               setting={setting}
               dx={dx}
             />
@@ -88,7 +88,7 @@ function Held({ hand, finger, viewport, setting, grip }: Props & { grip: Grip })
       </Animated.View>
       <Animated.View style={withFinger}>
         <HeldRow
-          grip={grip}
+          held={held}
           setting={setting}
           refused={returning === 'refused' || (drop !== null && isRefusal(drop))}
           label={describeDrop(drop)}
@@ -100,9 +100,9 @@ function Held({ hand, finger, viewport, setting, grip }: Props & { grip: Grip })
 }
 
 /** Everything that a swipe or a drag draws over the list. The rows themselves carry none of it. */
-export function HandOverlay(props: Props) {
-  const grip = useStore(props.hand.state, (state) => state.grip);
-  return grip && <Held key={grip.key} grip={grip} {...props} />;
+export function MoveOverlay(props: Props) {
+  const held = useStore(props.mover.state, (state) => state.held);
+  return held && <Held key={held.key} held={held} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,14 @@
+import { StyleSheet, View } from 'react-native';
+
+// A browser runs CSS animations itself, so a plain view does, at a fraction of the cost.
+export const AnimatedView = View;
+
+export const createAnimations = (styles: Record<string, { animationName?: unknown }>): object =>
+  StyleSheet.create(
+    Object.fromEntries(
+      Object.entries(styles).map(([name, { animationName, ...style }]) => [
+        name,
+        { ...style, animationKeyframes: animationName } as object,
+      ]),
+    ),
+  );

@@ -1,0 +1,44 @@
+import { Icon, Touchable, Txt } from '@/components';
+import { t } from '@/i18n';
+import { useTaskStore } from '@/state';
+import { GUTTER, space, TOUCH_TARGET } from '@/theme';
+import { StyleSheet } from 'react-native';
+import { setHideDone } from '../view/hideDone';
+import type { OutlineView } from '../view/outlineView';
+import { useViewState } from '../view/useOutlineView';
+
+/** The list's foot, while it hides done tasks. */
+export function HiddenDone({ view, color }: { view: OutlineView; color: string }) {
+  const store = useTaskStore();
+  const count = useViewState(view, (state) => state.hiddenCount);
+  if (count === 0) return null;
+  const text = t('outline.hidden', { count });
+  return (
+    <Touchable
+      testID="hidden-done"
+      label={`${text}, ${t('outline.show')}`}
+      onPress={() => setHideDone(store, view, false)}
+      style={styles.foot}
+    >
+      <Icon name="eye-off-outline" size={16} />
+      <Txt variant="caption" tone="inkSoft" style={styles.text}>
+        {text}
+      </Txt>
+      <Txt variant="captionStrong" color={color}>
+        {t('outline.show')}
+      </Txt>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  foot: {
+    alignSelf: 'center',
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: GUTTER,
+  },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,43 @@
+import { motion } from '@/theme';
+import type { Row, TaskNode } from '@/tree';
+import type { FlashListRef } from '@shopify/flash-list';
+import { View, type ViewProps } from 'react-native';
+
+// A row may only state its level inside a list. Phones are told the level in words.
+export const GlidingView = ({ index, ...props }: ViewProps & { index: number }) => (
+  <View role="list" {...{ dataSet: { index } }} {...props} />
+);
+
+/** Each mounted row's element and place. Read from the list's layout, since measuring would force one. */
+function placesOf(list: FlashListRef<Row>, rows: readonly Row[]) {
+  const places = new Map<TaskNode | undefined, { cell: HTMLElement; y: number }>();
+  const scroller = list.getScrollableNode() as HTMLElement | undefined;
+  scroller?.querySelectorAll<HTMLElement>('[data-index]').forEach((cell) => {
+    const index = Number(cell.dataset.index);
+    places.set(rows[index]?.node, { cell, y: list.getLayout(index)?.y ?? 0 });
+  });
+  return places;
+}
+
+const waiting = new WeakSet<object>();
+
+/** Notes where the rows are, and a frame later plays each from there to where it has gone. */
+export function prepareGlide(list: FlashListRef<Row>, from: readonly Row[]): void {
+  if (waiting.has(list)) return;
+  waiting.add(list);
+  const before = placesOf(list, from);
+  requestAnimationFrame(() => {
+    waiting.delete(list);
+    placesOf(list, list.props.data ?? []).forEach(({ cell, y }, node) => {
+      const distance = (before.get(node)?.y ?? y) - y;
+      if (distance === 0 || Math.abs(distance) > innerHeight) return;
+      // Above new rows, which are uncovered as it slides away.
+      cell.style.zIndex = '1';
+      const glide = cell.animate(
+        { translate: [`0 ${distance}px`, '0 0'] },
+        { duration: motion.reflow, easing: 'ease-out' },
+      );
+      glide.onfinish = () => cell.style.removeProperty('z-index');
+    });
+  });
+}

@@ -1,0 +1,99 @@
+import { DRAW_DISTANCE, LIST_END_SPACE } from '@/components';
+import { useTheme } from '@/theme';
+import type { Id, Row, TaskNode } from '@/tree';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
+import { boxOf } from './reshape/rowBoxes';
+import { SLOT_NODE } from './view/layOutRows';
+import type { OutlineView, ViewState } from './view/outlineView';
+
+export const SPOTLIGHT_MS = 1400;
+
+type List = FlashListRef<Row>;
+
+/** The task's row or, while it is folded away or hidden, that of the nearest task above it. */
+function indexOfTask({ tree, rows }: ViewState, id: Id): number {
+  const lineage = new Set<TaskNode>();
+  const task = id === SLOT_NODE.task.id ? SLOT_NODE : tree.tasks.get(id);
+  for (let node = task ?? null; node; node = node.parent) lineage.add(node);
+  return rows.findLastIndex(({ node }) => lineage.has(node));
+}
+
+/** The least scrolling that shows a row, clear of the snackbar where there is room for that. */
+function distanceTo(list: List, index: number): number {
+  const box = boxOf(list, index);
+  if (!box) return 0;
+  const top = list.getAbsoluteLastScrollOffset();
+  const { height } = list.getWindowSize();
+  const bottom = top + height - Math.min(LIST_END_SPACE, Math.max(height - 3 * LIST_END_SPACE, 0));
+  return Math.min(box.top - top, Math.max(box.bottom - bottom, 0));
+}
+
+/** Scrolls to one task at a time. The latest that is asked for wins. */
+function createScroller(view: OutlineView) {
+  let wanted: Id = '';
+  let jumping = false;
+  return async (list: List, id: Id, animated: boolean): Promise<void> => {
+    wanted = id;
+    if (jumping) return;
+    for (let jumps = 0; ; jumps++) {
+      const index = indexOfTask(view.state.getState(), wanted);
+      const distance = distanceTo(list, index);
+      if (Math.abs(distance) < 1) return;
+      if (Math.abs(distance) <= DRAW_DISTANCE || jumps === 2) {
+        const offset = list.getAbsoluteLastScrollOffset() + distance;
+        return list.scrollToOffset({ offset, skipFirstItemOffset: true, animated });
+      }
+      // Only this measures the rows on a long way, but it stops short of the space after the last one.
+      jumping = true;
+      await list.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+      jumping = false;
+    }
+  };
+}
+
+/**
+ * Scrolls to each task that the view reveals, and keeps the slot in sight. `loaded` says that the list
+ * has its first rows. Call the result when the list or the slot changes size.
+ */
+export function useKeepInView(list: RefObject<List | null>, view: OutlineView, loaded: boolean): () => void {
+  const { reducedMotion } = useTheme();
+  const [scroll] = useState(() => createScroller(view));
+
+  // By the next frame the list has laid out the rows that the view has just given it.
+  const scrollTo = (id: Id, animated: boolean) =>
+    requestAnimationFrame(() => loaded && list.current && void scroll(list.current, id, animated));
+
+  const showSlot = () => {
+    const { typing, reveal } = view.state.getState();
+    if (typing && !reveal) scrollTo(SLOT_NODE.task.id, false);
+  };
+
+  const bringIntoView = useEffectEvent(scrollTo);
+  useEffect(() => {
+    if (!loaded) return;
+    let spotlight: ReturnType<typeof setTimeout> | undefined;
+    const follow = (state: ViewState, previous?: ViewState) => {
+      const { reveal, typing, choice, typedTitle } = state;
+      if (reveal && reveal !== previous?.reveal) {
+        bringIntoView(reveal.id, !reducedMotion);
+        clearTimeout(spotlight);
+        spotlight = setTimeout(view.endReveal, SPOTLIGHT_MS);
+      } else if (
+        typing &&
+        (!previous?.typing || choice !== previous.choice || typedTitle !== previous.typedTitle)
+      ) {
+        bringIntoView(SLOT_NODE.task.id, false);
+        if (reveal) view.endReveal();
+      }
+    };
+    follow(view.state.getState());
+    const stop = view.state.subscribe(follow);
+    return () => {
+      stop();
+      clearTimeout(spotlight);
+    };
+  }, [view, loaded, reducedMotion]);
+
+  return showSlot;
+}
