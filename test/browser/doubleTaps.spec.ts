@@ -23,7 +23,7 @@ test('a double tap does not reach the page that it opens', async ({ app }) => {
   await expect(app.id('field-due')).toContainText('12 Mar');
 
   await app.button('Close').tap();
-  await app.id('list-menu').tap();
+  await app.menu('edit');
   await doubleTap(app, app.id('list-delete'));
   await app.button('Cancel').tap();
   expect((await app.saved()).lists).toHaveLength(1);

@@ -48,13 +48,13 @@ test('ten sub-tasks take ten submits and no other tap', async ({ app, page }) =>
   await app.startInList('Parent\nOther');
   await app.openTask('Parent');
   await app.id('task-add-under').tap();
-  await expect(app.id('adding-under')).toContainText('Adding under Parent');
+  await expect(app.id('adding-under')).toContainText('Under Parent');
   await expect(app.id('quick-add-input')).toBeFocused();
   const steps = Array.from('abcdefghij', (letter) => `Step ${letter}`);
   await page.keyboard.type(`${steps.join('\n')}\n`);
   await app.expectPlan('Parent', ...steps.map((step) => `  ${step}`), 'Other');
 
-  await app.button('Stop adding under Parent').tap();
+  await app.id('add-reset').tap();
   await app.add('Last');
   await expect(app.row('Last')).toHaveAttribute('aria-level', '1');
 });

@@ -8,6 +8,7 @@ import { SLOT_NODE } from './view/layOutRows';
 import type { OutlineView, ViewState } from './view/outlineView';
 
 export const SPOTLIGHT_MS = 1400;
+const MOST_JUMPS = 4;
 
 type List = FlashListRef<Row>;
 
@@ -36,17 +37,20 @@ function createScroller(view: OutlineView) {
   return async (list: List, id: Id, animated: boolean): Promise<void> => {
     wanted = id;
     if (jumping) return;
-    for (let jumps = 0; ; jumps++) {
+    for (let jumps = 0; jumps <= MOST_JUMPS; jumps++) {
       const index = indexOfTask(view.state.getState(), wanted);
       const distance = distanceTo(list, index);
       if (Math.abs(distance) < 1) return;
-      if (Math.abs(distance) <= DRAW_DISTANCE || jumps === 2) {
+      if (Math.abs(distance) <= DRAW_DISTANCE) {
         const offset = list.getAbsoluteLastScrollOffset() + distance;
-        return list.scrollToOffset({ offset, skipFirstItemOffset: true, animated });
+        return list.scrollToOffset({ offset, skipFirstItemOffset: true, animated: animated && jumps === 0 });
       }
       // Only this measures the rows on a long way, but it stops short of the space after the last one.
       jumping = true;
-      await list.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+      void list.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+      // Its promise comes 200 ms after it has arrived, when a finger may already be on its way to the row.
+      await new Promise(requestAnimationFrame);
+      await new Promise(requestAnimationFrame);
       jumping = false;
     }
   };

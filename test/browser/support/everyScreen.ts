@@ -17,7 +17,7 @@ export async function visitEveryScreen(app, visit) {
   await app
     .id('paste-input')
     .fill(
-      '- Beds\n  - Dig over\n    - [x] Borrow a container\n    - [ ] Order compost\n  - Sow beans\n- Mend the gate',
+      '- Beds\n  - Dig over\n    - [x] Borrow a fork\n    - [ ] Order compost\n  - Sow beans\n- Mend the gate',
     );
   await visit('paste');
   await enter('paste-confirm', 'hint');
@@ -41,13 +41,18 @@ export async function visitEveryScreen(app, visit) {
   await app.id('quick-add-input').fill('Pay rent 1st every month at 9');
   await visit('quick-add');
   await enter('list-menu');
+  await enter('menu-edit');
   await escape();
+  await enter('menu-hide-done');
   await tap('back');
 
   await app.openList('Thesis');
   await visit('deep');
   await app.openTask('Students');
   await enter('task-focus');
+  await app.button('Show every task above').tap();
+  await visit('ancestors');
+  await escape();
   await tap('back');
   await tap('back');
 
