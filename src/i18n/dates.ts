@@ -9,15 +9,29 @@ export const uses24HourClock =
 
 const A_SUNDAY: Day = '2023-01-01';
 
-/** Days and times have no zone, so they are shown as UTC. A formatter is slow to make, and made on first use. */
+const FALLBACK_LOCALE = 'en-GB';
+
+/** Days and times have no zone, so they are shown as UTC. */
+const formatIn = (locale: string, options: Intl.DateTimeFormatOptions) =>
+  new Intl.DateTimeFormat(locale, { ...options, calendar: 'gregory', timeZone: 'UTC' });
+
+/** 2222 is one digit four times in any script, and another number in every other calendar. */
+const countsGregorian = (locale: string): boolean =>
+  /(.)\1{3}/u.test(formatIn(locale, { year: 'numeric' }).format(Date.UTC(2222, 6)));
+
+let dateLocale: string | undefined;
+
+/**
+ * Hermes may ignore the `calendar` option, and name a Persian month or a Buddhist year over a
+ * Gregorian grid. Where the device's language cannot be had otherwise, dates are in the app's own.
+ */
+const findDateLocale = (): string =>
+  [deviceLocale, `${deviceLocale.split('-u-')[0]}-u-ca-gregory`].find(countsGregorian) ?? FALLBACK_LOCALE;
+
+/** A formatter is slow to make, and made on first use. */
 function formatter(options: Intl.DateTimeFormatOptions): (utcMs: number) => string {
   let format: Intl.DateTimeFormat | undefined;
-  return (utcMs) =>
-    (format ??= new Intl.DateTimeFormat(deviceLocale, {
-      ...options,
-      calendar: 'gregory',
-      timeZone: 'UTC',
-    })).format(utcMs);
+  return (utcMs) => (format ??= formatIn((dateLocale ??= findDateLocale()), options)).format(utcMs);
 }
 
 const DAY_STYLES = {
