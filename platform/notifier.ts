@@ -1,14 +1,17 @@
-import type { Notifier, Permission } from '@/features/reminders';
+import type { Notifier, PendingNotification, Permission } from '@/features/reminders';
 import { t } from '@/i18n';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
+import { exactAlarms } from './exactAlarms';
 
 const CHANNEL = 'reminders';
-const FIRST_API_WITH_ALARM_SETTING = 31;
 
-// Derived from the task's id, so that scheduling again replaces the old notification.
-const PREFIX = 'task/';
-const taskIdOf = ({ identifier }: Notifications.NotificationRequest) => identifier.slice(PREFIX.length);
+/** An identifier is `ring/<time>/<task>`, so that booking it again replaces it. Version 1.0's is `task/<task>`. */
+function readRequest({ identifier }: Notifications.NotificationRequest): PendingNotification {
+  const [kind, ...parts] = identifier.split('/');
+  const date = kind === 'ring' ? new Date(Number(parts.shift())) : null;
+  return { notificationId: identifier, taskId: parts.join('/'), date };
+}
 
 // Without a handler, a reminder that comes due while the app is open is dropped.
 Notifications.setNotificationHandler({
@@ -40,26 +43,19 @@ async function readPermission(
   return canAskAgain && !granted ? 'undetermined' : 'denied';
 }
 
-const openSettings = () => void Linking.openSettings();
-const openAlarmSettings = () =>
-  void Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM').catch(openSettings);
-
 let lastTap: string | undefined;
 
 export const notifier: Notifier = {
   schedule: (taskId, date, { title, body }) =>
     Notifications.scheduleNotificationAsync({
-      identifier: PREFIX + taskId,
+      identifier: `ring/${date.getTime()}/${taskId}`,
       content: { title, body, sound: true },
       trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL },
     }),
 
   cancel: (notificationId) => Notifications.cancelScheduledNotificationAsync(notificationId),
 
-  async pending() {
-    const requests = await Notifications.getAllScheduledNotificationsAsync();
-    return requests.map((request) => ({ taskId: taskIdOf(request), notificationId: request.identifier }));
-  },
+  pending: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(readRequest),
 
   permission: () => readPermission(Notifications.getPermissionsAsync),
 
@@ -76,7 +72,7 @@ export const notifier: Notifier = {
       const tap = `${request.identifier}@${date}`;
       if (tap === lastTap) return;
       lastTap = tap;
-      listener(taskIdOf(request));
+      listener(readRequest(request).taskId);
     };
     const subscription = Notifications.addNotificationResponseReceivedListener(report);
     // The tap that started the app came before any listener, and Android may also replay it.
@@ -84,9 +80,6 @@ export const notifier: Notifier = {
     return () => subscription.remove();
   },
 
-  openSettings,
-  openAlarmSettings:
-    Platform.OS === 'android' && Platform.Version >= FIRST_API_WITH_ALARM_SETTING
-      ? openAlarmSettings
-      : undefined,
+  openSettings: () => void Linking.openSettings(),
+  exactAlarms,
 };

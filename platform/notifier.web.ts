@@ -1,18 +1,17 @@
 import { toast } from '@/components';
-import type { NotificationText, Notifier, Permission } from '@/features/reminders';
+import type { NotificationText, Notifier, PendingNotification, Permission } from '@/features/reminders';
 import { t } from '@/i18n';
 
 // Timers stop while a computer sleeps, so a long wait is made of short ones that look at the clock.
 const LONGEST_WAIT_MS = 30_000;
 
-const timers = new Map<string, ReturnType<typeof setTimeout>>();
+const waiting = new Map<string, PendingNotification & { timer: ReturnType<typeof setTimeout> }>();
 const tapListeners = new Set<(taskId: string) => void>();
 
 const toPermission = (state: NotificationPermission): Permission =>
   state === 'default' ? 'undetermined' : state;
 
 function ring(taskId: string, { title, body }: NotificationText): void {
-  timers.delete(taskId);
   toast.say(t('reminders.due', { title }));
   try {
     const notification = new Notification(title, { body, tag: taskId });
@@ -26,26 +25,30 @@ function ring(taskId: string, { title, body }: NotificationText): void {
   }
 }
 
+function cancel(notificationId: string): void {
+  clearTimeout(waiting.get(notificationId)?.timer);
+  waiting.delete(notificationId);
+}
+
 export const notifier: Notifier = {
   onlyWhileOpen: true,
 
   async schedule(taskId, date, text) {
+    const notificationId = `${date.getTime()}/${taskId}`;
     const wait = () => {
+      cancel(notificationId);
       const left = date.getTime() - Date.now();
-      if (left > 0) timers.set(taskId, setTimeout(wait, Math.min(left, LONGEST_WAIT_MS)));
-      else ring(taskId, text);
+      if (left <= 0) return ring(taskId, text);
+      const timer = setTimeout(wait, Math.min(left, LONGEST_WAIT_MS));
+      waiting.set(notificationId, { notificationId, taskId, date, timer });
     };
-    clearTimeout(timers.get(taskId));
     wait();
-    return taskId;
+    return notificationId;
   },
 
-  async cancel(taskId) {
-    clearTimeout(timers.get(taskId));
-    timers.delete(taskId);
-  },
+  cancel: async (notificationId) => cancel(notificationId),
 
-  pending: async () => Array.from(timers.keys(), (taskId) => ({ taskId, notificationId: taskId })),
+  pending: async () => Array.from(waiting.values()),
 
   permission: async () => ('Notification' in window ? toPermission(Notification.permission) : 'denied'),
 

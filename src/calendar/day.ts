@@ -64,7 +64,7 @@ export function isDay(text: string): boolean {
 export const addDays = (day: Day, count: number): Day =>
   fromUtc(dayjs.utc(Date.parse(day) + count * MS_PER_DAY));
 
-export const daysBetween = (from: Day, to: Day): number => toUtc(to).diff(toUtc(from), 'day');
+export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / MS_PER_DAY;
 
 /** 0 is Sunday. */
 export const weekdayOf = (day: Day): number => toUtc(day).day();

@@ -1,5 +1,6 @@
 import { daysBetween, type Day } from './day';
 import type { Repeat } from './repeat';
+import { fitsRepeat } from './series';
 import { dueClock, MINUTES_PER_DAY, minutesBetween, readReminder, shiftReminder, type Time } from './time';
 
 export interface Dates {
@@ -15,6 +16,10 @@ export interface Schedule extends Dates {
 }
 
 export const NO_SCHEDULE: Schedule = { dueDate: null, dueTime: null, reminderAt: null, repeat: null };
+
+/** The present occurrence has been moved to a day that its rule does not have. */
+export const isOffItsRule = ({ dueDate, repeat }: Schedule): boolean =>
+  dueDate !== null && repeat?.movedFrom !== undefined && !fitsRepeat(repeat, dueDate, dueDate);
 
 /** The gaps on offer between a reminder and its due time, in minutes. */
 export const REMINDER_OFFSETS = [0, 10, 30, 60, MINUTES_PER_DAY, 7 * MINUTES_PER_DAY];

@@ -87,6 +87,22 @@ export function countPassedOver(repeat: Repeat, due: Day, day: Day): number {
   return Math.max(series.indexFrom(addDays(day, 1)) - nextIndex(series, repeat, due), 0);
 }
 
+/** The latest occurrence that is not after `day`, or `due` if none has come by then. */
+export function lastOccurrenceBy(repeat: Repeat, due: Day, day: Day): Day {
+  const ticks = day > due ? countPassedOver(repeat, due, day) : 0;
+  return ticks > 0 ? nextOccurrence(repeat, due, ticks) : due;
+}
+
+/** The occurrences after the one on `due` that fall from `from` up to, but not on, `until`. */
+export function* laterOccurrences(repeat: Repeat, due: Day, from: Day, until: Day): Generator<Day, void> {
+  const series = seriesOf(repeat, due);
+  for (let index = Math.max(nextIndex(series, repeat, due), series.indexFrom(from)); ; index++) {
+    const day = series.at(index);
+    if (day >= until) return;
+    yield day;
+  }
+}
+
 /** The first occurrence from `today` on, keeping the rhythm that `due` is part of. */
 export const caughtUp = (repeat: Repeat, due: Day, today: Day): Day =>
   due >= today ? due : firstFrom(seriesOf(repeat, due), today);

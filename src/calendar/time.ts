@@ -35,6 +35,8 @@ export function instantOf({ day, time }: WallClock): Date {
   return new Date(year, month - 1, date, 0, minutesOf(time));
 }
 
+export const hasPassed = (clock: WallClock, now: Date): boolean => instantOf(clock) <= now;
+
 export const minutesBetween = (from: WallClock, to: WallClock): number =>
   daysBetween(from.day, to.day) * MINUTES_PER_DAY + minutesOf(to.time) - minutesOf(from.time);
 

@@ -89,6 +89,24 @@ test.describe('with permission', () => {
     await expect.poll(() => shown(page)).toEqual(['Call: Home']);
   });
 
+  test('a missed daily rings again the next day, and a click on that ring reveals it', async ({
+    app,
+    page,
+  }) => {
+    await app.start({
+      records: recordsFrom({ Home: 'Pill' }, { Pill: { ...CALL, repeat: { freq: 'daily' } } }),
+    });
+    await app.id('open-today').waitFor();
+    await wait(page, '05:00:00');
+    await wait(page, '24:00:00');
+    await expect.poll(() => shown(page)).toEqual(['Pill: Home', 'Pill: Home']);
+    await page.evaluate(() => void window.shown.shift());
+    await clickFirst(page);
+    await expect(app.row('Pill')).toHaveAttribute('aria-level', '1');
+    await app.openTask('Pill');
+    await expect(app.text('Next reminder: Tomorrow, 14:30')).toBeVisible();
+  });
+
   test('a click reveals the task, far down inside a collapsed branch', async ({ app, page }) => {
     const filler = Array.from({ length: 80 }, (_, index) => `  Bill ${index}`);
     await app.startInList(['Bills', ...filler, '  Bank', '    Call'].join('\n'), { Call: CALL });

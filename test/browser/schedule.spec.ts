@@ -79,7 +79,7 @@ test.describe('Due', () => {
     await expect(app.id('field-repeat')).toHaveAccessibleName('Repeat, Never');
     await tap(app, 'undo');
     await expect(app.id('field-due')).toHaveAccessibleName('Due, Fri 20 Mar');
-    await expect(app.id('field-repeat')).toHaveAccessibleName('Repeat, Monthly');
+    await expect(app.id('field-repeat')).toHaveAccessibleName('Repeat, Monthly on the 20th');
   });
 
   test('a double tap on Done does not reach Delete beneath it', async ({ app, page }) => {
@@ -165,22 +165,38 @@ test.describe('Repeat', () => {
     await openSheet(app, { reminderAt });
     await tap(app, 'field-repeat');
     await radio(app, 'Weekly').tap();
-    for (const name of ['Monday', 'Friday', 'Tuesday']) await weekday(app, name).tap();
+    for (const name of ['Monday', 'Thursday', 'Friday']) await weekday(app, name).tap();
     await app.button('Longer interval').tap();
     await expect(app.id('next-date')).toHaveText(['6 Mar', '16 Mar', '20 Mar']);
-    await expectSaved(app, { dueDate: '2026-03-06', reminderAt });
+    await expectSaved(app, { dueDate: '2026-03-06', reminderAt: '2026-03-06T12:00:00+00:00' });
     await radio(app, 'Never').tap();
     await expectSaved(app, { dueDate: null, repeatId: null, reminderAt });
+  });
+
+  test('Monthly offers the date’s weekday, and any other week and weekday', async ({ app }) => {
+    await openSheet(app, { dueDate: '2026-03-10' });
+    await tap(app, 'field-repeat');
+    await radio(app, 'Monthly').tap();
+    await expect(radio(app, 'On the 10th')).toBeChecked();
+    await expect(weekday(app, 'Tuesday')).toBeHidden();
+    await radio(app, 'On the second Tue').tap();
+    await expect(app.id('next-date')).toHaveText(['10 Mar', '14 Apr', '12 May']);
+    await radio(app, 'Last').tap();
+    await radio(app, 'Friday').tap();
+    await expect(app.id('next-date')).toHaveText(['27 Mar', '24 Apr', '29 May']);
+    await tap(app, 'sheet-back', 'sheet-check');
+    await expect(app.id('field-repeat')).toHaveAccessibleName('Repeat, Monthly on the last Friday');
+    await expect(app.id('field-due')).toHaveAccessibleName('Due, Fri 24 Apr');
   });
 
   test('an interval can be typed, and one out of range changes nothing', async ({ app }) => {
     await openSheet(app, { dueDate: '2026-03-10' });
     await tap(app, 'field-repeat');
-    await radio(app, 'Every N days').tap();
+    await radio(app, 'Every few days').tap();
     await app.id('repeat-interval').fill('40');
     await app.id('repeat-interval').fill('400');
     await expect(app.text('Enter a number from 1 to 365.')).toBeVisible();
-    await expect(app.text('Every 2 days')).toBeVisible();
+    await expect(app.id('repeat-name')).toHaveText('Every 2 days');
     await app.id('repeat-interval').fill('90');
     await app.button('Done').tap();
     await expect(app.id('field-repeat')).toHaveAccessibleName('Repeat, Every 90 days');
@@ -225,12 +241,13 @@ for (const colorScheme of ['light', 'dark']) {
       await openSheet(app, {
         dueDate: '2026-03-02',
         reminderAt: '2026-03-02T09:00:00+00:00',
-        repeat: { freq: 'weekly' },
+        repeat: { freq: 'monthly', weekOfMonth: 1 },
       });
       await page.evaluate(axe.source);
       for (const steps of [
         [],
         ['field-due'],
+        ['day-2026-03-01'],
         ['picker-time'],
         ['sheet-back', 'field-reminder'],
         ['sheet-back', 'field-repeat'],

@@ -1,4 +1,5 @@
 const IOS_PENDING_LIMIT = 64;
+const ANDROID_DELAY_MS = 3_600_000;
 
 /**
  * A `Notifier` that is as strict as the stricter phone. `answer` is the user's reply to the system's
@@ -9,6 +10,7 @@ export function memoryNotifier({
   permission = 'granted',
   answer = 'granted',
   launchTap = null,
+  exactAlarms = true,
   now = () => new Date(),
 } = {}) {
   const records = new Map();
@@ -18,6 +20,7 @@ export function memoryNotifier({
   const system = {
     permission,
     answer,
+    exactAlarms,
     /** Names of the methods that reject, such as 'schedule'. */
     failing: new Set(),
     /** The name of each method called so far, in order. */
@@ -30,6 +33,11 @@ export function memoryNotifier({
         .map(({ alarm }) => alarm)
         .sort((a, b) => a.date - b.date),
 
+    /** Holds a notification as version 1.0 booked it, named after its task alone. */
+    inherit(taskId, date) {
+      records.set(`task/${taskId}`, { armed: true, undated: true, alarm: { taskId, date } });
+    },
+
     /** Drops every alarm. After a force stop, Android goes on listing them. */
     forget({ stillListed = false } = {}) {
       if (stillListed) records.forEach((record) => (record.armed = false));
@@ -38,7 +46,7 @@ export function memoryNotifier({
 
     /** Rings, and returns, the alarms whose time has come. */
     deliver() {
-      const due = system.alarms().filter(({ date }) => date <= now());
+      const due = system.alarms().filter(({ date, lateMs = 0 }) => date <= now() - lateMs);
       records.forEach(({ alarm }, id) => due.includes(alarm) && records.delete(id));
       return system.permission === 'granted' ? due : [];
     },
@@ -63,9 +71,11 @@ export function memoryNotifier({
     schedule: fallible('schedule', (taskId, date, text) => {
       // iOS cuts the date to whole seconds before it checks that it is ahead.
       if (!(date - date.getMilliseconds() > now())) throw new Error('The date is not in the future.');
-      const id = `notification/${taskId}`;
+      const id = `ring/${date.getTime()}/${taskId}`;
+      // Android decides as it books, so an alarm stays late until it is booked again.
+      const lateMs = system.exactAlarms ? 0 : ANDROID_DELAY_MS;
       if (records.has(id) || records.size < IOS_PENDING_LIMIT) {
-        records.set(id, { armed: true, alarm: { taskId, date, ...text } });
+        records.set(id, { armed: true, alarm: { taskId, date, lateMs, ...text } });
       }
       return id;
     }),
@@ -73,7 +83,11 @@ export function memoryNotifier({
     cancel: fallible('cancel', (id) => void records.delete(id)),
 
     pending: fallible('pending', () =>
-      Array.from(records, ([notificationId, { alarm }]) => ({ taskId: alarm.taskId, notificationId })),
+      Array.from(records, ([notificationId, { alarm, undated }]) => ({
+        notificationId,
+        taskId: alarm.taskId,
+        date: undated ? null : alarm.date,
+      })),
     ),
 
     permission: fallible('permission', () => system.permission),
@@ -92,5 +106,11 @@ export function memoryNotifier({
     },
 
     openSettings: () => void system.calls.push('openSettings'),
+
+    exactAlarms: {
+      allowed: () => system.exactAlarms,
+      ask: () => void system.calls.push('askForExactAlarms'),
+      openSettings: () => void system.calls.push('openAlarmSettings'),
+    },
   };
 }

@@ -9,6 +9,7 @@ import {
   nextAfter,
   plusDays,
   plusMonths,
+  reminderMovesFrom,
   ruleFor,
   unmoved,
 } from './referenceCalendar';
@@ -179,7 +180,8 @@ export class Reference {
       const gap = (Date.parse(`${dueAt(old)}Z`) - Date.parse(`${old.reminder}Z`)) / 60_000;
       const relative = [0, 10, 30, 60, 1440, 10_080].includes(gap);
       const to = relative && task.dueTime ? task : { ...old, dueDate: task.dueDate };
-      if (task.dueDate) task.reminder = carried(old.reminder, dueAt(old), dueAt(to));
+      const from = { ...old, dueDate: reminderMovesFrom(old, task.dueDate) };
+      if (task.dueDate) task.reminder = carried(old.reminder, dueAt(from), dueAt(to));
       else if (relative) task.reminder = null;
     }
     if ((task.dueDate ?? task.reminder) !== (old.dueDate ?? old.reminder)) task.ownDay = null;
@@ -212,6 +214,7 @@ export class Reference {
     const from = task.dueDate ?? task.reminder?.slice(0, 10);
     let to = repeat ? advance(repeat, from) : from;
     let step = repeat ? null : above;
+    const reminderFrom = reminderMovesFrom(task, to) ?? from;
     if (repeat && to !== from) {
       const measure = repeat.anchorDay ? monthsFrom : daysFrom;
       step = { inMonths: repeat.anchorDay !== null, count: measure(repeat.movedFrom ?? from, to) };
@@ -222,7 +225,7 @@ export class Reference {
       task.ownDay = step.inMonths && Number(to.slice(8)) !== ownDay ? ownDay : null;
     }
     task.dueDate &&= to;
-    task.reminder &&= carried(task.reminder, `${from}T00:00`, `${to}T00:00`);
+    task.reminder &&= carried(task.reminder, `${reminderFrom}T00:00`, `${to}T00:00`);
     for (const child of this.children(task)) this.moveOn(child, advance, step);
   }
 

@@ -72,6 +72,17 @@ export function nextAfter(rule, due) {
   return inSeriesFrom(rule, due, plusDays(standsFor, 1));
 }
 
+/** A reminder on a later occurrence stays put until the task has moved past that occurrence. */
+export function reminderMovesFrom({ repeat, dueDate, reminder }, to) {
+  if (!repeat || !reminder || !(to > dueDate)) return dueDate;
+  let own = dueDate;
+  for (let day = nextAfter(repeat, dueDate); day <= reminder.slice(0, 10);) {
+    own = day;
+    day = inSeriesFrom(repeat, dueDate, plusDays(day, 1));
+  }
+  return own < to ? own : to;
+}
+
 export const monthsFrom = (from, to) =>
   periodOf({ freq: 'monthly' }, to) - periodOf({ freq: 'monthly' }, from);
 

@@ -8,13 +8,28 @@ export interface NotificationText {
   readonly body: string;
 }
 
+export interface PendingNotification {
+  readonly notificationId: string;
+  readonly taskId: Id;
+  /** Null if it is named after its task alone, as those that version 1.0 left pending are. */
+  readonly date: Date | null;
+}
+
+/** Android holds an alarm back, by an hour or more, unless the user allows exact ones. */
+export interface ExactAlarms {
+  allowed(): boolean;
+  /** Says why they are needed, and offers `openSettings`. */
+  ask(): void;
+  openSettings(): void;
+}
+
 /** Local notifications. Nothing here touches the network. */
 export interface Notifier {
-  /** Resolves to the notification's id. Replaces any pending one for the task; `date` must be ahead. */
+  /** Resolves to the notification's id. Replaces any for the same task and `date`, which must be ahead. */
   schedule(taskId: Id, date: Date, text: NotificationText): Promise<string>;
   cancel(notificationId: string): Promise<void>;
   /** What the system believes is pending, which may be out of date. */
-  pending(): Promise<{ taskId: Id; notificationId: string }[]>;
+  pending(): Promise<PendingNotification[]>;
   permission(): Promise<Permission>;
   requestPermission(): Promise<Permission>;
   /** Where permission can change while the app stays in front. */
@@ -23,8 +38,8 @@ export interface Notifier {
   onTap(listener: (taskId: Id) => void): () => void;
   /** Takes the user to where notifications are allowed. */
   openSettings(): void;
-  /** Where the system delays alarms unless the user allows exact ones. */
-  openAlarmSettings?(): void;
+  /** Absent where alarms are always on time. */
+  readonly exactAlarms?: ExactAlarms;
   /** Notifications stop when the app closes. */
   readonly onlyWhileOpen?: boolean;
 }

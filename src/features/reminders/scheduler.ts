@@ -2,28 +2,22 @@ import type { TaskStore } from '@/state/store';
 import { createWorkQueue } from '@/state/workQueue';
 import type { Change, Id } from '@/tree';
 import { createStore } from 'zustand/vanilla';
-import type { Notifier, Permission } from './notifier';
-import { mayStillRing, ringsAt, upcomingReminders, type Upcoming } from './upcoming';
+import type { Notifier, PendingNotification, Permission } from './notifier';
+import { mayStillRing, upcomingReminders, type Upcoming } from './upcoming';
 
 export interface ReminderStatus {
   readonly permission: Permission;
+  readonly onTime: boolean;
   /** The tasks whose reminder the system refused last time. */
   readonly failed: ReadonlySet<Id>;
 }
 
-interface Booking {
-  readonly notificationId: string;
-  /** Unknown for one that an earlier run of the app booked. */
+interface Booking extends PendingNotification {
+  /** Only for one booked since the system was last asked: Android lists alarms that it has dropped. */
   readonly reminder?: Upcoming;
-  /** Being listed as pending is no proof: Android lists alarms that it has dropped. */
-  readonly trusted: boolean;
 }
 
-const covers = ({ reminder, trusted }: Booking, { date, title, body }: Upcoming): boolean =>
-  trusted &&
-  reminder?.date.getTime() === date.getTime() &&
-  reminder.title === title &&
-  reminder.body === body;
+const keyOf = ({ taskId, date }: Pick<Booking, 'taskId' | 'date'>): string => `${date?.getTime()}/${taskId}`;
 
 const setsReminder = ({ tasks }: Change): boolean =>
   tasks.some(({ before, after }) => after?.reminderAt && !after.done && !before?.reminderAt);
@@ -32,45 +26,37 @@ export type ReminderScheduler = ReturnType<typeof createReminderScheduler>;
 
 /** Keeps the system's pending notifications in step with the tasks. */
 export function createReminderScheduler(store: TaskStore, notifier: Notifier, now = () => new Date()) {
-  const status = createStore<ReminderStatus>(() => ({ permission: 'undetermined', failed: new Set() }));
+  const status = createStore<ReminderStatus>(() => ({
+    permission: 'undetermined',
+    onTime: true,
+    failed: new Set(),
+  }));
   const queue = createWorkQueue(reconcile);
-  let booked = new Map<Id, Booking>();
+  let booked = new Map<string, Booking>();
   let mustAskSystem = true;
+  const asked = { permission: false, exactAlarms: false };
 
   async function askSystem(): Promise<void> {
     mustAskSystem = false;
     try {
-      status.setState({ permission: await notifier.permission() });
-      const pending = await notifier.pending();
-      booked = new Map(
-        pending.map(({ taskId, notificationId }) => [
-          taskId,
-          { notificationId, reminder: booked.get(taskId)?.reminder, trusted: false },
-        ]),
-      );
+      const permission = await notifier.permission();
+      status.setState({ permission, onTime: notifier.exactAlarms?.allowed() ?? true });
+      booked = new Map((await notifier.pending()).map((pending) => [keyOf(pending), pending]));
     } catch {
       mustAskSystem = true;
     }
   }
 
-  /** When the task's reminder rings, unless this booking is known to be for another time. */
-  function rightTimeOf(taskId: Id, { reminder }: Booking): Date | null {
-    const task = store.getState().tree.tasks.get(taskId)?.task;
-    if (!task?.reminderAt || task.done) return null;
-    const date = ringsAt(task.reminderAt);
-    return reminder && reminder.date.getTime() !== date.getTime() ? null : date;
-  }
-
   /** One at the right time is never cancelled first, so a failure to replace it silences nothing. */
-  async function cancelUnwanted(wanted: ReadonlySet<Id>): Promise<void> {
-    for (const [taskId, booking] of Array.from(booked)) {
-      const date = rightTimeOf(taskId, booking);
-      if (date && (wanted.has(taskId) || mayStillRing(date, now()))) continue;
+  async function cancelUnwanted(wanted: ReadonlySet<string>): Promise<void> {
+    for (const [key, booking] of Array.from(booked)) {
+      if (wanted.has(key) || mayStillRing(store.getState().tree, booking, now())) continue;
       try {
         await notifier.cancel(booking.notificationId);
-        booked.delete(taskId);
+        booked.delete(key);
       } catch {
-        // It stays in `booked`, so the next pass tries again.
+        // It may crowd out a new one without a word from iOS, so the next pass starts afresh.
+        mustAskSystem = true;
       }
     }
   }
@@ -80,11 +66,11 @@ export function createReminderScheduler(store: TaskStore, notifier: Notifier, no
     const failed = new Set<Id>();
     for (const reminder of upcoming) {
       const { taskId, date, title, body } = reminder;
-      const booking = booked.get(taskId);
-      if (booking && covers(booking, reminder)) continue;
+      const known = booked.get(keyOf(reminder))?.reminder;
+      if (known?.title === title && known.body === body) continue;
       try {
         const notificationId = await notifier.schedule(taskId, date, { title, body });
-        booked.set(taskId, { notificationId, reminder, trusted: true });
+        booked.set(keyOf(reminder), { notificationId, taskId, date, reminder });
       } catch {
         failed.add(taskId);
       }
@@ -98,7 +84,7 @@ export function createReminderScheduler(store: TaskStore, notifier: Notifier, no
     if (store.getState().status !== 'ready') return false;
     const allowed = status.getState().permission === 'granted';
     const upcoming = allowed ? upcomingReminders(store.getState().tree, now()) : [];
-    await cancelUnwanted(new Set(upcoming.map(({ taskId }) => taskId)));
+    await cancelUnwanted(new Set(upcoming.map(keyOf)));
     const failed = await book(upcoming);
     if (failed.size + status.getState().failed.size > 0) status.setState({ failed });
     return failed.size === 0;
@@ -113,10 +99,23 @@ export function createReminderScheduler(store: TaskStore, notifier: Notifier, no
 
   const askPermission = (): Promise<boolean> => notifier.requestPermission().then(refresh, refresh);
 
+  /** Asks for whatever a new reminder needs to ring on time, and for each at most once in a run of the app. */
+  async function prepare(): Promise<void> {
+    if (status.getState().permission === 'undetermined' && !asked.permission) {
+      asked.permission = true;
+      await askPermission();
+    }
+    const { permission, onTime } = status.getState();
+    if (permission !== 'granted' || onTime || asked.exactAlarms) return;
+    asked.exactAlarms = true;
+    notifier.exactAlarms?.ask();
+  }
+
   return {
     status,
     notifier,
     refresh,
+    prepare,
     flush: queue.flush,
 
     /** Shows the system's prompt while it still has one, and its settings after that. */
@@ -131,8 +130,7 @@ export function createReminderScheduler(store: TaskStore, notifier: Notifier, no
       const stopWatching = notifier.onPermissionChange?.(() => void refresh());
       const stopFollowing = store.onChange((last) => {
         queue.request();
-        const unasked = status.getState().permission === 'undetermined';
-        if (unasked && last?.by === 'commit' && setsReminder(last.change)) void askPermission();
+        if (last?.by === 'commit' && setsReminder(last.change)) void prepare();
       });
       return () => {
         stopWatching?.();

@@ -1,14 +1,4 @@
-import {
-  addDays,
-  dayInMonth,
-  dayOf,
-  minutesOf,
-  partsOf,
-  sinceMonday,
-  weekdayOf,
-  type Day,
-  type Time,
-} from '@/calendar';
+import { addDays, dayInMonth, partsOf, sinceMonday, weekdayOf, type Day } from '@/calendar';
 
 const WEEKS_SHOWN = 6;
 
@@ -34,7 +24,3 @@ export function nextWeek(today: Day): Day {
   const tomorrow = addDays(today, 1);
   return addDays(tomorrow, 7 - sinceMonday(weekdayOf(tomorrow)));
 }
-
-/** Today, unless that hour is over. The minutes do not count, because they are picked afterwards. */
-export const dayForTime = (time: Time, now: Date): Day =>
-  addDays(dayOf(now), minutesOf(time) < now.getHours() * 60 ? 1 : 0);

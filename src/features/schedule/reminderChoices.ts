@@ -1,40 +1,23 @@
 import {
-  addMinutes,
+  addDays,
   dayOf,
   dueClock,
-  instantOf,
+  hasPassed,
   makeTime,
-  MINUTES_PER_DAY,
-  minutesBetween,
   readReminder,
+  reminderOffsetOf,
+  type Dates,
   type Day,
+  type ScheduleVisit,
   type Time,
   type WallClock,
 } from '@/calendar';
 import type { Task } from '@/tree';
-import { dayForTime } from './days';
+import { hourOf } from './times';
 
-export const OFFSETS = [
-  { minutes: 0, unit: 'minutes', count: 0 },
-  { minutes: 10, unit: 'minutes', count: 10 },
-  { minutes: 30, unit: 'minutes', count: 30 },
-  { minutes: 60, unit: 'hours', count: 1 },
-  { minutes: MINUTES_PER_DAY, unit: 'days', count: 1 },
-  { minutes: 7 * MINUTES_PER_DAY, unit: 'weeks', count: 1 },
-] as const;
-
-export type Offset = (typeof OFFSETS)[number];
-
-export const clockBefore = (due: WallClock, { minutes }: Offset): WallClock => addMinutes(due, -minutes);
-
-/** Only the reminder's time is stored. This is the offset that it amounts to, if any. */
-export function offsetOf({ dueDate, dueTime, reminderAt }: Task): Offset | undefined {
-  if (!dueDate || !reminderAt) return undefined;
-  const gap = minutesBetween(readReminder(reminderAt), dueClock(dueDate, dueTime));
-  return OFFSETS.find(({ minutes }) => minutes === gap);
-}
-
-export const hasPassed = (clock: WallClock, now: Date): boolean => instantOf(clock) <= now;
+/** Null for a time picked by hand, even one that happens to be an offset away. */
+export const chosenOffset = (dates: Dates, { reminderOffset }: ScheduleVisit): number | null =>
+  reminderOffset === reminderOffsetOf(dates) ? reminderOffset : null;
 
 /** Offsets need a due date that is still ahead, or that will come round again. */
 export const suitsOffsets = ({ dueDate, dueTime, repeatId }: Task, now: Date): boolean =>
@@ -49,8 +32,9 @@ export function reminderOnDay({ reminderAt, dueTime }: Task, day: Day, now: Date
 }
 
 /** A reminder keeps its day. A new one takes the task's, or else the first on which it can ring. */
-export function reminderAtTime({ reminderAt, dueDate }: Task, time: Time, now: Date): WallClock {
+export function reminderAtTime({ reminderAt, dueDate, repeatId }: Task, time: Time, now: Date): WallClock {
   if (reminderAt) return { ...readReminder(reminderAt), time };
-  const soonest = dayForTime(time, now);
-  return { day: dueDate && dueDate > soonest ? dueDate : soonest, time };
+  // The minutes do not count, because they are picked afterwards.
+  const soonest = addDays(dayOf(now), hourOf(time) < now.getHours() ? 1 : 0);
+  return { day: dueDate && (repeatId !== null || dueDate > soonest) ? dueDate : soonest, time };
 }

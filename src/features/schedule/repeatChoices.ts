@@ -1,27 +1,29 @@
 import {
-  anchorRepeat,
-  firstOccurrence,
+  countsDays,
   FREQUENCIES,
   MAX_INTERVAL,
   nextOccurrence,
+  partsOf,
+  weekdayOf,
+  weeksOfMonthOf,
   type Day,
   type LooseRepeat,
   type Repeat,
-  type SchedulePatch,
 } from '@/calendar';
+import { range } from './days';
 
 export const RHYTHMS = ['never', ...FREQUENCIES] as const;
 export type Rhythm = (typeof RHYTHMS)[number];
 
 /** Daily and every N days are one rule under two names, told apart by the interval. */
-function frequencyOf({ freq, interval }: Repeat): Repeat['freq'] {
-  if (freq !== 'daily' && freq !== 'everyN') return freq;
-  return interval === 1 ? 'daily' : 'everyN';
+function frequencyOf(rule: Repeat): Repeat['freq'] {
+  if (!countsDays(rule)) return rule.freq;
+  return rule.interval === 1 ? 'daily' : 'everyN';
 }
 
 export const rhythmOf = (rule: Repeat | null): Rhythm => (rule ? frequencyOf(rule) : 'never');
 
-/** Choosing the present rhythm again keeps its interval and anchors. */
+/** Choosing a rule's own rhythm keeps its interval and anchors. */
 export function withRhythm(rule: Repeat | null, rhythm: Rhythm): LooseRepeat | null {
   if (rhythm === rhythmOf(rule)) return rule;
   return rhythm === 'never' ? null : { freq: rhythm, interval: rhythm === 'everyN' ? 2 : 1 };
@@ -33,19 +35,23 @@ export const withInterval = (rule: Repeat, interval: number): Repeat => ({
   freq: frequencyOf({ ...rule, interval }),
 });
 
-/** Adds or removes a weekday, which makes any rule weekly. The last one stays. */
-export function withWeekdayToggled(rule: Repeat | null, weekday: number): LooseRepeat {
-  if (!rule?.weekdays) return { freq: 'weekly', weekdays: [weekday] };
-  const others = rule.weekdays.filter((listed) => listed !== weekday);
-  if (others.length === 0) return rule;
-  return { ...rule, weekdays: rule.weekdays.includes(weekday) ? others : [...others, weekday].sort() };
+/** Adds or removes a weekday. The last one stays. */
+export function withWeekdayToggled(rule: Repeat, weekday: number): Repeat {
+  const listed = rule.weekdays ?? [];
+  const weekdays = listed.includes(weekday) ? listed.filter((day) => day !== weekday) : [...listed, weekday];
+  return weekdays.length === 0 ? rule : { ...rule, weekdays: weekdays.sort() };
 }
 
-/** For a task whose date comes from its repeat alone: the date follows the rule, and goes with it. */
-export function startingFrom(today: Day, choice: LooseRepeat | null): SchedulePatch {
-  const repeat = choice && anchorRepeat(choice, today);
-  return { repeat, dueDate: repeat && firstOccurrence(repeat, today) };
-}
+/** The two kinds of monthly rule. Whichever this one is not takes its values from `day`. */
+export const monthlyChoices = ({ freq, interval, anchorDay, weekdays, weekOfMonth }: Repeat, day: Day) => ({
+  byDate: { freq, interval, anchorDay: anchorDay ?? partsOf(day).date },
+  byWeekday: {
+    freq,
+    interval,
+    weekOfMonth: weekOfMonth ?? weeksOfMonthOf(day)[0]!,
+    weekdays: [weekdays?.[0] ?? weekdayOf(day)] as const,
+  },
+});
 
 export function readInterval(text: string): number | null {
   const interval = /^\d+$/.test(text) ? Number(text) : 0;
@@ -53,8 +59,5 @@ export function readInterval(text: string): number | null {
 }
 
 /** The due date and the ones after it. */
-export function occurrences(rule: Repeat, due: Day, count: number): Day[] {
-  const days: Day[] = [];
-  for (let day = due; days.length < count; day = nextOccurrence(rule, day)) days.push(day);
-  return days;
-}
+export const occurrences = (rule: Repeat, due: Day, count: number): Day[] =>
+  range(count).map((ticks) => (ticks === 0 ? due : nextOccurrence(rule, due, ticks)));

@@ -1,14 +1,30 @@
-import { dayOf, type Day, type Repeat, type SchedulePatch } from '@/calendar';
-import { useList, useMinute, useTask, useTaskState, useTaskStore, type CommitOptions } from '@/state';
+import {
+  dayOf,
+  visitAfter,
+  type Day,
+  type Schedule,
+  type SchedulePatch,
+  type ScheduleVisit,
+} from '@/calendar';
+import { toast, useSheet } from '@/components';
+import { explain } from '@/i18n';
+import {
+  useDraft,
+  useList,
+  useMinute,
+  useTask,
+  useTaskState,
+  useTaskStore,
+  type CommitOptions,
+} from '@/state';
 import { useTheme } from '@/theme';
-import { repeatOf, scheduleTask, type Id, type Task } from '@/tree';
-import { useState } from 'react';
+import { isRefusal, scheduleOf, scheduleTask, type Id, type Task, type Tree } from '@/tree';
+import { logged, visitAt, type VisitLog } from './visitLog';
 
-export interface Schedule {
+export interface ScheduleEditor {
   task: Task;
-  rule: Repeat | null;
-  /** It had no due date when this page opened. */
-  cameUndated: boolean;
+  schedule: Schedule;
+  visit: ScheduleVisit;
   color: string;
   now: Date;
   today: Day;
@@ -16,25 +32,37 @@ export interface Schedule {
   change: (patch: SchedulePatch, options?: CommitOptions) => void;
 }
 
+const NO_VISIT: { opening: string; log: VisitLog } = { opening: '', log: [] };
+
+function scheduleIn(tree: Tree, id: Id): Schedule | undefined {
+  const task = tree.tasks.get(id)?.task;
+  return task && scheduleOf(tree, task);
+}
+
 /** What the date fields and their pages show and edit. Null once the task has gone. */
-export function useSchedule(id: Id): Schedule | null {
+export function useSchedule(id: Id): ScheduleEditor | null {
   const store = useTaskStore();
   const { shade } = useTheme();
   const now = useMinute();
   const task = useTask(id);
   const list = useList(task?.listId ?? null);
-  const rule = useTaskState(({ tree }) => (task ? repeatOf(tree, task) : null));
-  const [cameUndated] = useState(!task?.dueDate);
-  if (!task || !list) return null;
-  // A reminder that was set before there was a date has no gap to keep, however many taps the date takes.
-  const fixed = cameUndated && { reminderAt: task.reminderAt };
-  return {
-    task,
-    rule,
-    cameUndated,
-    color: shade(list.color),
-    now,
-    today: dayOf(now),
-    change: (patch, options) => void store.commit(scheduleTask(id, { ...fixed, ...patch }), options),
+  const schedule = useTaskState(({ tree }) => scheduleIn(tree, id));
+  // Pages unmount as the sheet swaps them. The first one's key lasts until the sheet closes.
+  const opening = useSheet(({ pages }) => `${pages[0]?.key}/${id}`);
+  const [kept, keep, readKept] = useDraft('scheduleVisit', NO_VISIT);
+  if (!task || !list || !schedule) return null;
+  const logIn = (draft: typeof NO_VISIT) => (draft.opening === opening ? draft.log : NO_VISIT.log);
+
+  const change: ScheduleEditor['change'] = (patch, options) => {
+    // Read afresh: a second tap can come before the first has rendered.
+    const present = () => scheduleIn(store.getState().tree, id) ?? schedule;
+    const [log, before] = [logIn(readKept()), present()];
+    const visit = visitAt(log, before);
+    const outcome = store.commit(scheduleTask(id, patch, visit), options);
+    if (isRefusal(outcome)) return toast.say(explain(outcome));
+    keep({ opening, log: logged(logged(log, before, visit), present(), visitAfter(visit, before, patch)) });
   };
+
+  const visit = visitAt(logIn(kept), schedule);
+  return { task, schedule, visit, color: shade(list.color), now, today: dayOf(now), change };
 }

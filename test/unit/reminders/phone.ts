@@ -7,6 +7,12 @@ import { startStore, storageWith } from '../../support/testStore';
 /** A `reminderAt` for "2026-03-03 14:30" on the device's clock. */
 export const at = (text) => writeReminder({ day: text.slice(0, 10), time: text.slice(11) });
 
+/** As "A 2026-03-03 14:30". */
+export function describeAlarm({ taskId, date }) {
+  const { day, time } = wallClockOf(date);
+  return `${taskId} ${day} ${time}`;
+}
+
 /** The real store and scheduler on a stand-in phone, started on Tuesday 3 March 2026 at 10:00. */
 export async function phoneWith(plan, fields = {}, options = {}) {
   let time = new Date(2026, 2, 3, 10);
@@ -41,12 +47,7 @@ export async function phoneWith(plan, fields = {}, options = {}) {
       return phone.settle();
     },
 
-    /** Each as "A 2026-03-03 14:30", soonest first. */
-    alarms: () =>
-      notifier.system.alarms().map(({ taskId, date }) => {
-        const clock = wallClockOf(date);
-        return `${taskId} ${clock.day} ${clock.time}`;
-      }),
+    alarms: (count = Infinity) => notifier.system.alarms().slice(0, count).map(describeAlarm),
   };
   await phone.launch();
   return phone;

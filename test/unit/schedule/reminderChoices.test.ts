@@ -1,8 +1,13 @@
-import { dueClock, writeReminder } from '@/calendar';
 import {
-  clockBefore,
-  offsetOf,
-  OFFSETS,
+  editSchedule,
+  NO_SCHEDULE,
+  REMINDER_OFFSETS,
+  startVisit,
+  wallClockOf,
+  writeReminder,
+} from '@/calendar';
+import {
+  chosenOffset,
   reminderAtTime,
   reminderOnDay,
   suitsOffsets,
@@ -13,12 +18,13 @@ const task = (fields = {}) => ({ dueDate: null, dueTime: null, reminderAt: null,
 const reminderAt = writeReminder({ day: '2026-03-20', time: '07:15' });
 
 test.each(['00:05', null])('every offset from a due time of %s is recognised again', (dueTime) => {
-  const dueDate = '2026-03-30';
-  for (const offset of OFFSETS) {
-    const clock = clockBefore(dueClock(dueDate, dueTime), offset);
-    expect(offsetOf(task({ dueDate, dueTime, reminderAt: writeReminder(clock) }))).toBe(offset);
-  }
-  expect(offsetOf(task({ dueDate, dueTime, reminderAt }))).toBeUndefined();
+  const due = { ...NO_SCHEDULE, dueDate: '2026-03-30', dueTime };
+  const offsetAfter = (patch) => {
+    const saved = editSchedule(due, patch, wallClockOf(NOW));
+    return chosenOffset(saved, startVisit(saved));
+  };
+  expect(REMINDER_OFFSETS.map((remindBefore) => offsetAfter({ remindBefore }))).toEqual(REMINDER_OFFSETS);
+  expect(offsetAfter({ reminderAt })).toBeNull();
 });
 
 test.each([
@@ -49,6 +55,7 @@ test.each([
   [{}, '08:00', '2026-03-04'],
   [{ dueDate: '2026-03-01' }, '18:00', '2026-03-03'],
   [{ dueDate: '2026-03-12' }, '08:00', '2026-03-12'],
+  [{ dueDate: '2026-03-03', repeatId: 'rule' }, '08:00', '2026-03-03'],
   [{ reminderAt }, '08:00', '2026-03-20'],
 ])('for %j, picking %s reminds on %s', (fields, time, day) =>
   expect(reminderAtTime(task(fields), time, NOW)).toEqual({ day, time }),

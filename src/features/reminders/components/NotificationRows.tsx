@@ -7,7 +7,7 @@ import { useReminders } from './RemindersProvider';
 export function NotificationRows() {
   const { hue } = useTheme();
   const { status, notifier, allow } = useReminders();
-  const { permission } = useStore(status);
+  const { permission, onTime } = useStore(status);
   return (
     <Group>
       <OptionRow
@@ -20,12 +20,15 @@ export function NotificationRows() {
         color={permission === 'granted' ? hue('green') : undefined}
         onPress={allow}
       />
-      {notifier.openAlarmSettings && (
+      {notifier.exactAlarms && (
         <OptionRow
           icon="alarm-outline"
           title={t('reminders.exactTitle')}
           caption={t('reminders.exactDetail')}
-          onPress={notifier.openAlarmSettings}
+          value={t(`reminders.permission.${onTime ? 'granted' : 'denied'}`)}
+          tone="danger"
+          color={onTime ? hue('green') : undefined}
+          onPress={notifier.exactAlarms.openSettings}
         />
       )}
     </Group>

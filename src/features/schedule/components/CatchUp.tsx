@@ -5,10 +5,10 @@ import { useTaskStore } from '@/state';
 import { space } from '@/theme';
 import { catchUpTask } from '@/tree';
 import { StyleSheet, View } from 'react-native';
-import type { Schedule } from '../useSchedule';
+import type { ScheduleEditor } from '../useSchedule';
 
 /** A tick moves a repeat one step. This takes an overdue one all the way to the present. */
-export function CatchUp({ task, rule, color, today }: Schedule) {
+export function CatchUp({ task, schedule: { repeat: rule }, color, today }: ScheduleEditor) {
   const store = useTaskStore();
   if (!rule || !task.dueDate || !isOverdue(task, today)) return null;
   const day = formatDay(caughtUp(rule, task.dueDate, today), today);

@@ -1,20 +1,26 @@
 import { sheet, SheetPage } from '@/components';
 import { t } from '@/i18n';
-import type { Id } from '@/tree';
-import { dayForTime } from '../days';
+import type { Change, Id } from '@/tree';
 import { DateTimePicker } from '../pickers/DateTimePicker';
 import { useSchedule } from '../useSchedule';
+import { MoveQuestion } from './MoveQuestion';
 import { PageButtons } from './PageButtons';
 
+/** Names whatever went with the date, which the user may not expect. */
+function describeClearing({ tasks, repeats }: Change): string | null {
+  const lostReminder = tasks.some(({ before, after }) => before?.reminderAt && !after?.reminderAt);
+  if (repeats.length > 0) return t(lostReminder ? 'schedule.cleared.both' : 'schedule.cleared.repeat');
+  return lostReminder ? t('schedule.cleared.reminder') : null;
+}
+
 export function DuePage({ id }: { id: Id }) {
-  const schedule = useSchedule(id);
-  if (!schedule) return null;
-  const { task, rule, color, now, today, change } = schedule;
-  const { dueDate, dueTime } = task;
+  const editor = useSchedule(id);
+  if (!editor) return null;
+  const { schedule, color, today, change } = editor;
+  const { dueDate, dueTime } = schedule;
 
   const clearDate = () => {
-    // The repeat goes with the date, which the user may not expect.
-    change({ dueDate: null }, { announce: () => rule && t('schedule.clearedWithRepeat') });
+    change({ dueDate: null }, { announce: describeClearing });
     sheet.back();
   };
   const clearings = [
@@ -23,14 +29,16 @@ export function DuePage({ id }: { id: Id }) {
   ];
 
   return (
-    <SheetPage title={t('schedule.due')} footer={<PageButtons clearings={clearings} />}>
+    <SheetPage title={t('schedule.due')} footer={<PageButtons color={color} clearings={clearings} />}>
+      {/* Above the picker, where it moves nothing under the thumb: the sheet grows upwards. */}
+      <MoveQuestion {...editor} />
       <DateTimePicker
         day={dueDate}
         time={dueTime}
         today={today}
         color={color}
         onPickDay={(day) => change({ dueDate: day })}
-        onPickTime={(time) => change({ dueDate: dueDate ?? dayForTime(time, now), dueTime: time })}
+        onPickTime={(time) => change({ dueTime: time })}
       />
     </SheetPage>
   );

@@ -1,6 +1,6 @@
 import { weekdayOf, type Day, type Repeat } from '@/calendar';
 import { Txt } from '@/components';
-import { formatDay, formatWeekday } from '@/i18n';
+import { formatDay, formatWeekday, t } from '@/i18n';
 import { makeStyles, space } from '@/theme';
 import { View } from 'react-native';
 import { occurrences } from '../repeatChoices';
@@ -18,7 +18,7 @@ interface Props {
 export function NextDates({ rule, due, today, color }: Props) {
   const styles = useStyles();
   return (
-    <View role="list" style={styles.row}>
+    <View role="list" aria-label={t('schedule.nextDates')} style={styles.row}>
       {occurrences(rule, due, SHOWN).map((day, index) => (
         <View key={index} role="listitem" accessible style={styles.stop}>
           <View style={styles.track}>

@@ -10,12 +10,12 @@ interface Clearing {
 }
 
 /** A page's footer. Done only goes back, because every choice is already saved. */
-export const PageButtons = ({ clearings = [] }: { clearings?: Clearing[] }) => (
+export const PageButtons = ({ color, clearings = [] }: { color: string; clearings?: Clearing[] }) => (
   <View style={styles.row}>
     {clearings.map((clearing) => (
       <Button key={clearing.label} kind="secondary" style={styles.button} {...clearing} />
     ))}
-    <Button label={t('common.done')} onPress={sheet.back} style={styles.button} />
+    <Button label={t('common.done')} color={color} onPress={sheet.back} style={styles.button} />
   </View>
 );
 

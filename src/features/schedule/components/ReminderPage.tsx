@@ -1,10 +1,10 @@
-import { dueClock, writeReminder, type WallClock } from '@/calendar';
+import { addMinutes, dueClock, hasPassed, REMINDER_OFFSETS, type SchedulePatch } from '@/calendar';
 import { sheet, SheetPage, Txt } from '@/components';
 import { formatDue, formatTime, t } from '@/i18n';
 import type { Id } from '@/tree';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { clockBefore, hasPassed, offsetOf, OFFSETS, suitsOffsets, type Offset } from '../reminderChoices';
+import { chosenOffset, suitsOffsets } from '../reminderChoices';
 import { describeOffset, describeReminder } from '../reminderPhrases';
 import { useSchedule } from '../useSchedule';
 import { RadioRow } from './RadioRow';
@@ -12,31 +12,31 @@ import { ReminderTimePage } from './ReminderTimePage';
 
 /** Offsets from the due date. Where none could ring, it goes straight to picking a time. */
 export function ReminderPage({ id }: { id: Id }) {
-  const schedule = useSchedule(id);
+  const editor = useSchedule(id);
   const [pickingTime, setPickingTime] = useState(false);
-  if (!schedule) return null;
-  const { task, color, now, today, change } = schedule;
-  if (pickingTime || !task.dueDate || !suitsOffsets(task, now)) return <ReminderTimePage {...schedule} />;
+  if (!editor) return null;
+  const { task, visit, color, now, today, change } = editor;
+  if (pickingTime || !task.dueDate || !suitsOffsets(task, now)) return <ReminderTimePage {...editor} />;
 
   const due = dueClock(task.dueDate, task.dueTime);
-  const current = offsetOf(task);
-  const atOtherTime = task.reminderAt !== null && !current;
+  const current = chosenOffset(task, visit);
+  const atOtherTime = task.reminderAt !== null && current === null;
 
-  const choose = (clock: WallClock | null) => {
-    change({ reminderAt: clock && writeReminder(clock) });
+  const choose = (patch: SchedulePatch) => {
+    change(patch);
     sheet.back();
   };
 
-  const offsetRow = (offset: Offset) => {
-    const clock = clockBefore(due, offset);
+  const offsetRow = (offset: number) => {
+    const clock = addMinutes(due, -offset);
     return (
       <RadioRow
-        key={offset.minutes}
+        key={offset}
         title={describeOffset(offset, task.dueTime)}
         detail={hasPassed(clock, now) ? t('schedule.passed') : formatDue(clock.day, clock.time, today)}
         chosen={offset === current}
         color={color}
-        onPress={() => choose(clock)}
+        onPress={() => choose({ remindBefore: offset })}
       />
     );
   };
@@ -53,12 +53,12 @@ export function ReminderPage({ id }: { id: Id }) {
           title={t('schedule.none')}
           chosen={!task.reminderAt}
           color={color}
-          onPress={() => choose(null)}
+          onPress={() => choose({ reminderAt: null })}
         />
-        {OFFSETS.map(offsetRow)}
+        {REMINDER_OFFSETS.map(offsetRow)}
         <RadioRow
           title={t('schedule.otherTime')}
-          detail={atOtherTime ? describeReminder(task, today) : undefined}
+          detail={atOtherTime ? describeReminder(editor) : undefined}
           chosen={atOtherTime}
           color={color}
           trailing="chevron-forward"

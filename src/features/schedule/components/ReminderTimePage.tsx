@@ -1,14 +1,14 @@
 import { readReminder, writeReminder } from '@/calendar';
 import { sheet, SheetPage } from '@/components';
+import { PassedHint } from '@/features/reminders';
 import { t } from '@/i18n';
 import { StyleSheet } from 'react-native';
 import { DateTimePicker } from '../pickers/DateTimePicker';
 import { reminderAtTime, reminderOnDay } from '../reminderChoices';
-import type { Schedule } from '../useSchedule';
+import type { ScheduleEditor } from '../useSchedule';
 import { PageButtons } from './PageButtons';
-import { PassedHint } from './PassedHint';
 
-export function ReminderTimePage({ task, color, now, today, change }: Schedule) {
+export function ReminderTimePage({ task, color, now, today, change }: ScheduleEditor) {
   const clock = task.reminderAt === null ? null : readReminder(task.reminderAt);
 
   const clear = () => {
@@ -18,7 +18,7 @@ export function ReminderTimePage({ task, color, now, today, change }: Schedule) 
   const clearings = [{ label: t('common.clear'), disabled: !clock, onPress: clear }];
 
   return (
-    <SheetPage title={t('schedule.reminder')} footer={<PageButtons clearings={clearings} />}>
+    <SheetPage title={t('schedule.reminder')} footer={<PageButtons color={color} clearings={clearings} />}>
       {/* Above the picker, where it moves nothing under the thumb: the sheet grows upwards. */}
       <PassedHint task={task} now={now} style={styles.hint} />
       <DateTimePicker

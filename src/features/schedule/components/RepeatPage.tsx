@@ -1,33 +1,26 @@
 import type { LooseRepeat } from '@/calendar';
-import { Icon, SectionLabel, SheetPage, Txt } from '@/components';
-import { firstWeekday, formatWeekday, t } from '@/i18n';
-import { makeStyles, space } from '@/theme';
+import { Icon, SheetPage, Txt } from '@/components';
+import { describeRepeat, t } from '@/i18n';
+import { makeStyles, radius, space } from '@/theme';
 import type { Id } from '@/tree';
 import { View } from 'react-native';
-import { weekFrom } from '../days';
 import { Choice, ChoiceRow } from '../pickers/Choice';
-import {
-  rhythmOf,
-  RHYTHMS,
-  startingFrom,
-  withInterval,
-  withRhythm,
-  withWeekdayToggled,
-  type Rhythm,
-} from '../repeatChoices';
+import { rhythmOf, RHYTHMS, withInterval, withRhythm, type Rhythm } from '../repeatChoices';
 import { useSchedule } from '../useSchedule';
 import { IntervalStepper } from './IntervalStepper';
 import { NextDates } from './NextDates';
 import { PageButtons } from './PageButtons';
+import { MonthDays, Weekdays } from './RepeatDays';
 
 export function RepeatPage({ id }: { id: Id }) {
   const styles = useStyles();
-  const schedule = useSchedule(id);
-  if (!schedule) return null;
-  const { task, rule, cameUndated, color, today, change } = schedule;
-
-  const choose = (repeat: LooseRepeat | null) =>
-    change(cameUndated ? startingFrom(today, repeat) : { repeat });
+  const editor = useSchedule(id);
+  if (!editor) return null;
+  const { schedule, visit, color, today, change } = editor;
+  const { repeat: rule, dueDate } = schedule;
+  const outset = visit.beforeRuleEdits ?? schedule;
+  const ruleDay = outset.repeat?.movedFrom ?? outset.dueDate;
+  const choose = (repeat: LooseRepeat | null) => change({ repeat });
 
   const rhythmCell = (rhythm: Rhythm) => (
     <Choice
@@ -36,42 +29,35 @@ export function RepeatPage({ id }: { id: Id }) {
       label={t(`schedule.rhythm.${rhythm}`)}
       chosen={rhythm === rhythmOf(rule)}
       color={color}
-      onPress={() => choose(withRhythm(rule, rhythm))}
-    />
-  );
-
-  const weekdayCell = (weekday: number) => (
-    <Choice
-      key={weekday}
-      role="checkbox"
-      look="plate"
-      text={formatWeekday(weekday, 'narrow')}
-      label={formatWeekday(weekday, 'long')}
-      chosen={rule?.weekdays?.includes(weekday) ?? false}
-      color={color}
-      onPress={() => choose(withWeekdayToggled(rule, weekday))}
+      onPress={() => choose(withRhythm(rhythm === rhythmOf(rule) ? rule : outset.repeat, rhythm))}
     />
   );
 
   return (
-    <SheetPage title={t('schedule.repeat')} footer={<PageButtons />}>
+    <SheetPage title={t('schedule.repeat')} footer={<PageButtons color={color} />}>
       <View role="radiogroup" aria-label={t('schedule.repeat')}>
         <ChoiceRow>{RHYTHMS.slice(0, 3).map(rhythmCell)}</ChoiceRow>
         <ChoiceRow>{RHYTHMS.slice(3).map(rhythmCell)}</ChoiceRow>
       </View>
-      <SectionLabel title={t('schedule.weekdays')} />
-      <ChoiceRow role="group" aria-label={t('schedule.weekdays')}>
-        {weekFrom(firstWeekday()).map(weekdayCell)}
-      </ChoiceRow>
-      {rule && task.dueDate ? (
+      {rule && dueDate ? (
         <View style={styles.details}>
           <IntervalStepper
             rule={rule}
             color={color}
             onChange={(interval) => choose(withInterval(rule, interval))}
           />
-          <SectionLabel title={t('schedule.nextDates')} style={styles.nextDates} />
-          <NextDates rule={rule} due={task.dueDate} today={today} color={color} />
+          <View style={styles.days}>
+            {rule.freq === 'weekly' && <Weekdays rule={rule} color={color} onChange={choose} />}
+            {rule.freq === 'monthly' && (
+              <MonthDays rule={rule} day={ruleDay ?? dueDate} color={color} onChange={choose} />
+            )}
+          </View>
+          <View style={styles.outcome}>
+            <Txt testID="repeat-name" aria-live="polite" variant="subheading">
+              {describeRepeat(rule)}
+            </Txt>
+            <NextDates rule={rule} due={dueDate} today={today} color={color} />
+          </View>
         </View>
       ) : (
         <View style={[styles.details, styles.empty]}>
@@ -86,15 +72,24 @@ export function RepeatPage({ id }: { id: Id }) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  // One height with or without a rule, so that the choices above stay under the thumb.
+  // One height for every rhythm, so that the choices above stay under the thumb.
   details: {
-    minHeight: 150,
+    minHeight: 246,
     marginTop: space.md,
     paddingTop: space.md,
     borderTopWidth: 1,
     borderColor: colors.edge,
   },
-  nextDates: { paddingTop: space.md },
+  days: { paddingVertical: space.sm },
+  outcome: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 12,
+    padding: space.md,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.edge,
+  },
   empty: { alignItems: 'center', justifyContent: 'center', gap: space.xs },
   explanation: { maxWidth: 260, textAlign: 'center' },
 }));

@@ -1,27 +1,27 @@
-import { addDays, type Day } from '@/calendar';
-import { Chip, ChipRow, isOverdue, OptionRow, sheet } from '@/components';
-import { ReminderNotice } from '@/features/reminders';
-import { describeRepeat, formatDue, t } from '@/i18n';
+import { addDays, isOffItsRule, type Day } from '@/calendar';
+import { Chip, ChipRow, isOverdue, OptionRow, sheet, Txt } from '@/components';
+import { PassedHint, ReminderNotice } from '@/features/reminders';
+import { describeRepeat, formatDay, formatDue, t } from '@/i18n';
 import { makeStyles, space } from '@/theme';
 import type { Id } from '@/tree';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { nextWeek } from '../days';
 import { describeReminder } from '../reminderPhrases';
 import { useSchedule } from '../useSchedule';
 import { CatchUp } from './CatchUp';
 import { DuePage } from './DuePage';
-import { PassedHint } from './PassedHint';
+import { MoveQuestion } from './MoveQuestion';
 import { ReminderPage } from './ReminderPage';
 import { RepeatPage } from './RepeatPage';
 
 /** The task sheet's Due, Reminder and Repeat rows. */
-export const ScheduleFields = memo(function ScheduleFields({ id }: { id: Id }) {
+export function ScheduleFields({ id }: { id: Id }) {
   const styles = useStyles();
-  const schedule = useSchedule(id);
-  if (!schedule) return null;
-  const { task, rule, color, now, today, change } = schedule;
-  const { dueDate, dueTime, reminderAt } = task;
+  const editor = useSchedule(id);
+  if (!editor) return null;
+  const { task, schedule, visit, color, now, today, change } = editor;
+  const { dueDate, dueTime, reminderAt, repeat: rule } = schedule;
+  const movedFrom = !visit.moveIsOpen && isOffItsRule(schedule) ? rule?.movedFrom : undefined;
   const overdue = isOverdue(task, today);
 
   const dayChip = (label: string, day: Day) => (
@@ -51,18 +51,24 @@ export const ScheduleFields = memo(function ScheduleFields({ id }: { id: Id }) {
           {dayChip(t('common.tomorrow'), addDays(today, 1))}
           {dayChip(t('schedule.nextWeek'), nextWeek(today))}
         </ChipRow>
+        <MoveQuestion {...editor} />
+        {movedFrom !== undefined && (
+          <Txt variant="caption" tone="inkSoft" style={styles.note}>
+            {t('schedule.move.from', { day: formatDay(movedFrom, today) })}
+          </Txt>
+        )}
       </View>
 
       <OptionRow
         testID="field-reminder"
         icon="notifications-outline"
         title={t('schedule.reminder')}
-        value={describeReminder(task, today)}
+        value={describeReminder(editor)}
         tone={reminderAt ? 'ink' : 'inkSoft'}
         onPress={() => sheet.show(<ReminderPage id={id} />)}
       />
       <View style={styles.beneath}>
-        <PassedHint quiet task={task} now={now} style={styles.passed} />
+        <PassedHint quiet task={task} now={now} style={styles.note} />
         <ReminderNotice task={task} />
       </View>
 
@@ -75,16 +81,16 @@ export const ScheduleFields = memo(function ScheduleFields({ id }: { id: Id }) {
         onPress={() => sheet.show(<RepeatPage id={id} />)}
       />
       <View style={styles.beneath}>
-        <CatchUp {...schedule} />
+        <CatchUp {...editor} />
       </View>
     </View>
   );
-});
+}
 
 const useStyles = makeStyles((colors) => ({
   fields: { marginTop: space.md, borderTopWidth: 1, borderColor: colors.edge },
   // Lines up with the row's title, and ends the row with its rule.
   beneath: { paddingLeft: 32, borderBottomWidth: 1, borderColor: colors.edge },
   chips: { paddingBottom: space.sm },
-  passed: { paddingTop: 0, paddingBottom: space.sm },
+  note: { paddingTop: 0, paddingBottom: space.sm },
 }));
