@@ -94,11 +94,11 @@ export function shadeOf(stored: string, scheme: Scheme): string {
   return pair[scheme];
 }
 
-export const SETTLED_OPACITY = 0.55;
+export const SETTLED_OPACITY = { dark: 0.55, light: 0.8 };
 
 /** What a list's colour is drawn with where it is not text. */
 interface Tints {
-  /** Fills and strokes. They need only 3:1, so amber can be amber on a light page, and not brown. */
+  /** Fills and strokes. They need less contrast than text, so amber can be amber on a light page, and not brown. */
   readonly vivid: string;
   /** A done branch, which must not outshine what is still to do. */
   readonly settled: string;
@@ -107,7 +107,7 @@ interface Tints {
 }
 
 const VIVID_ON_LIGHT: Record<string, string> = {
-  [HUES.amber.light]: '#c47d00',
+  [HUES.amber.light]: '#cc8400',
   [HUES.orange.light]: '#dd5a0c',
 };
 
@@ -117,10 +117,14 @@ export function tintsOf(shade: string, scheme: Scheme): Tints {
   let found = tints[scheme].get(shade);
   if (!found) {
     const vivid = VIVID_ON_LIGHT[shade] ?? shade;
-    const settled = colord(SCHEME_COLORS[scheme].canvas).mix(vivid, SETTLED_OPACITY).toHex();
+    const settled = colord(SCHEME_COLORS[scheme].canvas).mix(vivid, SETTLED_OPACITY[scheme]).toHex();
     tints[scheme].set(shade, (found = { vivid, settled, glow: shadeOf(shade, 'dark') }));
   }
   return found;
 }
 
-export const withAlpha = (hex: string, alpha: number): string => colord(hex).alpha(alpha).toHex();
+/** A wash of a colour. */
+export const withAlpha = (hex: string, alpha: number): string =>
+  colord(VIVID_ON_LIGHT[hex] ?? hex)
+    .alpha(alpha)
+    .toHex();

@@ -4,7 +4,7 @@ import { Path, Svg } from 'react-native-svg';
 import { AnimatedView, createAnimations } from '../AnimatedView';
 import { Icon } from '../Icon';
 import { CHECK_SIZE } from './geometry';
-import { FILL_MS, SETTLING, waveTiming, type InkWave } from './inkWave';
+import { FILL_MS, settling, waveTiming, type InkWave } from './inkWave';
 
 const CENTRE = CHECK_SIZE / 2;
 const RING_WIDTH = 2.75;
@@ -62,7 +62,7 @@ export function CheckMark({ done, color, outline, doneChildren = 0, childCount =
           style={[
             styles.circle,
             styles.over,
-            done ? fill.arriving : fill.leaving,
+            done ? fill[scheme] : fill.leaving,
             { backgroundColor: done ? vivid : settled },
             waveTiming(flip, FILL_MS, done),
           ]}
@@ -77,12 +77,11 @@ export function CheckMark({ done, color, outline, doneChildren = 0, childCount =
 const OUTLINE = 2;
 const EMPTY = { opacity: 0, transform: 'scale(0.4)' };
 const FULL = { opacity: 1, transform: 'scale(1)' };
+const FILLING = { from: EMPTY, '60%': { opacity: 1, transform: 'scale(1.18)' }, to: FULL };
 
 const fill = createAnimations({
-  arriving: {
-    ...EMPTY,
-    animationName: [{ from: EMPTY, '60%': { opacity: 1, transform: 'scale(1.18)' }, to: FULL }, SETTLING],
-  },
+  light: { ...EMPTY, animationName: [FILLING, settling('light')] },
+  dark: { ...EMPTY, animationName: [FILLING, settling('dark')] },
   leaving: { ...FULL, animationName: { from: FULL, to: EMPTY } },
 });
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { AnimatedView, createAnimations } from '../AnimatedView';
 import { CHECK_SIZE, columnX, CORNER_RADIUS, ROW_HEIGHT } from './geometry';
-import { SETTLING, waveTiming, type InkWave } from './inkWave';
+import { settling, waveTiming, type InkWave } from './inkWave';
 import { LEAD_IN, STEM } from './rowLook';
 
 // Browsers round a border down, which would leave the open line faint.
@@ -101,7 +101,7 @@ export function TreeLine({ depth, lastColumn, strokes, inked, color, wave }: Pro
           key={String(arriving)}
           style={[
             styles.ink,
-            arriving ? styles.arriving : styles.leaving,
+            arriving ? styles[scheme] : styles.leaving,
             waveTiming(wave, wave.duration, arriving),
           ]}
         >
@@ -112,6 +112,8 @@ export function TreeLine({ depth, lastColumn, strokes, inked, color, wave }: Pro
   );
 }
 
+const RUNNING_DOWN = { from: { height: '0%' }, to: { height: '100%' } } as const;
+
 const styles = createAnimations({
   ink: {
     position: 'absolute',
@@ -121,6 +123,7 @@ const styles = createAnimations({
     overflow: 'hidden',
     animationTimingFunction: 'linear',
   },
-  arriving: { height: '0%', animationName: [{ from: { height: '0%' }, to: { height: '100%' } }, SETTLING] },
+  light: { height: '0%', animationName: [RUNNING_DOWN, settling('light')] },
+  dark: { height: '0%', animationName: [RUNNING_DOWN, settling('dark')] },
   leaving: { height: '100%', animationName: { from: { height: '100%' }, to: { height: '0%' } } },
 });

@@ -122,7 +122,7 @@ export const TreeRow = memo(function TreeRow({ look, setting, wave }: Props) {
           style={faded}
           {...(!heading && pressing(task, on, on?.toggleFold))}
         >
-          <Progress {...progress} />
+          <Progress done={task.done} {...progress} />
         </FoldButton>
       )}
     </View>

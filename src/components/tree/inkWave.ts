@@ -1,4 +1,4 @@
-import { SETTLED_OPACITY } from '@/theme';
+import { SETTLED_OPACITY, type Scheme } from '@/theme';
 import type { Id, Row } from '@/tree';
 import { useEffect, useState } from 'react';
 import type { CSSAnimationSettings } from 'react-native-reanimated';
@@ -12,7 +12,10 @@ const SETTLES_AT_MS = LONGEST_MS + FILL_MS;
 const SETTLE_MS = 320;
 
 /** Fresh ink is bright, and then quietens to the shade of a done branch. */
-export const SETTLING = { from: { opacity: 1 }, to: { opacity: SETTLED_OPACITY } };
+export const settling = (scheme: Scheme) => ({
+  from: { opacity: 1 },
+  to: { opacity: SETTLED_OPACITY[scheme] },
+});
 
 export interface InkTiming {
   readonly delay: number;
@@ -24,7 +27,7 @@ export interface InkWave extends InkTiming {
   readonly from: RowLook;
 }
 
-/** Ink that arrives has a second animation, `SETTLING`. */
+/** Ink that arrives has a second animation, `settling`. */
 export const waveTiming = (
   { delay }: InkTiming,
   duration: number,

@@ -43,13 +43,13 @@ export async function drive(page) {
     saved: async () => JSON.parse((await dataFilesIn(page))[FILE_NAMES.main] ?? 'null'),
 
     /** Starts on a device that holds these records, or these raw files, or nothing. */
-    async start({ records, files, now = NOW } = {}) {
+    async start({ records, files, now = NOW, origin = '' } = {}) {
       if (now) await page.clock.install({ time: now });
       if (records || files) {
-        await page.goto('/metadata.json');
+        await page.goto(`${origin}/metadata.json`);
         await dataFilesIn(page, files ?? { [FILE_NAMES.main]: documentText(buildTree(records)) });
       }
-      await page.goto('/');
+      await page.goto(`${origin}/`);
     },
 
     /** Starts inside a list called Home that holds this plan. */

@@ -19,7 +19,7 @@ export function SlotControls({ view, onNudge }: { view: OutlineView; onNudge: (n
       <GlyphButton
         testID="add-outdent"
         bare
-        icon="return-up-back"
+        icon="arrow-back"
         tone="ink"
         label={t('outline.slot.outdent')}
         onPress={() => onNudge('outdent')}
@@ -27,7 +27,7 @@ export function SlotControls({ view, onNudge }: { view: OutlineView; onNudge: (n
       <GlyphButton
         testID="add-indent"
         bare
-        icon="return-down-forward"
+        icon="arrow-forward"
         tone="ink"
         label={t('outline.slot.indent')}
         onPress={() => onNudge('indent')}
