@@ -2,6 +2,7 @@
 // They run on every task at launch, so they are plain comparisons and not a schema.
 import { FREQUENCIES, isDay, isTime, MAX_INTERVAL, WEEKS_OF_MONTH } from '@/calendar';
 import {
+  LIMITS,
   nameProblem,
   notesProblem,
   titleProblem,
@@ -56,6 +57,10 @@ const HEX_COLOR = /^#(?:[\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})$/i;
 const DAY_THEN_TIME =
   /^\d\d\d\d-\d\d-\d\dT(?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d{1,9})?)?(?:Z|[+-](?:[01]\d|2[0-3]):[0-5]\d)?$/;
 
+/** Most timestamps are as the app writes them, on a day that every month has. */
+const USUAL_MOMENT =
+  /^20\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d\d\dZ$/;
+
 /** Many tasks share few days, and asking the calendar is the dearest part of a check. */
 const realDays = new Set<unknown>();
 
@@ -68,12 +73,16 @@ function isRealDay(value: unknown): boolean {
 
 /** An ISO date and time. `Date` would take 31 February for a day in March. */
 export const isMoment = (value: unknown): value is string =>
-  typeof value === 'string' && DAY_THEN_TIME.test(value) && isRealDay(value.slice(0, 10));
+  typeof value === 'string' &&
+  (USUAL_MOMENT.test(value) || (DAY_THEN_TIME.test(value) && isRealDay(value.slice(0, 10))));
 
 export const isWithin = (value: unknown, low: number, high: number): value is number =>
   typeof value === 'number' && Number.isInteger(value) && value >= low && value <= high;
 
 const isId = (value: unknown): boolean => typeof value === 'string' && value !== '';
+
+/** Short, and it starts with a sign that shows. */
+const isUsualTitle = (title: string): boolean => title.length <= LIMITS.title && title > '!' && title < '~';
 
 const isAmong = (value: unknown, allowed: readonly unknown[]): boolean => allowed.includes(value);
 
@@ -96,7 +105,7 @@ function badTaskField(task: Unchecked): keyof Task | null {
   if (!isId(task.listId)) return 'listId';
   if (parentId !== null && !isId(parentId)) return 'parentId';
   if (!Number.isFinite(task.position)) return 'position';
-  if (typeof title !== 'string' || titleProblem(title)) return 'title';
+  if (typeof title !== 'string' || (!isUsualTitle(title) && titleProblem(title))) return 'title';
   if (notes !== '' && (typeof notes !== 'string' || notesProblem(notes))) return 'notes';
   if (typeof task.done !== 'boolean') return 'done';
   if (doneAt !== null && !isMoment(doneAt)) return 'doneAt';
