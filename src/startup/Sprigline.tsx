@@ -1,5 +1,6 @@
 import { AdsProvider } from '@/features/ads';
 import { FileExchangeContext } from '@/features/backup';
+import { HomeNotice } from '@/features/lists';
 import { RemindersProvider } from '@/features/reminders';
 import { SETTINGS } from '@/features/settings';
 import { Screens, Shell } from '@/navigation';
@@ -12,6 +13,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { CrashGuard } from './CrashGuard';
 import { Halted } from './Halted';
 import { Recovery } from './Recovery';
+import { RecoveryNotice } from './RecoveryNotice';
 import type { Services } from './services';
 import { useStartup } from './useStartup';
 
@@ -20,7 +22,12 @@ void preventAutoHideAsync();
 
 function Content() {
   const status = useTaskState((state) => state.status);
-  if (status === 'ready') return <Screens />;
+  if (status === 'ready')
+    return (
+      <HomeNotice value={<RecoveryNotice />}>
+        <Screens />
+      </HomeNotice>
+    );
   return status === 'loading' ? <Halted reason="elsewhere" /> : <Recovery reason={status} />;
 }
 

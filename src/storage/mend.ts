@@ -1,5 +1,5 @@
 import { findBrokenLinks, type EditContext, type Id, type ListDraft, type Records, type Task } from '@/tree';
-import { mendsOf, type Mend } from './notices';
+import { MENDS, mendsOf, type Mend } from './notices';
 import { repairRecords } from './repair';
 
 /** What stands in for a list or a title that a file has lost. */
@@ -27,37 +27,38 @@ function withOwnIds<T extends { readonly id: Id }>(records: readonly T[], newId:
   });
 }
 
-/** A task whose list is missing joins its parent's or, failing that, one made for all such tasks. */
-function mendLists({ lists, tasks, repeats }: Records, { now, newId, substitutes }: MendContext): Mended {
+/** A task whose list is missing joins its parent's or, failing that, the refuge. */
+function withListsFound({ lists, tasks }: Records, refuge: Id): Task[] {
   const listIds = new Set(lists.map((list) => list.id));
   const listOfTask = new Map<Id | null, Id>();
   for (const { id, listId } of tasks) if (listIds.has(listId)) listOfTask.set(id, listId);
-
-  const refuge = { id: newId(), ...substitutes.list, position: 0, createdAt: now.toISOString() };
-  const housed = tasks.map((task) =>
-    listIds.has(task.listId) ? task : { ...task, listId: listOfTask.get(task.parentId) ?? refuge.id },
+  return tasks.map((task) =>
+    listIds.has(task.listId) ? task : { ...task, listId: listOfTask.get(task.parentId) ?? refuge },
   );
-  const inRefuge = housed.filter((task) => task.listId === refuge.id);
-  return {
-    records: { lists: inRefuge.length > 0 ? lists.concat(refuge) : lists, tasks: housed, repeats },
-    mends: mendsOf('lostList', inRefuge),
-  };
 }
 
-function mendLinks(given: Records, context: MendContext): Mended {
-  const { records, mends } = mendLists({ ...given, tasks: withOwnIds(given.tasks, context.newId) }, context);
-  const tasks = records.tasks.slice();
-  const lostRepeat: Task[] = [];
-  const lostParent: Task[] = [];
-  for (const { fault, index } of findBrokenLinks(records)) {
-    const task = tasks[index]!;
-    tasks[index] = fault === 'missingRepeat' ? { ...task, repeatId: null } : { ...task, parentId: null };
-    (fault === 'missingRepeat' ? lostRepeat : lostParent).push(task);
+/** Keeps the tasks in their order, and tells `onLoss` of each that is the worse for it. */
+function mendLinks(
+  given: Records,
+  { now, newId, substitutes }: MendContext,
+  onLoss: (kind: Mend['kind'], index: number) => void,
+): Records {
+  const refuge = { id: newId(), ...substitutes.list, position: 0, createdAt: now.toISOString() };
+  const tasks = withOwnIds(withListsFound(given, refuge.id), newId);
+  let { lists } = given;
+  for (const { fault, index } of findBrokenLinks({ ...given, tasks })) {
+    if (fault === 'missingList') {
+      if (lists === given.lists) lists = lists.concat(refuge);
+      onLoss('lostList', index);
+    } else if (fault === 'missingRepeat') {
+      tasks[index] = { ...tasks[index]!, repeatId: null };
+      onLoss('lostRepeat', index);
+    } else {
+      tasks[index] = { ...tasks[index]!, parentId: null };
+      onLoss('lostParent', index);
+    }
   }
-  return {
-    records: { ...records, tasks },
-    mends: mends.concat(mendsOf('lostParent', lostParent), mendsOf('lostRepeat', lostRepeat)),
-  };
+  return { ...given, lists, tasks };
 }
 
 /** Makes a sound tree's records out of any with sound fields, and says what that took. It drops no task. */
@@ -67,10 +68,16 @@ export function mendRecords({ lists, tasks, repeats }: Records, context: MendCon
     tasks,
     repeats: withOwnIds(repeats, context.newId),
   };
-  const linked: Mended =
-    findBrokenLinks(given).length > 0 ? mendLinks(given, context) : { records: given, mends: [] };
-  const before = linked.records.tasks;
-  const records = repairRecords(linked.records, context);
-  const adjusted = records.tasks.filter((task, index) => task !== before[index]);
-  return { records, mends: linked.mends.concat(mendsOf('adjusted', adjusted)) };
+  const losses: { kind: Mend['kind']; index: number }[] = [];
+  const sound = findBrokenLinks(given).length === 0;
+  const linked = sound ? given : mendLinks(given, context, (kind, index) => losses.push({ kind, index }));
+  const records = repairRecords(linked, context);
+
+  const explained = new Set(losses.map(({ index }) => index));
+  records.tasks.forEach((task, index) => {
+    if (task !== tasks[index] && !explained.has(index)) losses.push({ kind: 'adjusted', index });
+  });
+  const tasksWith = (kind: Mend['kind']) =>
+    losses.filter((loss) => loss.kind === kind).map(({ index }) => records.tasks[index]!);
+  return { records, mends: MENDS.flatMap((kind) => mendsOf(kind, tasksWith(kind))) };
 }

@@ -6,12 +6,20 @@ import { mendRecords, type MendContext, type Mended } from './mend';
 import { mendsOf } from './notices';
 import { scanRecords } from './scan';
 
+export interface Salvaged extends Mended {
+  /** The text was cut or broken, and may have held more records. */
+  readonly partial: boolean;
+}
+
 const lacksLetters = (text: unknown): boolean => typeof text === 'string' && text.includes(LOST_CHARACTER);
 
-function sectionsIn(text: string): Record<Section, unknown[]> {
+function parseSections(text: string): Record<Section, Unchecked[]> | null {
   const { lists, tasks, repeats } = parseDocument(text);
-  const whole = Array.isArray(lists) && Array.isArray(tasks) && Array.isArray(repeats);
-  return whole ? { lists, tasks, repeats } : scanRecords(text);
+  const holdsObjects = (value: unknown): value is Unchecked[] =>
+    Array.isArray(value) && value.every(isObject);
+  return holdsObjects(lists) && holdsObjects(tasks) && holdsObjects(repeats)
+    ? { lists, tasks, repeats }
+    : null;
 }
 
 /** What a field becomes when its value is lost. A made-up link is then mended like any broken one. */
@@ -46,13 +54,14 @@ function withUsableFields(section: Section, found: Unchecked, context: MendConte
 }
 
 /** Whatever can still be read in the text of a data file. A bad field costs that field, and not its task. */
-export function salvage(text: string, context: MendContext): Mended {
-  const sections = sectionsIn(text);
+export function salvage(text: string, context: MendContext): Salvaged {
+  const parsed = parseSections(text);
+  const sections = parsed ?? scanRecords(text);
   const lostValue: { id: Id }[] = [];
   const lostLetters: { id: Id }[] = [];
 
   const usable = <S extends Section>(section: S) =>
-    sections[section].filter(isObject).flatMap((found) => {
+    sections[section].flatMap((found) => {
       const fields = withUsableFields(section, found, context);
       if (!fields) return [];
       const record = recordOf(section, (field) => fields[field]) as Unchecked & Records[S][number];
@@ -67,6 +76,7 @@ export function salvage(text: string, context: MendContext): Mended {
   );
   return {
     records,
+    partial: !parsed,
     mends: mendsOf('lostValue', lostValue).concat(mendsOf('lostLetters', lostLetters), mends),
   };
 }

@@ -41,6 +41,7 @@ test('a cut file beside an empty copy gives a lasting notice, and Settings bring
   const [download] = await Promise.all([page.waitForEvent('download'), app.id('set-aside-share').tap()]);
   expect(await text(await download.createReadStream())).toBe(cut);
   await app.id('set-aside-import').tap();
+  await expect(app.text('it may have held more')).toBeVisible();
   await app.id('import-merge').tap();
   await expect.poll(async () => (await app.saved()).tasks.length).toBe(2);
 
@@ -68,7 +69,10 @@ const failReads = (page, times) =>
     ([size, left]) => {
       const { text: read } = Blob.prototype;
       Blob.prototype.text = function () {
-        return this.size === size && left-- > 0 ? Promise.reject(new Error('Busy')) : read.call(this);
+        const isApp = location.pathname === '/';
+        return isApp && this.size === size && left-- > 0
+          ? Promise.reject(new Error('Busy'))
+          : read.call(this);
       };
     },
     [whole.length, times],

@@ -72,6 +72,11 @@ test('titles and notes that look like JSON stay text', () => {
   expect(snapshotOf(read(documentText(tree).slice(0, -1)).tree)).toEqual(snapshotOf(tree));
 });
 
+test('a file that is cut between two tasks does not pass for a whole one', () => {
+  const cut = read(WHOLE.slice(0, WHOLE.lastIndexOf(',{')));
+  expect([cut.partial, cut.mends, read(WHOLE).partial]).toEqual([true, [], false]);
+});
+
 test('a file with nothing left in it says so', () => {
   expect(readDataFile('\0'.repeat(100), CONTEXT)).toEqual({ fault: 'nothingLeft' });
 });

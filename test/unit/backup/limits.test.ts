@@ -79,45 +79,48 @@ describe('with notes of 15,000 bytes on every task', () => {
   });
 });
 
-test.each([36])('the store’s measure bounds the longest records, with ids of %i characters', (length) => {
-  const [list, parent, child, rule, otherRule] = Array.from('abcde', (letter) => letter.repeat(length));
-  const shared = { position: -0.0000012345678901234567, createdAt: '2026-03-03T10:00:00.000Z' };
-  const task = {
-    ...shared,
-    listId: list,
-    title: '"🌱\ufffd\ud83c',
-    notes: '\0\\\n',
-    done: false,
-    dueDate: '2026-02-28',
-    dueTime: '09:00',
-    anchorDay: 31,
-    reminderAt: '2026-02-28T09:00:00.123456789+05:30',
-    updatedAt: shared.createdAt,
-  };
-  const moved = { interval: 365, movedFrom: '2026-02-27' };
-  const file = {
-    format: 'todo-tree',
-    version: 1,
-    lists: [{ ...shared, id: list, name: 'x', color: '#11223344' }],
-    tasks: [
-      { ...task, id: parent, repeatId: rule },
-      { ...task, id: child, parentId: parent, repeatId: otherRule },
-    ],
-    repeats: [
-      { ...moved, id: rule, freq: 'weekly', weekdays: [0, 1, 2, 3, 4, 5, 6] },
-      { ...moved, id: otherRule, freq: 'monthly', weekdays: [5], weekOfMonth: -1 },
-    ],
-  };
-  // Each record is judged alone, so that room to spare in one cannot hide a lack of it in another.
-  const spare = [{ lists: [], tasks: [] }, { tasks: [] }, { tasks: file.tasks.slice(0, 1) }, {}].map(
-    (part) => {
-      const backup = read(encodeJson(JSON.stringify({ ...file, ...part })));
-      const recordPerLine = exported(backup).replace(/\n +(?=["\d\]}])|(?<=\n) +|(?<=":) /g, '');
-      return sizeOf(backup.tree) - Buffer.byteLength(recordPerLine);
-    },
-  );
-  expect([0, ...spare]).toEqual([0, ...spare].sort((a, b) => a - b));
-});
+test.each([36, 400])(
+  'the store’s measure bounds the longest records, with ids of %i characters',
+  (length) => {
+    const [list, parent, child, rule, otherRule] = Array.from('abcde', (letter) => letter.repeat(length));
+    const shared = { position: -0.0000012345678901234567, createdAt: '2026-03-03T10:00:00.000Z' };
+    const task = {
+      ...shared,
+      listId: list,
+      title: '"🌱\ufffd\ud83c',
+      notes: '\0\\\n',
+      done: false,
+      dueDate: '2026-02-28',
+      dueTime: '09:00',
+      anchorDay: 31,
+      reminderAt: '2026-02-28T09:00:00.123456789+05:30',
+      updatedAt: shared.createdAt,
+    };
+    const moved = { interval: 365, movedFrom: '2026-02-27' };
+    const file = {
+      format: 'todo-tree',
+      version: 1,
+      lists: [{ ...shared, id: list, name: 'x', color: '#11223344' }],
+      tasks: [
+        { ...task, id: parent, repeatId: rule },
+        { ...task, id: child, parentId: parent, repeatId: otherRule },
+      ],
+      repeats: [
+        { ...moved, id: rule, freq: 'weekly', weekdays: [0, 1, 2, 3, 4, 5, 6] },
+        { ...moved, id: otherRule, freq: 'monthly', weekdays: [5], weekOfMonth: -1 },
+      ],
+    };
+    // Each record is judged alone, so that room to spare in one cannot hide a lack of it in another.
+    const spare = [{ lists: [], tasks: [] }, { tasks: [] }, { tasks: file.tasks.slice(0, 1) }, {}].map(
+      (part) => {
+        const backup = read(encodeJson(JSON.stringify({ ...file, ...part })));
+        const recordPerLine = exported(backup).replace(/\n +(?=["\d\]}])|(?<=\n) +|(?<=":) /g, '');
+        return sizeOf(backup.tree) - Buffer.byteLength(recordPerLine);
+      },
+    );
+    expect([0, ...spare]).toEqual([0, ...spare].sort((a, b) => a - b));
+  },
+);
 
 test('a slow check reports rising progress, and lets timers run in between', async () => {
   const bytes = new TextEncoder().encode(exported(flatList(1000)));

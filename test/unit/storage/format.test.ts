@@ -36,6 +36,39 @@ test('a version 1 document opens for ever', async () => {
   expect((await store.restart()).task('rent').dueDate).toBe('2026-03-31');
 });
 
+test('so does one with the oddest values that an import has ever let in', async () => {
+  const [meter, rent, launch, report] = frozen.tasks;
+  const odd = {
+    ...frozen,
+    lists: frozen.lists.map((list, index) => ({
+      ...list,
+      name: '🌱'.repeat(60),
+      color: ['#FfF8', '#11223344'][index],
+    })),
+    repeats: [
+      { ...frozen.repeats[0], freq: 'yearly', interval: 365, anchorMonth: 2 },
+      { ...frozen.repeats[1], weekdays: [6, 0] },
+    ],
+    tasks: [
+      {
+        ...meter,
+        id: ' '.repeat(999),
+        position: -Number.MAX_VALUE,
+        title: '\0',
+        notes: '\ufffd\ud83c\u2028',
+      },
+      { ...rent, title: '🌱'.repeat(500), dueDate: '9999-12-31', reminderAt: '1000-01-01T00:00-23:59' },
+      { ...launch, createdAt: '1000-01-01T00:00:00.000Z', doneAt: '2024-02-29T23:59:59.999Z' },
+      { ...report, position: 5e-324, reminderAt: '2026-03-03T09:00:59.123456789+05:45' },
+    ],
+  };
+  const store = await startStore({
+    files: memoryFiles({ 'tasks.json': JSON.stringify(odd) }),
+    keyValues: memoryKeyValues(),
+  });
+  expect([{ ...odd, ...recordsOf(store.getState().tree) }, store.notices]).toEqual([odd, []]);
+});
+
 test.each(['', '\0\0\0', 'null', '[]', '7', '{}'])('%j is damaged', (text) => {
   expect(decodeDocument(text)).toBe('damaged');
 });

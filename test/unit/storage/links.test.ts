@@ -24,9 +24,9 @@ test.each([
   [{ B: { parentId: 'B' } }, ['lostParent'], { Home: 'A\nB\n  C' }],
   [{ A: { parentId: 'C' } }, ['lostParent'], { Home: 'A\n  B\n    C' }],
   [{ D: { listId: 'X' } }, ['lostList'], { Recovered: 'D', Work: '' }],
-  [{ B: { listId: 'X' } }, [], { Home: 'A\n  B\n    C' }],
+  [{ B: { listId: 'X' } }, ['adjusted'], { Home: 'A\n  B\n    C' }],
   [{ D: { repeatId: 'X' } }, ['lostRepeat'], { Work: 'D' }],
-  [{ D: { id: 'A' } }, [], { Work: 'D' }],
+  [{ D: { id: 'A' } }, ['adjusted'], { Work: 'D' }],
   [{ A: { done: true } }, ['adjusted'], { Home: 'A\n  B\n    C' }],
 ])('%j costs no task, and the notice says %j', async (fields, notices, plans) => {
   const store = await startFrom(recordsWith(fields));

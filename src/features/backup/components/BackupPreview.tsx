@@ -28,7 +28,7 @@ function ListTile({ node }: { node: ListNode }) {
 }
 
 /** Enough of a backup to tell whether it is the right one: its first lists, its size and its date. */
-export function BackupPreview({ backup: { tree, exportedAt, mends } }: { backup: Backup }) {
+export function BackupPreview({ backup: { tree, exportedAt, mends, partial } }: { backup: Backup }) {
   const styles = useStyles();
   const today = useToday();
   const lists = listsInOrder(tree);
@@ -55,6 +55,7 @@ export function BackupPreview({ backup: { tree, exportedAt, mends } }: { backup:
           {t('backup.exportedAt', { day: formatDay(exported.day, today), time: formatTime(exported.time) })}
         </Txt>
       )}
+      {partial && <Hint>{t('backup.partial')}</Hint>}
       {mends.map((mend) => (
         <Hint key={mend.kind} quiet>
           {describeMend(mend, tree)}

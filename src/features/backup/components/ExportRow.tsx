@@ -40,7 +40,7 @@ export function ExportRow() {
       jobs={['exporting']}
       onPress={() =>
         runJob('exporting', exportAll).catch((error) =>
-          toast.fail(t('backup.shareFailed', { cause: explainFailure(error) })),
+          toast.fail(t('backup.exportFailed', { cause: explainFailure(error) })),
         )
       }
     />

@@ -11,6 +11,8 @@ export interface Backup {
   readonly exportedAt: string | null;
   /** Only one of the app's own data files is mended. A backup is whole, or refused. */
   readonly mends: readonly Mend[];
+  /** It is cut or broken, and may have held more. */
+  readonly partial?: boolean;
 }
 
 export type BackupField = Field | Section | 'version' | 'exportedAt' | 'collapsed';
