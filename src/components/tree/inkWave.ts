@@ -1,4 +1,4 @@
-import { SETTLED_OPACITY, type Scheme } from '@/theme';
+import { SETTLED_OPACITY, type Scheme } from '@/theme/colors';
 import type { Id, Row } from '@/tree';
 import { useEffect, useState } from 'react';
 import type { CSSAnimationSettings } from 'react-native-reanimated';

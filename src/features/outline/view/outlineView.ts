@@ -127,10 +127,12 @@ export function createOutlineView(store: TaskStore, listId: Id, initialSettings:
 
   function showWhatChanged({ change: { kind, subjectId, tasks }, by }: Applied): void {
     const id = subjectId ?? (kind === 'delete' && tasks[0] ? recordIn(tasks[0]).id : null);
+    const path = id === null ? null : pathTo(id);
+    if (id === null || !path) return;
     // While typing, the slot is what stays in view, and the new task is just above it.
-    if (id === null || (typing && kind === 'add')) return;
-    if (kind === 'add' || kind === 'move' || kind === 'delete') reveal(id);
-    else if (by !== 'commit' && pathTo(id)) state.setState({ reveal: { id, quietly: true } });
+    if (typing && kind === 'add' && by === 'commit') store.setCollapsed(path, false);
+    else if (kind === 'add' || kind === 'move' || kind === 'delete') reveal(id);
+    else if (by !== 'commit') state.setState({ reveal: { id, quietly: true } });
   }
 
   function followStore(): void {
