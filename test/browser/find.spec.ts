@@ -1,4 +1,5 @@
-import { recordsFrom } from '../support/plans';
+import { generateRecords } from '../support/generateRecords';
+import { numbered, recordsFrom } from '../support/plans';
 import { expect, test } from './support/app';
 
 const byId = ({ tasks, repeats }) =>
@@ -31,6 +32,58 @@ test('a search result opens its list with the branch expanded, scrolled to the t
   await expect(app.id('search-input')).toHaveValue('needle');
 });
 
+test('keys with no gap between them shrink and grow the results without an error', async ({ app, page }) => {
+  await app.start({ records: generateRecords({ size: 2000, seed: 5 }) });
+  await app.id('open-search').tap();
+  await expect(app.text('Find any task')).toBeVisible();
+  for (const query of ['and', 'tiles again', 'passports']) {
+    await page.keyboard.press('ControlOrMeta+a');
+    await page.keyboard.type(`${query}zz`);
+    for (let presses = 0; presses < 2; presses++) await page.keyboard.press('Backspace');
+    await expect(app.id('search-input')).toHaveValue(query);
+    await expect(app.id('task-row').first()).toContainText(query.split(' ')[0]);
+  }
+});
+
+test('a new query starts at the top, and a ticked result moves to Done', async ({ app }) => {
+  await app.start({ records: recordsFrom({ Home: numbered(200) }) });
+  await app.id('open-search').tap();
+  await app.id('search-input').fill('task');
+  await app.finger.down(await app.pointOn('Task 9'));
+  await app.finger.moveBy(0, -550, 50);
+  await expect(app.row('Task 15')).toBeInViewport();
+  await app.finger.cancel();
+  await app.id('search-input').fill('task 9');
+  await expect(app.row('Task 9')).toBeInViewport({ ratio: 1 });
+  await app.id('search-input').fill('task 99');
+  await app.expectPlan('Task 99', 'Task 199');
+  await app.check('Task 99').tap();
+  await app.expectPlan('Task 199', '[x] Task 99');
+});
+
+test('a huge paste into Search is refused, and the query stays', async ({ app, page }) => {
+  await app.start({ records: recordsFrom({ Home: 'Tea' }) });
+  await app.id('open-search').tap();
+  await app.id('search-input').fill('tea');
+  await page.keyboard.insertText('word '.repeat(160_000));
+  await expect(page.getByRole('alert')).toContainText(/too (long|much)/);
+  await expect(app.id('search-input')).toHaveValue('tea');
+  await app.expectPlan('Tea');
+});
+
+test('Completed draws what was finished together as a branch, and names each list once', async ({ app }) => {
+  await app.startInList('Trip\n  Pack\n    Socks\n  [x] Book\n  Drive');
+  await app.check('Trip').tap();
+  await app.id('back').tap();
+  await app.id('open-completed').tap();
+  await app.expectPlan('[x] Trip', '  [x] Pack', '    [x] Socks', '  [x] Drive', '[x] Book');
+  await expect(app.progress('Trip')).toHaveText('3/3');
+  await expect(app.id('completed-caption')).toHaveText(['Today', /1 Mar · Trip/]);
+  await expect(app.text('Home')).toHaveCount(1);
+  await app.openTask('Book');
+  await expect(app.row('Book')).toHaveAttribute('aria-level', '2');
+});
+
 test('scenario: unticking a deep task in Completed reopens its ancestors in their old places', async ({
   app,
 }) => {
@@ -53,7 +106,8 @@ test('scenario: Clear all counts what goes, keeps repeating steps, and Undo rest
   );
   await app.start({ records });
   await app.id('open-completed').tap();
-  await app.expectPlan('[x] P', '[x] Q', '[x] Step');
+  await app.expectPlan('[x] P', '  [x] Q', '[x] Step');
+  await expect(app.id('comes-back')).toHaveCount(1);
   await app.id('clear-completed').tap();
   await expect(app.text('This deletes 2 completed tasks. 1 paused repeating task')).toBeVisible();
   await app.id('confirm').tap();

@@ -1,33 +1,50 @@
+import { textStyles, useTheme } from '@/theme';
 import type { TaskList, TaskNode } from '@/tree';
-import { useTheme } from '@/theme';
-import { StyleSheet } from 'react-native';
-import { Txt } from '../Txt';
+import { Platform, StyleSheet, Text } from 'react-native';
 
 const SEPARATOR = ' › ';
 
 /** The tasks above this one: all of them if there are two at most, else just its parent. */
 export function trailOf({ parent }: TaskNode): string {
   if (!parent) return '';
-  const grandparent = parent.parent && (parent.parent.parent ? '…' : parent.parent.task.title);
-  return [grandparent, parent.task.title].map((step) => (step ? SEPARATOR + step : '')).join('');
+  if (!parent.parent) return parent.task.title;
+  return (parent.parent.parent ? '…' : parent.parent.task.title) + SEPARATOR + parent.task.title;
 }
 
 // Keeps the steps in order, left to right, whichever way each title runs.
 const LEFT_TO_RIGHT = '\u200e';
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff]/;
 
-/** "Move house › … › Study", with the list's name in its colour. */
-export function Path({ list, trail }: { list: TaskList; trail: string }) {
-  const { shade } = useTheme();
-  const mixed = /[\u0590-\u08ff]/.test(list.name + trail);
+// A browser cuts only the end of a line, so there the line runs right to left around text that does not.
+const [LINE, STEPS] =
+  Platform.OS === 'web' ? [{ dir: 'rtl' }, { dir: 'ltr' }] : [{ ellipsizeMode: 'head' } as const, {}];
+
+interface Props {
+  /** Left out under a heading that names the list. */
+  list?: TaskList;
+  trail: string;
+}
+
+/** "Move house › … › Study", with the list's name in its colour. If too long, it loses its start. */
+export function Path({ list, trail }: Props) {
+  const { colors, shade } = useTheme();
+  const name = list?.name ?? '';
+  const rest = name && trail ? SEPARATOR + trail : trail;
+  const mark = RIGHT_TO_LEFT_LETTER.test(name + trail) ? LEFT_TO_RIGHT : '';
+  const soft = { color: colors.inkSoft };
   return (
-    <Txt testID="task-path" variant="caption" tone="inkSoft" numberOfLines={1} style={styles.path}>
-      {mixed && LEFT_TO_RIGHT}
-      <Txt variant="caption" color={shade(list.color)}>
-        {list.name}
-      </Txt>
-      {mixed ? trail.replaceAll(SEPARATOR, LEFT_TO_RIGHT + SEPARATOR) : trail}
-    </Txt>
+    <Text
+      testID="task-path"
+      numberOfLines={1}
+      style={[styles.path, list ? { color: shade(list.color) } : soft]}
+      {...LINE}
+    >
+      <Text {...STEPS}>
+        {mark + name}
+        {rest !== '' && <Text style={soft}>{rest.replaceAll(SEPARATOR, mark + SEPARATOR)}</Text>}
+      </Text>
+    </Text>
   );
 }
 
-const styles = StyleSheet.create({ path: { textAlign: 'left' } });
+const styles = StyleSheet.create({ path: { ...textStyles.caption, flexShrink: 1, textAlign: 'left' } });

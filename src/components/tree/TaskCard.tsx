@@ -1,8 +1,8 @@
 import type { Day } from '@/calendar';
-import { GUTTER, makeStyles, radius, space, useTheme } from '@/theme';
+import { GUTTER, makeStyles, radius, space, textStyles, TOUCH_TARGET, useTheme } from '@/theme';
 import type { TaskList } from '@/tree';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, View, type AccessibilityProps } from 'react-native';
 import { Highlights, type HighlightsProps } from '../Highlights';
 import { Icon } from '../Icon';
 import { Txt } from '../Txt';
@@ -18,56 +18,103 @@ export interface TaskCardSlots {
   title?: HighlightsProps;
   /** Part of the notes, between the title and the path. */
   snippet?: HighlightsProps | null;
+  /** At the far end of the title's line. */
   trailing?: ReactNode;
-  /** Shows the repeat icon although the task has no rule of its own. */
-  comesBack?: boolean;
+  /** Makes the path a link of its own. */
+  pathLink?: { hint: string; onPress: () => void };
+  /** What a screen reader offers in place of a gesture. */
+  actions?: Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'>;
 }
 
-interface Props extends TaskCardSlots, Pick<RowLook, 'task' | 'doneChildren' | 'childCount'> {
+/** Neighbouring rows join into one card, which the first and last of them round off. */
+export interface CardEnds {
+  first: boolean;
+  last: boolean;
+}
+
+interface Props extends TaskCardSlots, CardEnds, Pick<RowLook, 'task' | 'doneChildren' | 'childCount'> {
   list: TaskList;
   trail: string;
   today: Day;
-  /** Neighbouring rows join into one card. */
-  first: boolean;
-  last: boolean;
+  fontScale: number;
   onToggle: () => void;
   onOpen: () => void;
 }
 
+const PADDING = 11;
+const TEXT_LEFT = space.xs + TOUCH_TARGET;
+
 /** A task away from its tree, with the path to it. */
 export function TaskCard(props: Props) {
-  const { task, title, snippet, list, trail, today, first, last, doneChildren, childCount } = props;
+  const { task, title, snippet, pathLink, list, trail, today, first, last, doneChildren, childCount } = props;
   const styles = useStyles();
   const progress = { doneChildren, childCount, color: useTheme().shade(list.color) };
+  const place = `${list.name} ${trail}`.trim();
+  const pathHeight = textStyles.caption.lineHeight * props.fontScale + PADDING;
+
+  const path = <Path list={list} trail={trail} />;
+  const titleLine = (
+    <>
+      <TaskTitle done={task.done}>{title ? <Highlights {...title} /> : task.title}</TaskTitle>
+      {childCount > 0 && <Progress {...progress} />}
+      {task.repeatId !== null && <Icon name="repeat" size={14} />}
+      {task.reminderAt !== null && !task.done && <Icon name="notifications-outline" size={13} />}
+      {props.trailing}
+    </>
+  );
+
   return (
     <View testID="task-row" style={[styles.row, first && styles.first, last && styles.last]}>
-      {!first && <View style={styles.rule} />}
-      <Checkbox label={task.title} done={task.done} onPress={props.onToggle} {...progress} />
+      <Checkbox
+        label={task.title}
+        done={task.done}
+        onPress={props.onToggle}
+        // A ring in the list's colour would hide a parent's progress.
+        outline={doneChildren === 0 ? progress.color : undefined}
+        {...progress}
+      />
       <Pressable
         role="button"
-        aria-label={describeTask(props, today, [progressText(progress), snippet?.text, list.name + trail])}
+        aria-label={describeTask(props, today, [
+          progressText(progress),
+          snippet?.text,
+          pathLink ? '' : place,
+        ])}
         onPress={props.onOpen}
-        style={({ pressed }) => [styles.body, pressed && styles.pressed]}
+        style={({ pressed }) => [
+          styles.body,
+          pathLink && [styles.titleLine, { paddingBottom: pathHeight }],
+          pressed && styles.pressed,
+        ]}
+        {...props.actions}
       >
-        <View style={styles.titleLine}>
-          <TaskTitle done={task.done}>{title ? <Highlights {...title} /> : task.title}</TaskTitle>
-          <Progress {...progress} />
-          {(task.repeatId !== null || props.comesBack) && <Icon name="repeat" size={14} />}
-          {task.reminderAt !== null && !task.done && <Icon name="notifications-outline" size={13} />}
-        </View>
+        {pathLink ? titleLine : <View style={styles.titleLine}>{titleLine}</View>}
         {snippet && (
           <Txt testID="search-snippet" variant="caption" tone="inkSoft" numberOfLines={2}>
             <Highlights {...snippet} />
           </Txt>
         )}
-        <Path list={list} trail={trail} />
+        {!pathLink && path}
       </Pressable>
-      <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={props.onOpen} style={styles.trailing}>
-        {props.trailing}
-      </Pressable>
+      {/* A button cannot hold a link, so the link lies over the room that the button leaves for it. */}
+      {pathLink && (
+        <Pressable
+          role="link"
+          aria-label={`${place}, ${pathLink.hint}`}
+          onPress={pathLink.onPress}
+          style={({ pressed }) => [styles.link, pressed && styles.pressed]}
+        >
+          {path}
+        </Pressable>
+      )}
     </View>
   );
 }
+
+export const CARD_CORNERS = {
+  first: { borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+  last: { borderBottomLeftRadius: radius.lg, borderBottomRightRadius: radius.lg },
+};
 
 const useStyles = makeStyles((colors) => ({
   row: {
@@ -75,46 +122,24 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     marginHorizontal: GUTTER,
     paddingLeft: space.xs,
-    // Stands in for the end rows' borders: the list overlooks a difference in height of one point.
-    paddingVertical: 1,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
+    // Stands in for the last row's border: the list overlooks a difference in height of one point.
+    paddingBottom: 1,
+    borderWidth: 1,
+    borderBottomWidth: 0,
     borderColor: colors.edge,
     backgroundColor: colors.panel,
   },
-  first: {
-    paddingTop: 0,
-    borderTopWidth: 1,
-    borderTopLeftRadius: radius.lg,
-    borderTopRightRadius: radius.lg,
-  },
-  last: {
-    paddingBottom: 0,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radius.lg,
-    borderBottomRightRadius: radius.lg,
-  },
-  rule: {
+  first: CARD_CORNERS.first,
+  last: { ...CARD_CORNERS.last, paddingBottom: 0, borderBottomWidth: 1 },
+  body: { flex: 1, paddingTop: PADDING, paddingBottom: PADDING, paddingRight: space.md },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  link: {
     position: 'absolute',
-    top: 0,
-    left: space.md,
-    right: space.md,
-    height: 1,
-    backgroundColor: colors.edge,
-  },
-  body: {
-    flex: 1,
-    paddingVertical: 10,
-    paddingLeft: 2,
-    paddingRight: 10,
+    left: TEXT_LEFT,
+    bottom: 0,
+    minWidth: TOUCH_TARGET,
+    maxWidth: '81%',
+    paddingBottom: PADDING,
   },
   pressed: { opacity: 0.6 },
-
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  trailing: {
-    alignSelf: 'stretch',
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-    paddingRight: space.md,
-  },
 }));

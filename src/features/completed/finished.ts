@@ -1,22 +1,10 @@
-import {
-  compareText,
-  listsInOrder,
-  makeChange,
-  removeBranches,
-  walk,
-  type Edit,
-  type ListNode,
-  type Task,
-  type TaskList,
-  type TaskNode,
-  type Tree,
-} from '@/tree';
+import { makeChange, removeBranches, walk, type Edit, type ListNode, type TaskNode, type Tree } from '@/tree';
 
 /** A paused repeat is done without having been finished, and has no `doneAt`. */
-const isFinished = ({ task }: TaskNode): boolean => task.doneAt !== null;
+export const isFinished = ({ task }: TaskNode): boolean => task.doneAt !== null;
 
 /** The tops of a list's finished branches. `steps` are under a repeat that stays, and will come back. */
-function finishedBranches(list: ListNode): { oneOff: TaskNode[]; steps: TaskNode[] } {
+export function finishedBranches(list: ListNode): { oneOff: TaskNode[]; steps: TaskNode[] } {
   const oneOff: TaskNode[] = [];
   const steps: TaskNode[] = [];
   const repeating: TaskNode[] = [];
@@ -33,34 +21,6 @@ function finishedBranches(list: ListNode): { oneOff: TaskNode[]; steps: TaskNode
   return { oneOff, steps };
 }
 
-function contentsOf(tops: readonly TaskNode[]): { finished: TaskNode[]; paused: number } {
-  const finished: TaskNode[] = [];
-  let paused = 0;
-  walk(tops, (node) => {
-    if (isFinished(node)) finished.push(node);
-    else paused++;
-  });
-  return { finished, paused };
-}
-
-export interface FinishedTasks {
-  /** Newest first in each list. */
-  readonly groups: { list: TaskList; nodes: TaskNode[] }[];
-  readonly comingBack: ReadonlySet<Task>;
-}
-
-export function listFinished(tree: Tree): FinishedTasks {
-  const comingBack = new Set<Task>();
-  const groups = listsInOrder(tree).map((node) => {
-    const { oneOff, steps } = finishedBranches(node);
-    const returning = contentsOf(steps).finished;
-    for (const { task } of returning) comingBack.add(task);
-    const nodes = contentsOf(oneOff).finished.concat(returning);
-    return { list: node.list, nodes: nodes.sort((a, b) => compareText(b.task.doneAt!, a.task.doneAt!)) };
-  });
-  return { groups, comingBack };
-}
-
 function branchesToClear(tree: Tree, withSteps: boolean): TaskNode[] {
   return Array.from(tree.lists.values(), finishedBranches).flatMap(({ oneOff, steps }) =>
     withSteps ? oneOff.concat(steps) : oneOff,
@@ -69,8 +29,19 @@ function branchesToClear(tree: Tree, withSteps: boolean): TaskNode[] {
 
 /** What `clearFinished` would delete. */
 export function countFinished(tree: Tree, withSteps: boolean): { finished: number; paused: number } {
-  const { finished, paused } = contentsOf(branchesToClear(tree, withSteps));
-  return { finished: finished.length, paused };
+  const counts = { finished: 0, paused: 0 };
+  walk(branchesToClear(tree, withSteps), (node) => void counts[isFinished(node) ? 'finished' : 'paused']++);
+  return counts;
+}
+
+/** How many tasks Completed lists. While no repeat is paused, the lists' own counters have the answer. */
+export function totalFinished(tree: Tree): number {
+  let openRepeats = 0;
+  tree.scheduled.forEach(({ task }) => {
+    if (task.repeatId !== null) openRepeats++;
+  });
+  if (openRepeats !== tree.repeats.size) return countFinished(tree, true).finished;
+  return Array.from(tree.lists.values()).reduce((sum, { doneCount }) => sum + doneCount, 0);
 }
 
 export const clearFinished =

@@ -1,2 +1,2 @@
-export * from './components/CompletedCard';
-export * from './screens/CompletedScreen';
+export { CompletedCard } from './components/CompletedCard';
+export { CompletedScreen } from './screens/CompletedScreen';

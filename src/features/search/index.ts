@@ -1,1 +1,1 @@
-export * from './screens/SearchScreen';
+export { SearchScreen } from './screens/SearchScreen';

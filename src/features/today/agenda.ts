@@ -1,8 +1,7 @@
 import { addDays, type Day } from '@/calendar';
-import { compareText, listsInOrder, walk, type TaskNode, type Tree } from '@/tree';
+import { listsInOrder, walk, type Task, type Tree } from '@/tree';
 
-export const SECTIONS = ['overdue', 'today', 'week'] as const;
-export type Section = (typeof SECTIONS)[number];
+export type Section = 'overdue' | 'today' | 'week';
 
 const DAYS_AHEAD = 7;
 const AFTER_EVERY_TIME = '24:00';
@@ -15,6 +14,7 @@ function sectionsFrom(today: Day): (due: Day | null) => Section | null {
   };
 }
 
+/** Reads only the open tasks that have a date or a reminder. */
 export function countAgenda(tree: Tree, today: Day): Record<Section, number> {
   const sectionOf = sectionsFrom(today);
   const counts = { overdue: 0, today: 0, week: 0 };
@@ -25,21 +25,24 @@ export function countAgenda(tree: Tree, today: Day): Record<Section, number> {
   return counts;
 }
 
-const byDue = ({ task: a }: TaskNode, { task: b }: TaskNode): number =>
-  compareText(a.dueDate!, b.dueDate!) ||
-  compareText(a.dueTime ?? AFTER_EVERY_TIME, b.dueTime ?? AFTER_EVERY_TIME);
-
 /** The open tasks of each section, by date, then time, then their order in the lists. */
-export function listAgenda(tree: Tree, today: Day): Record<Section, TaskNode[]> {
+export function listAgenda(tree: Tree, today: Day): Record<Section, Task[]> {
   const sectionOf = sectionsFrom(today);
-  const agenda: Record<Section, TaskNode[]> = { overdue: [], today: [], week: [] };
+  const byMoment = new Map<string, Task[]>();
   for (const list of listsInOrder(tree)) {
-    walk(list.children, (node) => {
-      if (node.task.done) return false;
-      const section = sectionOf(node.task.dueDate);
-      if (section) agenda[section].push(node);
+    walk(list.children, ({ task }) => {
+      if (task.done) return false;
+      if (task.dueDate === null || !sectionOf(task.dueDate)) return;
+      const moment = task.dueDate + (task.dueTime ?? AFTER_EVERY_TIME);
+      const tasks = byMoment.get(moment);
+      if (tasks) tasks.push(task);
+      else byMoment.set(moment, [task]);
     });
   }
-  for (const section of SECTIONS) agenda[section].sort(byDue);
+
+  const agenda: Record<Section, Task[]> = { overdue: [], today: [], week: [] };
+  for (const moment of Array.from(byMoment.keys()).sort()) {
+    for (const task of byMoment.get(moment)!) agenda[sectionOf(task.dueDate)!].push(task);
+  }
   return agenda;
 }

@@ -1,2 +1,2 @@
-export * from './components/TodayCard';
-export * from './screens/TodayScreen';
+export { TodayCard } from './components/TodayCard';
+export { TodayScreen } from './screens/TodayScreen';

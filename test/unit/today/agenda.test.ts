@@ -1,7 +1,9 @@
-import { countAgenda, listAgenda, SECTIONS } from '@/features/today/agenda';
+import { countAgenda, listAgenda } from '@/features/today/agenda';
 import { catchUpTask, completeTask, reopenTask } from '@/tree';
 import { recordsFrom } from '../../support/plans';
 import { startStore, storageWith } from '../../support/testStore';
+
+const SECTIONS = ['overdue', 'today', 'week'];
 
 let store;
 const start = async (plans, fields) => (store = await startStore(storageWith(recordsFrom(plans, fields))));
@@ -15,7 +17,7 @@ function agenda(today = '2026-03-03') {
     Object.fromEntries(SECTIONS.map((key) => [key, listed[key].length])),
   );
   const filled = SECTIONS.filter((key) => listed[key].length > 0);
-  return Object.fromEntries(filled.map((key) => [key, listed[key].map(({ task }) => task.title)]));
+  return Object.fromEntries(filled.map((key) => [key, listed[key].map(({ title }) => title)]));
 }
 
 test.each([

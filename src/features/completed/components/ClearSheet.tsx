@@ -2,7 +2,7 @@ import { CheckMark, Confirmation, Touchable, Txt, useSteadyWhileClosing } from '
 import { t } from '@/i18n';
 import { useTaskStore, useTree } from '@/state';
 import { makeStyles, radius, space, useTheme } from '@/theme';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { clearFinished, countFinished } from '../finished';
 
 export function ClearSheet() {
@@ -11,9 +11,10 @@ export function ClearSheet() {
   const { colors } = useTheme();
   const [withSteps, setWithSteps] = useState(false);
   const tree = useTree();
-  const { oneOff, all } = useSteadyWhileClosing(
-    useMemo(() => ({ oneOff: countFinished(tree, false), all: countFinished(tree, true) }), [tree]),
-  );
+  const { oneOff, all } = useSteadyWhileClosing({
+    oneOff: countFinished(tree, false),
+    all: countFinished(tree, true),
+  });
   const { finished, paused } = withSteps ? all : oneOff;
   const steps = all.finished - oneOff.finished;
   const sentences = [

@@ -3,14 +3,13 @@ import { t } from '@/i18n';
 import { useTree } from '@/state';
 import { useTheme } from '@/theme';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
-import { countFinished } from '../finished';
+import { totalFinished } from '../finished';
 
 export function CompletedCard() {
   const navigation = useNavigation();
   const { hue } = useTheme();
   const tree = useTree();
-  const total = useMemo(() => countFinished(tree, true).finished, [tree]);
+  const total = totalFinished(tree);
   return (
     <ShortcutCard
       testID="open-completed"

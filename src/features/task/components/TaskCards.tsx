@@ -1,26 +1,42 @@
-import { SectionLabel, TaskCard, VirtualList, type TaskCardSlots, type Tinted } from '@/components';
 import type { Day } from '@/calendar';
+import {
+  SectionLabel,
+  TaskCard,
+  VirtualList,
+  type CardEnds,
+  type TaskCardSlots,
+  type Tinted,
+} from '@/components';
 import { useTaskStore, useToday } from '@/state';
 import { GUTTER } from '@/theme';
-import type { Id, Task, TaskNode } from '@/tree';
-import { useNavigation } from '@react-navigation/native';
+import type { Id, Task } from '@/tree';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { memo, useCallback, type Ref } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { memo, type ComponentType, type ReactElement, type Ref } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { toggleTask } from '../actions';
+import { useRevealTask } from '../useRevealTask';
 import { useTaskSummary } from '../useTaskSummary';
 
-export interface CardHeading extends Tinted {
-  key: string;
+type CardTask = { readonly task: Task };
+export type CardItem = CardTask | { key: string; heading: ReactElement };
+
+interface HeadingProps extends Tinted {
   title: string;
   count: number;
 }
 
-export type CardItem = CardHeading | TaskNode;
+export const CountedHeading = ({ count, ...label }: HeadingProps) => (
+  <SectionLabel note={count.toLocaleString()} style={styles.heading} {...label} />
+);
 
-/** A heading with its count, followed by its tasks; nothing if there are none. */
-export const cardSection = (heading: Omit<CardHeading, 'count'>, nodes: readonly TaskNode[]): CardItem[] =>
-  nodes.length > 0 ? [{ ...heading, count: nodes.length }, ...nodes] : [];
+/** A heading with its count, followed by its items; nothing if there are none. */
+export function cardSection(
+  { key, title, count }: { key: string; title: string; count?: number },
+  items: readonly CardItem[],
+): CardItem[] {
+  const top: CardItem[] = [{ key, heading: <CountedHeading title={title} count={count ?? items.length} /> }];
+  return items.length > 0 ? top.concat(items) : [];
+}
 
 interface RowOptions {
   slotsFor: (task: Task) => TaskCardSlots;
@@ -28,11 +44,10 @@ interface RowOptions {
   onOpen?: (task: Task) => void;
 }
 
-interface RowProps extends Required<RowOptions> {
+interface RowProps extends Required<RowOptions>, CardEnds {
   id: Id;
   today: Day;
-  first: boolean;
-  last: boolean;
+  fontScale: number;
 }
 
 const LiveCard = memo(function LiveCard({ id, slotsFor, onOpen, ...props }: RowProps) {
@@ -50,46 +65,40 @@ const LiveCard = memo(function LiveCard({ id, slotsFor, onOpen, ...props }: RowP
   );
 });
 
-const isTask = (item: CardItem | undefined): item is TaskNode => item !== undefined && 'task' in item;
+const isTask = (item: CardItem | undefined): item is CardTask => item !== undefined && 'task' in item;
 const kindOf = (item: CardItem) => (isTask(item) ? 'task' : 'heading');
 const keyOf = (item: CardItem) => `${kindOf(item)}/${isTask(item) ? item.task.id : item.key}`;
 
-interface Props extends RowOptions, Pick<FlashListProps<CardItem>, 'ListHeaderComponent' | 'onScroll'> {
+export interface CardFrameProps extends CardEnds {
+  id: Id;
+  children: ReactElement;
+}
+
+type ListProps = Pick<
+  FlashListProps<CardItem>,
+  'ListHeaderComponent' | 'ListFooterComponent' | 'onScroll' | 'drawDistance'
+>;
+
+interface Props extends RowOptions, ListProps {
   ref?: Ref<FlashListRef<CardItem>>;
   items: readonly CardItem[];
+  /** Goes around each task's row. */
+  Frame?: ComponentType<CardFrameProps>;
 }
 
 /** Tasks from any lists, as one card under each heading. */
-export function TaskCards({ items, slotsFor, onOpen, ...list }: Props) {
+export function TaskCards({ items, slotsFor, onOpen, Frame, ...list }: Props) {
   const today = useToday();
-  const navigation = useNavigation();
-  const reveal = useCallback(
-    ({ id, listId }: Task) => {
-      Keyboard.dismiss();
-      navigation.navigate('List', { listId, reveal: { id } });
-    },
-    [navigation],
-  );
+  const { fontScale } = useWindowDimensions();
+  const reveal = useRevealTask();
+  const shared = { today, fontScale, slotsFor, onOpen: onOpen ?? reveal };
 
-  const renderItem = ({ item, index }: { item: CardItem; index: number }) =>
-    isTask(item) ? (
-      <LiveCard
-        id={item.task.id}
-        today={today}
-        first={!isTask(items[index - 1])}
-        last={!isTask(items[index + 1])}
-        slotsFor={slotsFor}
-        onOpen={onOpen ?? reveal}
-      />
-    ) : (
-      <SectionLabel
-        title={item.title}
-        note={item.count.toLocaleString()}
-        tone={item.tone}
-        color={item.color}
-        style={styles.heading}
-      />
-    );
+  const renderItem = ({ item, index }: { item: CardItem; index: number }) => {
+    if (!isTask(item)) return item.heading;
+    const row = { id: item.task.id, first: !isTask(items[index - 1]), last: !isTask(items[index + 1]) };
+    const card = <LiveCard {...row} {...shared} />;
+    return Frame ? <Frame {...row}>{card}</Frame> : card;
+  };
 
   return (
     <VirtualList

@@ -8,20 +8,24 @@ import {
   Txt,
   useScrolledPastTitle,
 } from '@/components';
-import type { ComponentProps, ReactNode } from 'react';
-import { TaskCards } from './TaskCards';
+import type { FlashListProps } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
 
-interface Props extends Pick<ComponentProps<typeof TaskCards>, 'items' | 'slotsFor' | 'onOpen'> {
+/** What a list needs in order to scroll its screen's title away. */
+export type TitledList = Pick<FlashListProps<unknown>, 'ListHeaderComponent' | 'onScroll'>;
+
+interface Props {
   title: string;
   subtitle: string;
   color: string;
+  hasItems: boolean;
   empty: { title: string; message: string };
   action?: ReactNode;
+  children: (list: TitledList) => ReactNode;
 }
 
 /** A titled view across all lists, which a row leaves when it is ticked or unticked. */
-export function TaskCardsScreen({ title, subtitle, color, empty, action, ...cards }: Props) {
-  const hasItems = cards.items.length > 0;
+export function TaskCardsScreen({ title, subtitle, color, hasItems, empty, action, children }: Props) {
   const [scrolled, onScroll] = useScrolledPastTitle(hasItems);
   const header = (
     <LargeTitle title={title}>
@@ -36,7 +40,7 @@ export function TaskCardsScreen({ title, subtitle, color, empty, action, ...card
         {hasItems && action}
       </NavBar>
       {hasItems ? (
-        <TaskCards ListHeaderComponent={header} onScroll={onScroll} {...cards} />
+        children({ ListHeaderComponent: header, onScroll })
       ) : (
         <>
           {header}

@@ -3,7 +3,6 @@ import { t } from '@/i18n';
 import { useToday, useTree } from '@/state';
 import { useTheme } from '@/theme';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { countAgenda, type Section } from '../agenda';
 
 function summarise({ overdue, today, week }: Record<Section, number>): string | null {
@@ -17,7 +16,7 @@ export function TodayCard() {
   const { hue } = useTheme();
   const tree = useTree();
   const today = useToday();
-  const counts = useMemo(() => countAgenda(tree, today), [tree, today]);
+  const counts = countAgenda(tree, today);
   return (
     <ShortcutCard
       testID="open-today"

@@ -1,57 +1,69 @@
-import { isOverdue, sheet, Txt } from '@/components';
-import { cardSection, TaskCardsScreen, TaskSheet } from '@/features/task';
+import { sheet, Txt, type TaskCardSlots } from '@/components';
+import { TaskCards, TaskCardsScreen, TaskSheet, useRevealTask } from '@/features/task';
 import { formatDay, t } from '@/i18n';
-import { useToday, useTree } from '@/state';
-import { useTheme } from '@/theme';
-import type { Task } from '@/tree';
-import { useCallback, useMemo } from 'react';
+import { useTaskStore, useToday, useTree } from '@/state';
+import { GUTTER, useTheme } from '@/theme';
+import type { Id, Task } from '@/tree';
 import { StyleSheet } from 'react-native';
-import { listAgenda, SECTIONS } from '../agenda';
-import { describeWhen } from '../describeWhen';
+import { commitReplan } from '../commitReplan';
+import { agendaItems } from '../components/agendaItems';
+import { When } from '../components/When';
+import { putOff } from '../replan';
+import { SwipeableCard } from '../swipe/SwipeableCard';
+import { SwipeArea } from '../swipe/SwipeArea';
 
 const openSheet = ({ id }: Task) => sheet.show(<TaskSheet id={id} />);
 
+const SwipeHint = () => (
+  <Txt variant="caption" tone="inkQuiet" style={styles.hint}>
+    {t('today.swipeHint')}
+  </Txt>
+);
+
 export function TodayScreen() {
   const { hue } = useTheme();
+  const store = useTaskStore();
   const tree = useTree();
   const today = useToday();
+  const reveal = useRevealTask();
+  const items = agendaItems(tree, today);
+  const hint = t('today.showInList');
+  const byADay = t('today.putOffByADay');
+  const untilTomorrow = t('today.putOffUntilTomorrow');
 
-  const items = useMemo(() => {
-    const agenda = listAgenda(tree, today);
-    return SECTIONS.flatMap((key) =>
-      cardSection(
-        { key, title: t(`today.sections.${key}`), tone: key === 'overdue' ? 'danger' : undefined },
-        agenda[key],
-      ),
-    );
-  }, [tree, today]);
+  const putOffTask = (id: Id) => commitReplan(store, putOff(id, today), today);
 
-  const slotsFor = useCallback(
-    (task: Task) => {
-      const when = describeWhen(task, today);
-      const tone = isOverdue(task, today) ? 'danger' : 'inkSoft';
-      return {
-        trailing: when !== '' && (
-          <Txt testID="task-when" variant="counter" tone={tone} style={styles.when}>
-            {when}
-          </Txt>
-        ),
-      };
+  const slotsFor = (task: Task): TaskCardSlots => ({
+    trailing: <When task={task} today={today} />,
+    pathLink: { hint, onPress: () => reveal(task) },
+    actions: {
+      accessibilityActions: [{ name: 'putOff', label: task.dueDate! > today ? byADay : untilTomorrow }],
+      onAccessibilityAction: () => putOffTask(task.id),
     },
-    [today],
-  );
+  });
 
   return (
     <TaskCardsScreen
       title={t('today.title')}
       subtitle={formatDay(today, today, 'long')}
       color={hue('amber')}
+      hasItems={items.length > 0}
       empty={{ title: t('today.nothing'), message: t('today.nothingMessage') }}
-      items={items}
-      slotsFor={slotsFor}
-      onOpen={openSheet}
-    />
+    >
+      {(list) => (
+        <SwipeArea onSwipe={putOffTask}>
+          <TaskCards
+            items={items}
+            slotsFor={slotsFor}
+            onOpen={openSheet}
+            Frame={SwipeableCard}
+            ListFooterComponent={SwipeHint}
+            {...list}
+          />
+        </SwipeArea>
+      )}
+    </TaskCardsScreen>
   );
 }
 
-const styles = StyleSheet.create({ when: { textAlign: 'right' } });
+const styles = StyleSheet.create({ hint: { padding: GUTTER, paddingBottom: 0, textAlign: 'center' } });

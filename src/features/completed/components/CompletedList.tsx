@@ -1,0 +1,110 @@
+import type { Day } from '@/calendar';
+import {
+  Icon,
+  Path,
+  ROW_HEIGHT,
+  rowLook,
+  trailOf,
+  TreeRow,
+  Txt,
+  useTreeMetrics,
+  VirtualList,
+  type TreeSetting,
+} from '@/components';
+import { CountedHeading, toggleTask, useRevealTask, type TitledList } from '@/features/task';
+import { formatDue, t } from '@/i18n';
+import { useList, useTaskState, useTaskStore, useToday } from '@/state';
+import { GUTTER, space, useTheme } from '@/theme';
+import type { Row, Task } from '@/tree';
+import { memo } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import type { Completed, CompletedItem } from '../listCompleted';
+
+const Caption = ({ day, today, trail }: { day: Day; today: Day; trail: string }) => (
+  <View testID="completed-caption" accessible style={styles.caption}>
+    <Txt variant="captionStrong" tone="inkSoft">
+      {formatDue(day, null, today) + (trail && ' · ')}
+    </Txt>
+    {trail !== '' && <Path trail={trail} />}
+  </View>
+);
+
+interface RowProps {
+  row: Row;
+  next: Row | undefined;
+  comesBack: boolean;
+  setting: Omit<TreeSetting, 'color'>;
+}
+
+const FinishedRow = memo(function FinishedRow({ row, next, comesBack, setting }: RowProps) {
+  const { shade } = useTheme();
+  const look = useTaskState(() => rowLook(row, next, setting.lastColumn));
+  const list = useList(look.task.listId);
+  if (!list) return null;
+  return (
+    <View style={comesBack && styles.besideIcon}>
+      {/* A row may only state its level inside a list. Phones are told the level in words. */}
+      <View role={Platform.OS === 'web' ? 'list' : undefined}>
+        <TreeRow look={look} setting={{ ...setting, color: shade(list.color) }} />
+      </View>
+      {comesBack && (
+        <View
+          testID="comes-back"
+          accessible
+          role="img"
+          aria-label={t('completed.comesBack')}
+          style={styles.icon}
+        >
+          <Icon name="repeat" size={ICON_SIZE} />
+        </View>
+      )}
+    </View>
+  );
+});
+
+const kindOf = (item: CompletedItem) => ('node' in item ? 'task' : 'list' in item ? 'list' : 'caption');
+const idOf = (item: CompletedItem) =>
+  'list' in item ? item.list.id : ('node' in item ? item.node : item.first).task.id;
+const keyOf = (item: CompletedItem) => `${kindOf(item)}/${idOf(item)}`;
+
+/** Each list's finished branches, drawn with the line. */
+export function CompletedList({ items, comingBack, ...list }: TitledList & Omit<Completed, 'total'>) {
+  const { shade } = useTheme();
+  const store = useTaskStore();
+  const today = useToday();
+  const metrics = useTreeMetrics();
+  const open = useRevealTask();
+  const toggle = ({ id }: Task) => toggleTask(store, id, { offerUndo: true });
+  const setting = {
+    ...metrics,
+    today,
+    on: { toggle, open },
+  };
+
+  const renderItem = ({ item, index }: { item: CompletedItem; index: number }) => {
+    if ('list' in item)
+      return <CountedHeading title={item.list.name} count={item.count} color={shade(item.list.color)} />;
+    if ('first' in item) return <Caption day={item.day} today={today} trail={trailOf(item.first)} />;
+    const next = items[index + 1];
+    return (
+      <FinishedRow
+        row={item}
+        next={next && 'node' in next ? next : undefined}
+        comesBack={comingBack.has(item.node)}
+        setting={setting}
+      />
+    );
+  };
+
+  return (
+    <VirtualList data={items} keyExtractor={keyOf} getItemType={kindOf} renderItem={renderItem} {...list} />
+  );
+}
+
+const ICON_SIZE = 15;
+
+const styles = StyleSheet.create({
+  caption: { flexDirection: 'row', paddingHorizontal: GUTTER, paddingTop: space.sm },
+  besideIcon: { paddingRight: GUTTER + space.xs },
+  icon: { position: 'absolute', right: GUTTER, height: ROW_HEIGHT, justifyContent: 'center' },
+});
