@@ -1,4 +1,5 @@
 import { motion, useTheme } from '@/theme';
+import { useEffect, useState } from 'react';
 import type { ViewProps } from 'react-native';
 import { AnimatedView, createAnimations } from './AnimatedView';
 
@@ -12,12 +13,14 @@ interface Props extends ViewProps {
 
 /** Fades and rises into place once, when it mounts. */
 export function Rise({ order = 0, duration = motion.enter, style, ...props }: Props) {
-  const { reducedMotion } = useTheme();
+  const [risen, setRisen] = useState(useTheme().reducedMotion);
+  // A browser restarts an animation when a covered screen comes back. Covering runs this clean-up.
+  useEffect(() => () => setRisen(true), []);
   const timing = {
     animationDuration: `${duration}ms`,
     animationDelay: `${Math.min(order, LONGEST_QUEUE) * motion.stagger}ms`,
   } as const;
-  return <AnimatedView style={[style, !reducedMotion && [animations.rising, timing]]} {...props} />;
+  return <AnimatedView style={[style, !risen && [animations.rising, timing]]} {...props} />;
 }
 
 const animations = createAnimations({

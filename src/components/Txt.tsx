@@ -13,7 +13,11 @@ interface Props extends TextProps, Tinted {
 
 export function Txt({ variant = 'body', tone = 'ink', color, style, ...props }: Props) {
   const { colors } = useTheme();
-  return <Text style={[styles[variant], { color: color ?? colors[tone] }, style]} {...props} />;
+  return <Text style={[styles.text, styles[variant], { color: color ?? colors[tone] }, style]} {...props} />;
 }
 
-const styles = StyleSheet.create(textStyles);
+const styles = StyleSheet.create({
+  ...textStyles,
+  // In a browser, one long word would otherwise push the rest of its row off the screen.
+  text: { minWidth: 0 },
+});

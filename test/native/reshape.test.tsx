@@ -1,7 +1,7 @@
 import { act, fireEvent } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { edgePull } from '../../src/features/outline/reshape/EdgeScroller';
+import { edgePull } from '../../src/components/drag/EdgeScroller';
 import { rowButton, startInList, wait } from './phone';
 
 const middleOfRow = (index) => 24 + 48 * index;

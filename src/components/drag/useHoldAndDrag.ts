@@ -7,7 +7,7 @@ const FLING_ECHO_MS = 120;
 /** A finger that never strays further than this has not moved. */
 const TREMOR = 10;
 /** JavaScript hears of a drag only each time it has gone this far. */
-const STEP = 12;
+const STEP = 4;
 
 /** The finger, on the UI thread. Heights are from the top of the list's frame. */
 export interface Finger {
@@ -25,13 +25,20 @@ export interface DragListener {
   lift(x: number, y: number): void;
   move(dx: number, dy: number): void;
   end(ending: DragEnding): void;
+  /** After every touch, whether or not it lifted anything. */
+  afterTouch?: () => void;
 }
 
 interface Options {
   testId: string;
   scrollY: SharedValue<number>;
   /** A hold on the list's header is left to the buttons there. */
-  headerHeight: SharedValue<number>;
+  headerHeight?: SharedValue<number>;
+}
+
+function inSteps(distance: number): number {
+  'worklet';
+  return Math.round(distance / STEP) * STEP;
 }
 
 function isFlinging(scrolledAt: number): boolean {
@@ -41,7 +48,7 @@ function isFlinging(scrolledAt: number): boolean {
 
 /** One gesture for a whole list: a hold lifts what is under the finger. */
 export function useHoldAndDrag(
-  { lift, move, end }: DragListener,
+  { lift, move, end, afterTouch }: DragListener,
   { testId, scrollY, headerHeight }: Options,
 ) {
   const startX = useSharedValue(0);
@@ -62,13 +69,12 @@ export function useHoldAndDrag(
 
   useAnimatedReaction(
     () => {
-      if (!dragging.get()) return null;
+      if (!dragging.get() || !moved.get()) return null;
       const down = dy.get() + scrollY.get() - scrollAtLift.get();
-      return { x: Math.round(dx.get() / STEP), y: Math.round(down / STEP) };
+      return { x: inSteps(dx.get()), y: inSteps(down) };
     },
     (steps, previous) => {
-      if (steps && (steps.x !== previous?.x || steps.y !== previous.y))
-        scheduleOnRN(move, steps.x * STEP, steps.y * STEP);
+      if (steps && (steps.x !== previous?.x || steps.y !== previous.y)) scheduleOnRN(move, steps.x, steps.y);
     },
   );
 
@@ -78,7 +84,7 @@ export function useHoldAndDrag(
     .activateAfterLongPress(HOLD_MS)
     .onTouchesDown(({ changedTouches }, manager) => {
       'worklet';
-      const onHeader = changedTouches[0]!.y + scrollY.get() < headerHeight.get();
+      const onHeader = changedTouches[0]!.y + scrollY.get() < (headerHeight ? headerHeight.get() : 0);
       const stoppedFling = isFlinging(scrolledAt.get());
       if (!dragging.get() && (onHeader || stoppedFling)) manager.fail();
     })
@@ -101,10 +107,14 @@ export function useHoldAndDrag(
     })
     .onEnd((_event, released) => {
       'worklet';
-      scheduleOnRN(move, dx.get(), dy.get() + scrollY.get() - scrollAtLift.get());
+      scheduleOnRN(move, inSteps(dx.get()), inSteps(dy.get() + scrollY.get() - scrollAtLift.get()));
       dragging.set(false);
       if (!released) scheduleOnRN(end, 'cancelled');
       else scheduleOnRN(end, moved.get() ? 'dropped' : 'tapped');
+    })
+    .onFinalize(() => {
+      'worklet';
+      if (afterTouch) scheduleOnRN(afterTouch);
     });
 
   const finger: Finger = { startY, dx, dy, scrollAtLift };

@@ -1,18 +1,21 @@
-import { ROW_HEIGHT, VirtualList } from '@/components';
+import {
+  ROW_HEIGHT,
+  useHoldAndDrag,
+  useRowSwipe,
+  useTouchLock,
+  useViewport,
+  VirtualList,
+} from '@/components';
 import { useTaskStore } from '@/state';
 import { useTheme } from '@/theme';
 import type { Id, Row } from '@/tree';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import type Animated from 'react-native-reanimated';
-import { useAnimatedRef, useScrollOffset, useSharedValue } from 'react-native-reanimated';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { MoveOverlay } from '../reshape/MoveOverlay';
 import { boxNear } from '../reshape/rowBoxes';
 import { createRowMover } from '../reshape/rowMover';
-import { useReshapeGesture } from '../reshape/useReshapeGesture';
-import { useTouchLock } from '../reshape/useTouchLock';
 import { useKeepInView } from '../useKeepInView';
 import { useTreeSetting } from '../useTreeSetting';
 import { SLOT_NODE } from '../view/layOutRows';
@@ -49,17 +52,14 @@ export function OutlineList({ view, color, header, onFocus, onScroll }: Props) {
   const [loaded, setLoaded] = useState(false);
   const setting = useTreeSetting(view, mover, color, onFocus);
 
-  const scroller = useAnimatedRef<Animated.ScrollView>();
-  useLayoutEffect(() => {
-    scroller(list.current?.getNativeScrollRef() as Animated.ScrollView);
-    mover.attach(list.current);
-  }, [scroller, mover]);
-  const scrollY = useScrollOffset(scroller);
-  const height = useSharedValue(0);
-  const contentHeight = useSharedValue(0);
-
-  const { gesture, finger } = useReshapeGesture(mover, scrollY);
-  useTouchLock(frame, mover);
+  const { viewport, measureFrame, measureContent } = useViewport(list);
+  useLayoutEffect(() => mover.attach(list.current), [mover]);
+  const { gesture: drag, finger } = useHoldAndDrag(
+    { lift: mover.startDrag, move: mover.aim, end: mover.endDrag, afterTouch: mover.endTouch },
+    { testId: 'drag', scrollY: viewport.scrollY },
+  );
+  const swipe = useRowSwipe({ start: mover.startSwipe, end: mover.endSwipe }, finger.dx, 'swipe');
+  useTouchLock(frame, mover.ownsTouch);
   const showSlot = useKeepInView(list, view, loaded);
 
   useEffect(
@@ -86,12 +86,12 @@ export function OutlineList({ view, color, header, onFocus, onScroll }: Props) {
   };
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={Gesture.Race(drag, swipe)} touchAction="pan-y">
       <View
         ref={frame}
         collapsable={false}
         onLayout={(event) => {
-          height.set(event.nativeEvent.layout.height);
+          measureFrame(event);
           showSlot();
         }}
         style={styles.frame}
@@ -108,19 +108,14 @@ export function OutlineList({ view, color, header, onFocus, onScroll }: Props) {
             ListFooterComponent={<HiddenDone view={view} color={color} />}
             onLoad={() => setLoaded(true)}
             onScroll={reportScroll}
-            onContentSizeChange={(_width, measured) => {
-              contentHeight.set(measured);
+            onContentSizeChange={(width, height) => {
+              measureContent(width, height);
               reportScroll();
             }}
             onScrollBeginDrag={Keyboard.dismiss}
           />
         </OutlineContext>
-        <MoveOverlay
-          mover={mover}
-          finger={finger}
-          viewport={{ scroller, scrollY, height, contentHeight }}
-          setting={setting}
-        />
+        <MoveOverlay mover={mover} finger={finger} viewport={viewport} setting={setting} />
       </View>
     </GestureDetector>
   );

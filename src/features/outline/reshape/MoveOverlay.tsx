@@ -1,4 +1,4 @@
-import type { TreeSetting } from '@/components';
+import { EdgeScroller, type Finger, type TreeSetting, type Viewport } from '@/components';
 import { excerpt, t } from '@/i18n';
 import { motion } from '@/theme';
 import { isRefusal } from '@/tree';
@@ -13,11 +13,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { DropMarker, GAP_ABOVE } from './DropMarker';
-import { EdgeScroller, type Viewport } from './EdgeScroller';
 import type { HeldBranch, RowMover, MoveState } from './rowMover';
 import { HeldRow } from './HeldRow';
 import { SwipeCue } from './SwipeCue';
-import type { Finger } from './useReshapeGesture';
 
 const SHAKE = [6, -6, 4, 0];
 /** Keeps a dragged card off the dotted line. */

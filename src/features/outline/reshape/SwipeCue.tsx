@@ -1,4 +1,4 @@
-import { Icon, Txt, type TreeSetting } from '@/components';
+import { Icon, SWIPE_THRESHOLD, Txt, type TreeSetting } from '@/components';
 import { excerpt, t } from '@/i18n';
 import { useTask } from '@/state';
 import { radius, space, useTheme, withAlpha } from '@/theme';
@@ -8,7 +8,6 @@ import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-nativ
 import type { HeldBranch } from './rowMover';
 import type { Sideways } from '../view/slotChoice';
 import { cardLeft } from './HeldRow';
-import { SWIPE_THRESHOLD } from './useReshapeGesture';
 
 interface Props {
   nudge: Sideways;

@@ -1,4 +1,4 @@
-import { haptics } from '@/components';
+import { haptics, type DragEnding, type SwipeSide } from '@/components';
 import { moveBranch } from '@/features/task';
 import type { TaskStore } from '@/state';
 import { isRefusal, nudgeSlot, refuse, slotOf, type Refusal, type Row, type Slot } from '@/tree';
@@ -15,7 +15,9 @@ const SIDE_MARGIN = 16;
 export interface HeldBranch extends Lifted {
   readonly key: number;
   readonly mode: 'swipe' | 'drag';
+  /** Where the finger took hold. */
   readonly startX: number;
+  readonly startY: number;
   readonly box: RowBox;
   readonly list: RowList;
   readonly rows: readonly Row[];
@@ -35,7 +37,7 @@ const signature = (drop: MoveState['drop']) =>
 
 export type RowMover = ReturnType<typeof createRowMover>;
 
-/** What a swipe or a drag means for the tree. The gestures report to it, in content coordinates. */
+/** What a swipe or a drag means for the tree. */
 export function createRowMover(store: TaskStore, view: OutlineView) {
   const state = createStore(() => NOTHING_HELD);
   let list: RowList | null = null;
@@ -63,8 +65,9 @@ export function createRowMover(store: TaskStore, view: OutlineView) {
     else state.setState({ drop: null, returning: allowed ? 'quietly' : 'refused' });
   }
 
-  function aim(y: number, dx: number): void {
+  function aim(dx: number, dy: number): void {
     const held = heldFor('drag');
+    const y = (held?.startY ?? 0) + dy;
     const box = held && boxNear(held.list, y);
     if (!held || !box) return;
     const { tree, top, slot } = view.state.getState();
@@ -82,6 +85,21 @@ export function createRowMover(store: TaskStore, view: OutlineView) {
     state.setState({ drop: atSlot ? { ...drop, slot } : drop });
   }
 
+  function grab(mode: HeldBranch['mode'], startX: number, y: number): void {
+    const { rows, top } = view.state.getState();
+    const box = list && boxNear(list, y);
+    const row = box && y >= box.top && y < box.bottom ? rows[box.index] : undefined;
+    if (!list || !box || !row || row.node === SLOT_NODE) return;
+    ownsTouch = true;
+    if (mode === 'drag' && row.node.task.id === top.parentId) return;
+    view.holdRows(true);
+    state.setState({
+      ...NOTHING_HELD,
+      held: { key: ++grabs, mode, startX, startY: y, box, list, rows, ...lift(rows, row) },
+    });
+    aim(0, 0);
+  }
+
   return {
     state,
     aim,
@@ -92,39 +110,26 @@ export function createRowMover(store: TaskStore, view: OutlineView) {
     ownsTouch: (): boolean => ownsTouch,
     touch: (onTap: () => void): void => void (tap = onTap),
 
-    grab(mode: HeldBranch['mode'], startX: number, y: number): void {
-      const { rows, top } = view.state.getState();
-      const box = list && boxNear(list, y);
-      const row = box && y >= box.top && y < box.bottom ? rows[box.index] : undefined;
-      if (!list || !box || !row || row.node === SLOT_NODE) return;
-      ownsTouch = true;
-      if (mode === 'drag' && row.node.task.id === top.parentId) return;
-      view.holdRows(true);
-      state.setState({
-        ...NOTHING_HELD,
-        held: { key: ++grabs, mode, startX, box, list, rows, ...lift(rows, row) },
-      });
-      aim(y, 0);
-    },
+    startDrag: (x: number, y: number): void => grab('drag', x, y),
+    startSwipe: (x: number, y: number): void =>
+      grab('swipe', x, y + (list?.getAbsoluteLastScrollOffset() ?? 0)),
 
-    /** Null when the swipe fell short or was cancelled. */
-    endSwipe(nudge: Sideways | null): void {
+    endSwipe(side: SwipeSide | null): void {
       const held = heldFor('swipe');
       ownsTouch = false;
       view.holdRows(false);
-      if (held) letGo(held, nudge && slotFor(held, nudge));
+      if (held) letGo(held, side && slotFor(held, side === 'right' ? 'indent' : 'outdent'));
     },
 
-    /** A hold that never moved is a tap. It is cancelled when the system takes the touch away. */
-    endDrag(ending: 'drop' | 'tap' | 'cancel'): void {
+    endDrag(ending: DragEnding): void {
       const held = heldFor('drag');
       const { drop } = state.getState();
       ownsTouch = false;
       view.holdRows(false);
-      if (ending === 'tap') {
+      if (ending === 'tapped') {
         putDown();
         tap?.();
-      } else if (held && ending === 'drop') letGo(held, drop && (isRefusal(drop) ? drop : drop.slot));
+      } else if (held && ending === 'dropped') letGo(held, drop && (isRefusal(drop) ? drop : drop.slot));
       else if (held) state.setState({ drop: null, returning: 'refused' });
     },
 

@@ -49,6 +49,7 @@ function TaskForm({ task, list, trail, doneChildren, childCount }: TaskSummary) 
             onSubmit={Keyboard.dismiss}
             onBlur={title.save}
             enterKeyHint="done"
+            maxHeight={160}
             color={color}
             style={styles.title}
           />
