@@ -33,7 +33,7 @@ for (const [way, insert] of Object.entries(WAYS_IN)) {
     await app.startInList('');
     await refuses('quick-add-input', 'far too long for this field');
     await app.id('paste-open').tap();
-    await refuses('paste-input', 'too long');
+    await refuses('paste-input', 'Line 1 is too long');
     await app.id('back').tap();
     await expect(app.id('paste-input')).toHaveCount(0);
     await app.id('back').tap();

@@ -17,6 +17,9 @@ const LEVELS = [
   ['Word’s numbers', '1.\tHall\na.\tSize\ni.\tSeats\nii.\tStage\nb.\tPrice\n2.\tBand', 'Hall{Size{Seats, Stage}, Price}, Band', 'levels'],
   ['the letter i after h', '1.\tA\ng.\tB\nh.\tC\ni.\tD\nj.\tE', 'A{B, C, D, E}', 'levels'],
   ['Google Docs’ bullets, copied from midway', '○ Pegs\n● Stove\n○ Gas\n■ Spare\n● Map', 'Pegs, Stove{Gas{Spare}}, Map', 'levels'],
+  ['Apple’s numbers', '\t1\tLoft\n\t◦\tLadder\n\t2\tShed', 'Loft{Ladder}, Shed', 'levels'],
+  ['a drawn tree', 'Trip\n├── Pack\n│   └── [x] Socks\n│\n└── Go', 'Trip{Pack{✓Socks}, Go}', 'levels'],
+  ['lines in bold over lists', '## Camp\n**Kit:**\n- Tent\n\n🍎 **Food**\n1. Oats', 'Camp{Kit:{Tent}, 🍎 Food{Oats}}', 'levels formatting'],
 ];
 
 const DONE_MARKS = [
@@ -72,6 +75,9 @@ const WHOLE_APPS = [
   ['Workflowy’s OPML', opml('<outline text="&lt;b&gt;Tea&lt;/b&gt; &amp;amp; cake" _note="For six&#10;&#10;No nuts">\n<outline _complete="true" text="&lt;a href=&quot;https://example.org&quot;&gt;Order&lt;/a&gt;"/>\n</outline>'), 'Tea & cake«For six\n\nNo nuts»{✓Order«https://example.org»}', 'done notes formatting'],
   ['Dynalist’s and OmniOutliner’s OPML', opml('<outline text="**A** !(2026-03-04)" complete="true"/><outline text="- 1. B" _status="checked"/>'), '✓A<2026-03-04>, ✓- 1. B', 'done formatting dates'],
   ['OPML entries with no title', opml('<outline text="A"/><outline text=""><outline text="B"/></outline><outline _note="C"/>'), 'A, B, C', ''],
+  ['lists in Org, with and without prose', '* TODO Roof\n  Two ways:\n  - slate\n    - dear\n  - [ ] Choose\n* Shop\n  - Nails', 'Roof«Two ways:\n- slate\n  - dear»{Choose}, Shop{Nails}', 'levels done notes'],
+  ['TaskPaper with no project', '- Fence\n\tAsk next door\n- Gate @done\nShed\n\tInside\n\t\t- Sweep', 'Fence«Ask next door», ✓Gate, Shed{Inside{Sweep}}', 'done notes'],
+  ['a page of tables', '## Bag\n| # | Item | Where |\n|---|:--|---|\n| 1 | Torch | Loft |\n| 2 | [x] Map | |', 'Bag{Torch«#: 1\nWhere: Loft», ✓Map«#: 2»}', 'levels formatting'],
 ];
 
 /** Text that only looks like a convention. */
@@ -82,6 +88,7 @@ const PLAIN = [
   ['2.1 Dark mode\n2.2 Sync', '2.1 Dark mode, 2.2 Sync'],
   ['1 onion\n1.1 kg beef\n2 leeks', '1 onion, 1.1 kg beef, 2 leeks'],
   ['- [ ] [x] DONE twice\n- - once', '[x] DONE twice, - once'],
+  ['Shop\n\t6\tEggs\n\t2\tLeeks', 'Shop{6\tEggs, 2\tLeeks}'],
   ['Books\n  "Dune"', 'Books{"Dune"}'],
   ['- Books\n  "Dune" again\n  Then "Emma"', 'Books{"Dune" again, Then "Emma"}'],
   ['* Milk\n* Tea\nBread\n- Jam', 'Milk, Tea, Bread, Jam'],

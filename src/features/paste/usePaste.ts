@@ -28,11 +28,11 @@ const describe = (found: OutlineProblem): string =>
     notes: LIMITS.notes,
   });
 
-/** Why a text is not taken at all: it could be neither added nor put right here. */
+/** Why a text is not taken at all: it cannot be added, edited here or helped by removing the Notes chip. */
 function refusalOf(text: string): string | null {
   if (fitsBox(text)) return null;
   const reading = parseOutline(text);
-  return 'problem' in reading && reading.problem !== 'notesTooLong' ? describe(reading) : null;
+  return 'problem' in reading && !reading.found.includes('notes') ? describe(reading) : null;
 }
 
 function previewOf({ text, flipped }: PasteDraft) {

@@ -71,6 +71,11 @@ describe('OPML', () => {
     expect(parseOutline(nested(2001))).toMatchObject({ problem: 'tooManyEntries', count: 2001 });
   });
 
+  test.each([5001, 100_000])('a note of %i characters is refused with its entry', (length) => {
+    const text = opml(`<outline text="A"/><outline text="B" _note="${'n'.repeat(length)}"/>`);
+    expect(parseOutline(text)).toMatchObject({ problem: 'entryTooLong', entry: 2 });
+  });
+
   test('nesting that exhausts the stack is refused', () => {
     expect(parseOutline(`<opml>${'<a>'.repeat(300_000)}`).problem).toBe('opmlTooLarge');
   });

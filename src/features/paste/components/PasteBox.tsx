@@ -43,6 +43,7 @@ export function PasteBox({ paste, color }: { paste: Paste; color: string }) {
 
 const useStyles = makeStyles((colors) => ({
   box: { paddingHorizontal: GUTTER, paddingTop: space.sm },
-  text: { fontFamily: typeface.mono, fontSize: 13 },
+  // The typeface would join "---" and "**" into other shapes.
+  text: { fontFamily: typeface.mono, fontSize: 13, fontVariant: ['no-contextual'] },
   excerpt: { padding: space.md, borderRadius: radius.md, backgroundColor: colors.raised, overflow: 'hidden' },
 }));

@@ -4,9 +4,12 @@ import { useToday } from '@/state';
 import { GUTTER, useTheme } from '@/theme';
 import type { TaskList } from '@/tree';
 import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { previewRows } from '../previewRows';
 import type { Outline } from '../reading';
+
+// A browser wants each row inside a list, and nothing else there, such as the chips.
+const ROW_HOLDER = Platform.OS === 'web' ? 'list' : undefined;
 
 interface Props {
   list: TaskList;
@@ -36,7 +39,9 @@ export function Preview({ list, outline: { lines, levels, reopened, skipped }, c
         </View>
       }
       renderItem={({ item, index }) => (
-        <TreeRow look={rowLook(item, rows[index + 1], setting.lastColumn)} setting={setting} />
+        <View role={ROW_HOLDER}>
+          <TreeRow look={rowLook(item, rows[index + 1], setting.lastColumn)} setting={setting} />
+        </View>
       )}
       onScrollBeginDrag={Keyboard.dismiss}
     />

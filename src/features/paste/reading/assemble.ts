@@ -38,7 +38,7 @@ function gather(lines: readonly Line[]): Entry[] {
       entry.notes += `${startsParagraph ? '\n\n' : '\n'}${text}`;
     } else if (isBlank(text)) skip(line);
     else if (role !== 'wrap') {
-      entry = { line, title: line.escapes ? unescapeTitle(text) : text, notes: line.links };
+      entry = { line, title: line.escapes ? unescapeTitle(text) : text, notes: line.aside };
       entries.push(entry);
     }
     above = line;

@@ -1,6 +1,7 @@
 import type { Dialect, Reader } from './line';
 import { readOpmlNotes, readOpmlTicks } from './opml';
 import { readCodeBlocks, readComments, readFrontMatter, readOrgBlocks } from './readers/blocks';
+import { readBodies, readOrgBodies } from './readers/bodies';
 import { readDueMarks, readPlanning } from './readers/dates';
 import {
   readDoneTags,
@@ -11,10 +12,11 @@ import {
 } from './readers/doneMarks';
 import { readDottedNumbers } from './readers/dottedNumbers';
 import { readHtml, readInnerHeadings, readLinks, readOrgLinks, readPairs } from './readers/formatting';
-import { readHashes, readStars, readUnderlines } from './readers/headings';
-import { readMarkerLevels } from './readers/markerLevels';
-import { readBodies, readProperties, readQuotedNotes, readQuotes, readRules } from './readers/notes';
-import { readFigures, readProse } from './readers/prose';
+import { readBoldLines, readHashes, readStars, readUnderlines } from './readers/headings';
+import { readDrawnBranches, readMarkerLevels } from './readers/markerLevels';
+import { readProperties, readQuotedNotes, readQuotes, readRules } from './readers/notes';
+import { readFigures, readProse, readWraps } from './readers/prose';
+import { readTables } from './readers/tables';
 
 /** In the order that the preview shows them. */
 export const CHIPS = ['levels', 'done', 'notes', 'formatting', 'dates', 'nest'] as const;
@@ -42,10 +44,15 @@ const OF_LINES: readonly Convention[] = [
   { chip: 'notes', read: readRules },
   { chip: 'notes', read: readProperties, signs: ['::', ': <', ': ['] },
   { chip: 'levels', read: readDottedNumbers, only: ['plain', 'markdown'], signs: ['.1'] },
+  { chip: 'levels', read: readDrawnBranches, signs: ['├', '└'] },
   { chip: 'done', read: readTickSigns },
-  { chip: 'notes', read: readBodies, only: ['org', 'logseq', 'taskPaper'] },
+  { chip: 'levels', read: readBoldLines, only: ['markdown'], signs: ['**'] },
+  { chip: 'formatting', read: readTables, only: ['markdown'], signs: ['|'] },
   { chip: 'notes', read: readFigures, only: ['markdown'], signs: ['|', '![', ']: ', '<'] },
-  { chip: 'notes', read: readProse, only: ['markdown'] },
+  { chip: 'notes', read: readOrgBodies, only: ['org'] },
+  { chip: 'notes', read: readWraps, only: ['markdown', 'org'] },
+  { chip: 'notes', read: readBodies, only: ['org', 'logseq', 'taskPaper'] },
+  { chip: 'notes', read: readProse, only: ['markdown', 'logseq'] },
   { chip: 'levels', read: readMarkerLevels, only: ['plain', 'markdown'] },
 ];
 

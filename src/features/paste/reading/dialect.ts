@@ -1,11 +1,14 @@
 import { isMarked, type Dialect, type Line } from './line';
+import { isProject } from './readers/bodies';
 import { PLANNING } from './readers/dates';
 import { TODO_TXT_DONE } from './readers/doneMarks';
 import { HASHES, STARS } from './readers/headings';
-import { isProject, PROPERTY } from './readers/notes';
+import { PROPERTY } from './readers/notes';
 
 const ORG_HEADER = /^#\+\w+(?::|\s|$)/;
 const ORG_KEYWORD = /^\* (?:TODO|DONE|NEXT|WAITING|CANCELL?ED) /;
+const LOGSEQ_SIGN = /^(?::LOGBOOK:$|- ##+ )/;
+const TABLE_RULE = /\| ?:?--/;
 const TASKPAPER_TAG = /\s@(?:(?:done|today|next|flagged|waiting)\b|[\w-]+\()/;
 const TODO_TXT_PRIORITY = /^\([A-Z]\) (?:\d{4}-|.*\s(?:[+@]\w|due:))/;
 
@@ -26,9 +29,10 @@ export function dialectOf(lines: readonly Line[], text: string): Dialect {
     if (lines.some(showsOrg)) return 'org';
   }
   if (lines.some(({ marker }) => marker === '-')) {
-    if ((text.includes('::') && has(PROPERTY)) || text.includes(':LOGBOOK:')) return 'logseq';
-    if (!hasHeading && TASKPAPER_TAG.test(text) && lines.some(isProject)) return 'taskPaper';
+    if ((text.includes('::') && has(PROPERTY)) || has(LOGSEQ_SIGN)) return 'logseq';
+    if (!hasHeading && TASKPAPER_TAG.test(text) && (text.includes('\t') || lines.some(isProject)))
+      return 'taskPaper';
   } else if (has(TODO_TXT_DONE) || has(TODO_TXT_PRIORITY)) return 'todoTxt';
   const showsMarkdown = hasHeading || text.includes('**') || text.includes('===');
-  return showsMarkdown && lines.some(isMarked) ? 'markdown' : 'plain';
+  return (showsMarkdown && lines.some(isMarked)) || TABLE_RULE.test(text) ? 'markdown' : 'plain';
 }

@@ -1,8 +1,8 @@
 import type { Dialect, Line } from './line';
 import { setMarker } from './markers';
 
-/** Could be an initial, a year or a priority: "E. coli", "1984. Reread it", "(A) Call the bank". */
-const DOUBTFUL = /^(?:[b-hj-zA-Z]\.|\d{4}\.|\((?:[A-Z]|\d{4})\))$/;
+/** Could be an initial, a year, a priority or a quantity: "E. coli", "1984. Reread it", "(A) Call the bank". */
+const DOUBTFUL = /^(?:[b-hj-zA-Z]\.|\d{1,3}|\d{4}\.|\((?:[A-Z]|\d{4})\))$/;
 const TWO_INITIALS = /^[A-Z]\. [A-Z]\. /;
 const ROMAN_BEFORE: Partial<Record<string, string>> = {
   ii: 'i',
@@ -13,7 +13,7 @@ const ROMAN_BEFORE: Partial<Record<string, string>> = {
   X: 'IX',
 };
 
-export const isLabel = (marker: string): boolean => marker.endsWith('.') || marker.endsWith(')');
+export const isLabel = (marker: string): boolean => /[\d.)]$/.test(marker);
 export const counterOf = (label: string): string => label.replace(/[(.)]/g, '');
 
 /** The counters that this one can follow: "b" before "c", "iv" or "u" before "v". */
@@ -23,7 +23,7 @@ function countersBefore(counter: string): string[] {
   return letter.concat(ROMAN_BEFORE[counter] ?? []);
 }
 
-const isDoubtful = ({ marker }: Line): boolean => marker.length > 1 && DOUBTFUL.test(marker);
+const isDoubtful = ({ marker }: Line): boolean => DOUBTFUL.test(marker);
 const restore = (line: Line) => setMarker(line, '', line.body.slice(line.body.indexOf(line.marker)));
 
 /** A doubtful label is a marker only as part of a sequence. Otherwise it goes back to its title. */

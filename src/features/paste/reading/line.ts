@@ -2,6 +2,8 @@ import type { Day, Time } from '@/calendar';
 import { isBlank } from '@/tree';
 
 export const MAX_LINES = 2000;
+/** Past any title with its notes, escapes and indent. Longer lines meet no pattern. */
+export const LONGEST_LINE = 20_000;
 export const LINE_END = /\r\n?|[\n\v\f\u0085\u2028\u2029]/;
 
 /** The rank of an ordinary line. Headings count up towards it, and a list's inner levels on from it. */
@@ -9,7 +11,7 @@ export const PLAIN_RANK = 100_000;
 
 /** One non-blank pasted line. It starts with its plain reading, which readers then revise. */
 export interface Line {
-  /** From 1, blank lines included. */
+  /** From 1, blank lines included. In OPML it counts entries. */
   readonly number: number;
   readonly source: string;
   /** The source without the space around it. */
@@ -26,8 +28,8 @@ export interface Line {
   role: 'task' | 'wrap' | 'note' | 'skipped';
   /** At one indent, a line goes under the nearest one above it with a lower rank. */
   rank: number;
-  /** Addresses taken out of the title, each on a line of its own. */
-  links: string;
+  /** What was moved from the title to the notes. Each line has a line break in front of it. */
+  aside: string;
   due: { dueDate: Day; dueTime: Time | null } | null;
   /** What an OPML attribute says of it. */
   attribute: 'note' | 'complete' | null;
@@ -42,6 +44,7 @@ export type OutlineProblem =
   | { problem: 'empty' | 'opmlTooLarge' }
   | { problem: 'tooManyLines' | 'tooManyEntries'; count: number }
   | { problem: 'lineTooLong' | 'notesTooLong'; line: number }
+  | { problem: 'entryTooLong'; entry: number }
   | { problem: 'brokenOpml'; line: number; cause: string };
 
 export const newLine = (number: number, source: string, body: string): Line => ({
@@ -55,7 +58,7 @@ export const newLine = (number: number, source: string, body: string): Line => (
   text: body,
   role: 'task',
   rank: PLAIN_RANK,
-  links: '',
+  aside: '',
   due: null,
   attribute: null,
 });

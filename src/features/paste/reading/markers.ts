@@ -1,8 +1,5 @@
 import { isBlank } from '@/tree';
-import { LINE_END, MAX_LINES, newLine, type Line, type OutlineProblem } from './line';
-
-/** Past any title with its notes, escapes and indent. Longer lines meet no pattern. */
-const LONGEST_LINE = 20_000;
+import { LINE_END, LONGEST_LINE, MAX_LINES, newLine, type Line, type OutlineProblem } from './line';
 
 const INVISIBLE = String.raw`\u200b-\u200f\u2060\ufeff`;
 const GAP = String.raw`[\s${INVISIBLE}]*`;
@@ -25,7 +22,8 @@ const BULLET = [
 ].join('|');
 
 const COUNTER = String.raw`(?:\d{1,4}|[a-zA-Z]|[ivx]{2,7}|[IVX]{2,7})`;
-const LABEL = String.raw`(?:${COUNTER}(?:\.\)?|\))|\(${COUNTER}\))${BEFORE_GAP}`;
+// Apple's apps put a bare number between two tabs.
+const LABEL = String.raw`(?:(?<=\t)\d{1,3}(?=\t)|${COUNTER}(?:\.\)?|\))|\(${COUNTER}\))${BEFORE_GAP}`;
 
 const START = new RegExp(
   `^([${INVISIBLE}]*)(?:${MAIL_QUOTE})?(\\s*)${GAP}(?:(${BULLET}|${LABEL})${GAP})?`,

@@ -1,6 +1,7 @@
 import { isBlank, oneLine } from '@/tree';
 import { parseXml, XmlElement, XmlError } from '@rgrove/parse-xml';
 import {
+  LONGEST_LINE,
   makeNote,
   MAX_LINES,
   newLine,
@@ -32,7 +33,7 @@ function linesOfEntry({ attributes }: XmlElement, number: number, rank: number):
   setMarker(line, '', first);
   line.rank = rank;
   if ((_complete ?? complete ?? checked) === 'true' || _status === 'checked') line.attribute = 'complete';
-  for (const address of [url, htmlUrl, xmlUrl]) if (address) line.links += `\n${address}`;
+  for (const address of [url, htmlUrl, xmlUrl]) if (address) line.aside += `\n${address}`;
   const lines = [line];
   for (const source of rest) {
     const below = newLine(number, source, source.trim());
@@ -71,7 +72,9 @@ export function opmlLines(text: string): Line[] | OutlineProblem {
   const padded = text.replace(/\r\n?/g, '\n');
   const xml = padded.trimStart();
   try {
-    return linesOf(parseXml(xml, { ignoreUndefinedEntities: true }).root!);
+    const lines = linesOf(parseXml(xml, { ignoreUndefinedEntities: true }).root!);
+    const tooLong = lines.find(({ source }) => source.length > LONGEST_LINE);
+    return tooLong ? { problem: 'entryTooLong', entry: tooLong.number } : lines;
   } catch (error) {
     // Anything else is the stack running out.
     if (!(error instanceof XmlError)) return { problem: 'opmlTooLarge' };

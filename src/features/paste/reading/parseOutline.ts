@@ -33,5 +33,8 @@ export function parseOutline(text: string, flipped: readonly ChipName[] = []): R
   if (loose.length > 0) found.add('nest');
   if (isApplied('nest', flipped)) for (const line of loose) line.rank++;
 
-  return { ...assemble(lines), found: CHIPS.filter((chip) => found.has(chip)) };
+  const outline = assemble(lines);
+  const chips = CHIPS.filter((chip) => found.has(chip));
+  if (opml && 'line' in outline) return { problem: 'entryTooLong', entry: outline.line, found: chips };
+  return { ...outline, found: chips };
 }

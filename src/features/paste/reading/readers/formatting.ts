@@ -39,7 +39,7 @@ const rewriting =
 /** Returns what the title shows for a link. */
 function keepAddress(line: Line, label: string, address: string): string {
   if (isBlank(label) || label === address) return address;
-  line.links += `\n${address}`;
+  line.aside += `\n${address}`;
   return label;
 }
 

@@ -1,9 +1,10 @@
-import { isMarked, isTask, reviseTasks, skip, touches, type Line, type Reader } from '../line';
+import { isListItem, isMarked, isTask, reviseTasks, skip, touches, type Line, type Reader } from '../line';
 import { setMarker } from '../markers';
 
 // "# of chairs" is a number.
 export const HASHES = /^(?!# of )(#{1,6})\s+/;
 export const STARS = /^(\*+)\s+/;
+const BOLD_LINE = /^[^\p{L}*]{0,8}\*\*[^*]+\*\*:?$/u;
 
 function makeHeading(line: Line, marker: string, rest: string): true {
   line.rank = marker.length;
@@ -32,6 +33,14 @@ export const readUnderlines: Reader = (lines) =>
     if (!fitted && !(standsAlone && (double || (next && (isMarked(next) || !touches(under, next))))))
       return false;
     return skip(under) && makeHeading(line, double ? '=' : '--', line.text);
+  });
+
+/** Chat assistants head a list with a line in bold. It ranks below every real heading. */
+export const readBoldLines: Reader = (lines) =>
+  reviseTasks(lines, (line, index) => {
+    const next = isMarked(line) ? undefined : lines[index + 1];
+    const headsList = next !== undefined && isListItem(next) && next.indent === line.indent;
+    return headsList && BOLD_LINE.test(line.text) && makeHeading(line, '#######', line.text);
   });
 
 /** Org's "** Sow". Further in than the first of them, a star is a bullet. */

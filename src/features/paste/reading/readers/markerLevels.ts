@@ -1,6 +1,6 @@
 import { counterOf, isLabel } from '../labels';
-import { isListItem, isTask, PLAIN_RANK, reviseTasks, type Line, type Reader } from '../line';
-import { GLYPH } from '../markers';
+import { isListItem, isTask, PLAIN_RANK, reviseTasks, skip, type Line, type Reader } from '../line';
+import { GLYPH, setMarker } from '../markers';
 
 const STARTS_WITH_GLYPH = new RegExp(`^(?:${GLYPH}|[o§Ø]$)`);
 
@@ -42,3 +42,13 @@ export const readMarkerLevels: Reader = (lines) => {
     return open.push(style) > 1;
   });
 };
+
+/** A tree drawn with "├──" and "└──", where the drawing is the indent. */
+export const readDrawnBranches: Reader = (lines) =>
+  reviseTasks(lines, (line) => {
+    if (/^[│\s]+$/.test(line.body)) return skip(line);
+    const drawing = /^[│\s]*[├└]─*\s*/.exec(line.source)?.[0];
+    if (!drawing) return false;
+    line.indent = drawing;
+    return setMarker(line, '', line.source.slice(drawing.length).trimEnd());
+  });

@@ -1,13 +1,11 @@
-import { isMarked, isTask, makeNote, reviseTasks, skip, type Dialect, type Line, type Reader } from '../line';
+import { isMarked, isTask, makeNote, reviseTasks, skip, type Line, type Reader } from '../line';
 import { AMOUNT } from '../markers';
 import { PLANNING } from './dates';
-import { STARS } from './headings';
 
 export const PROPERTY = /^[\w.-]+::(?:\s|$)/;
 
 const COMPARISON = new RegExp(`^>(?:${AMOUNT}|[=\\d])`);
 const RULE = /^(?:[-*_=—─][-*_=—─ ]{2,}|(?:```|~~~)\w*)$/;
-const ORG_LOG = /^(?:State "|Note taken on \[|Rescheduled from |CLOSING NOTE \[)/;
 
 /** Markdown's "> " lines. Those that open a text are a quoted e-mail, and stay tasks. */
 export const readQuotes: Reader = (lines) => {
@@ -66,22 +64,3 @@ export const readProperties: Reader = (lines) =>
     lines,
     (line) => !isMarked(line) && (PROPERTY.test(line.body) || PLANNING.test(line.body)) && makeNote(line),
   );
-
-/** TaskPaper's "Errands:", which tags may follow. */
-export const isProject = (line: Line): boolean =>
-  !isMarked(line) && line.body.split(' @', 1)[0]!.endsWith(':');
-
-const IS_BODY: Partial<Record<Dialect, (line: Line) => boolean>> = {
-  org: (line) => (isMarked(line) ? line.marker === '-' && ORG_LOG.test(line.text) : !STARS.test(line.body)),
-  logseq: (line) => !isMarked(line) && line.indent !== '',
-  taskPaper: (line) => !isMarked(line) && !isProject(line),
-};
-
-/** In apps that mark every task, an unmarked line is about the task above it. */
-export const readBodies: Reader = (lines, dialect) => {
-  const first = lines.findIndex((line) => isTask(line) && !IS_BODY[dialect]!(line));
-  return (
-    first >= 0 &&
-    reviseTasks(lines, (line, index) => index > first && IS_BODY[dialect]!(line) && makeNote(line))
-  );
-};

@@ -12,7 +12,9 @@ import {
 
 /** An editor breaks no line that is shorter than this with its next word. */
 const NARROWEST_WRAP = 66;
-const SHORTEST_PARAGRAPH = 40;
+/** Anything shorter reads as well as a task. */
+const SHORTEST_SENTENCE = 40;
+const SHORTEST_UNFINISHED_SENTENCE = 100;
 
 const SENTENCE_END = /[.!?。…:][)"”*_]*$/;
 /** A table's row, a picture or badge, or a link's definition. */
@@ -35,38 +37,41 @@ function linesRunningOn(lines: readonly Line[], start: number): Line[] {
   return lines.slice(start + 1, end);
 }
 
-function joinWraps(item: Line, wraps: readonly Line[]): boolean {
-  const [first] = wraps;
-  if (!first || (first.indent === item.indent && !/^\p{Ll}/u.test(first.body))) return false;
-  for (const wrap of wraps) {
-    wrap.role = 'wrap';
-    item.text += ` ${wrap.body}`;
-  }
-  return true;
-}
+/** A list item that an editor broke across lines is one title. */
+export const readWraps: Reader = (lines) =>
+  reviseTasks(lines, (item, index) => {
+    if (!isBare(lines[index + 1]) || !isListItem(item)) return false;
+    const wraps = linesRunningOn(lines, index);
+    const [first] = wraps;
+    if (!first || (first.indent === item.indent && !/^\p{Ll}/u.test(first.body))) return false;
+    for (const wrap of wraps) {
+      wrap.role = 'wrap';
+      item.text += ` ${wrap.body}`;
+    }
+    return true;
+  });
 
 /** Markdown's tables and pictures are notes. HTML that only lays the page out is skipped. */
 export const readFigures: Reader = (lines) =>
   reviseTasks(lines, (line) => {
     if (isMarked(line)) return false;
-    return FIGURE.test(line.body) ? makeNote(line) : ONLY_TAGS.test(line.body) && skip(line);
+    return FIGURE.test(line.text) ? makeNote(line) : ONLY_TAGS.test(line.body) && skip(line);
   });
 
-/** In Markdown, an item broken across lines is one title, and a paragraph between lists is a note. */
+/** In Markdown, a paragraph under a heading or a list item is a note. */
 export const readProse: Reader = (lines) => {
   let owner: Line | undefined;
   let readUpTo = -1;
   return reviseTasks(lines, (line, index) => {
-    if (isMarked(line)) {
-      owner = line;
-      return isListItem(line) && isBare(lines[index + 1]) && joinWraps(line, linesRunningOn(lines, index));
-    }
-    if (!owner || index <= readUpTo) return false;
+    if (isMarked(line)) owner = line;
+    if (!owner || owner === line || index <= readUpTo) return false;
     const paragraph = [line, ...linesRunningOn(lines, index)];
     readUpTo = index + paragraph.length - 1;
     const inItem = isListItem(owner) && line.indent.length > owner.indent.length;
-    const isProse = inItem || paragraph.length > 1 || line.body.length >= SHORTEST_PARAGRAPH;
-    if (!isProse || !SENTENCE_END.test(lines[readUpTo]!.body.slice(-6))) return false;
+    const length = paragraph.reduce((sum, { body }) => sum + body.length, 0);
+    const isSentence =
+      SENTENCE_END.test(lines[readUpTo]!.body.slice(-6)) && (inItem || length >= SHORTEST_SENTENCE);
+    if (line.aside !== '' || (!isSentence && length < SHORTEST_UNFINISHED_SENTENCE)) return false;
     return paragraph.every((part) => makeNote(part));
   });
 };
