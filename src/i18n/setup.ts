@@ -27,4 +27,17 @@ void i18n.use({ type: 'postProcessor', name: 'unmask', process: unmask }).init({
   postProcess: 'unmask',
 });
 
-export const { t } = i18n;
+const translate = i18n.t as (key: string, values?: object) => string;
+const MOST_REMEMBERED = 2000;
+const remembered = new Map<string, string>();
+
+/** Every row asks for the same few phrases, and i18next looks each up afresh. */
+export const t = ((key: string, values?: object): string => {
+  const request = values ? key + JSON.stringify(values) : key;
+  let text = remembered.get(request);
+  if (text === undefined) {
+    if (remembered.size === MOST_REMEMBERED) remembered.clear();
+    remembered.set(request, (text = translate(key, values)));
+  }
+  return text;
+}) as typeof i18n.t;

@@ -2,8 +2,8 @@ import type { SmallRecord } from '@/storage';
 import type { Id, Task, TaskList, Tree } from '@/tree';
 import { createContext, use, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import type { TaskState, TaskStore } from './store';
+import { useStableSelector } from './useStableSelector';
 
 /** Long enough for the screen in front to finish animating. */
 const CATCH_UP_MS = 700;
@@ -62,7 +62,7 @@ function useSelection<T>(select: (state: TaskState) => T): T {
 
 /** Renders again only when the selection changes, compared one level deep. Nodes never look changed. */
 export function useTaskState<T>(select: (state: TaskState) => T): T {
-  return useSelection(useShallow(select));
+  return useSelection(useStableSelector(select));
 }
 
 /** The whole tree, as a new object after every change or fold. */

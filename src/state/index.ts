@@ -2,5 +2,6 @@ export * from './hooks';
 export * from './store';
 export * from './useDraft';
 export * from './useMinute';
+export * from './useStableSelector';
 export * from './useToday';
 export * from './workQueue';

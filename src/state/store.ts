@@ -10,6 +10,7 @@ import {
   NO_RECORDS,
   refuse,
   reversed,
+  sizeAtMost,
   sizeOf,
   type Change,
   type Edit,
@@ -91,7 +92,7 @@ export function createTaskStore({
   const saves = createWorkQueue(saveUnsaved);
   const changeListeners = new Set<(applied: Applied | null) => void>();
   let tree = buildTree(NO_RECORDS);
-  /** Measured when something first grows, which keeps it out of the launch. */
+  /** No less than the document's size. Found when something first grows, which keeps it out of the launch. */
   let size: number | null = null;
   let offersMade = 0;
   let unsaved = { tree: false, folds: false };
@@ -146,6 +147,12 @@ export function createTaskStore({
     return true;
   }
 
+  function hasRoomFor(growth: number): boolean {
+    size ??= sizeAtMost(tree);
+    if (size + growth > MAX_BYTES) size = sizeOf(tree);
+    return size + growth <= MAX_BYTES;
+  }
+
   function apply({ change, growth }: HistoryEntry, by: Applied['by']): Applied {
     applyChange(tree, by === 'undo' ? reversed(change) : change);
     if (size !== null) size += by === 'undo' ? -growth : growth;
@@ -192,7 +199,7 @@ export function createTaskStore({
       const growth = growthOf(change);
       // A backup that any release exported must open, so what replaces everything is not measured.
       const grows = growth > 0 && change.kind !== 'replace';
-      if (grows && (size ??= sizeOf(tree)) + growth > MAX_BYTES) return refuse('tooLarge');
+      if (grows && !hasRoomFor(growth)) return refuse('tooLarge');
 
       const entry = { change, growth, message: announce?.(change) ?? null, typingIn };
       if (onLost) onLostChanges.push(onLost);

@@ -54,6 +54,17 @@ export function sizeOf(tree: Tree): number {
   return bytes;
 }
 
+/** Never less than `sizeOf`, and quick, because it reads no text: no character takes more than six bytes. */
+export function sizeAtMost(tree: Tree): number {
+  let bytes = FILE_ROOM;
+  tree.lists.forEach(({ list }) => (bytes += listSize(list)));
+  tree.tasks.forEach(({ task: { title, notes, id, listId, parentId, repeatId } }) => {
+    const ids = id.length + listId.length + (parentId?.length ?? 0) + 2 * (repeatId?.length ?? 0);
+    bytes += TASK_ROOM + 6 * (title.length + notes.length + ids);
+  });
+  return bytes;
+}
+
 /** What a change adds to `sizeOf`. */
 export function growthOf({ lists, tasks }: Change): number {
   let bytes = 0;

@@ -1,10 +1,11 @@
 import { tintsOf, useTheme } from '@/theme';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, type ViewStyle } from 'react-native';
 import { AnimatedView, createAnimations } from '../AnimatedView';
 import { CHECK_SIZE, columnX, CORNER_RADIUS, ROW_HEIGHT } from './geometry';
 import { settling, waveTiming, type InkWave } from './inkWave';
 import { LEAD_IN, STEM } from './rowLook';
+import { strokeElement } from './strokeElement';
 
 // Browsers round a border down, which would leave the open line faint.
 const [OPEN_WIDTH, INKED_WIDTH] = Platform.OS === 'web' ? [2, 3] : [1.5, 2.5];
@@ -52,10 +53,11 @@ function strokeView(stroke: number, depth: number, lastColumn: number, width: nu
   const column = stroke < LEAD_IN ? 0 : Math.min(depth, lastColumn + 1);
   const name = `${stroke} ${column} ${lastColumn} ${width} ${color}`;
   let view = strokeViews.get(name);
-  if (!view) {
-    const { style } = StyleSheet.create({ style: strokeStyle(stroke, column, lastColumn, width, color) });
-    strokeViews.set(name, (view = <View key={stroke} style={style} />));
-  }
+  if (!view)
+    strokeViews.set(
+      name,
+      (view = strokeElement(stroke, strokeStyle(stroke, column, lastColumn, width, color))),
+    );
   return view;
 }
 

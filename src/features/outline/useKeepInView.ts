@@ -1,6 +1,6 @@
 import { DRAW_DISTANCE, LIST_END_SPACE } from '@/components';
 import { useTheme } from '@/theme';
-import type { Id, Row, TaskNode } from '@/tree';
+import { ancestorsOf, type Id, type Row } from '@/tree';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
 import { boxOf } from './reshape/rowBoxes';
@@ -14,10 +14,12 @@ type List = FlashListRef<Row>;
 
 /** The task's row or, while it is folded away or hidden, that of the nearest task above it. */
 function indexOfTask({ tree, rows }: ViewState, id: Id): number {
-  const lineage = new Set<TaskNode>();
-  const task = id === SLOT_NODE.task.id ? SLOT_NODE : tree.tasks.get(id);
-  for (let node = task ?? null; node; node = node.parent) lineage.add(node);
-  return rows.findLastIndex(({ node }) => lineage.has(node));
+  if (id === SLOT_NODE.task.id) return rows.findLastIndex(({ node }) => node === SLOT_NODE);
+  const task = tree.tasks.get(id);
+  const own = rows.findIndex(({ node }) => node === task);
+  if (own >= 0 || !task) return own;
+  const above = new Set(ancestorsOf(task));
+  return rows.findLastIndex(({ node }) => above.has(node));
 }
 
 /** The least scrolling that shows a row, clear of the snackbar where there is room for that. */

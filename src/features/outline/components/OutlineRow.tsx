@@ -1,9 +1,8 @@
 import { AnimatedView, createAnimations, inkTiming, rowLook, TreeRow, useInkWave } from '@/components';
-import { useTaskStore } from '@/state';
+import { useStableSelector, useTaskStore } from '@/state';
 import { radius, space, useTheme, withAlpha } from '@/theme';
 import type { Row } from '@/tree';
 import { useSyncExternalStore } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 import type { MoveState } from '../reshape/rowMover';
 import { SPOTLIGHT_MS } from '../useKeepInView';
 import { useOutline } from './outlineContext';
@@ -22,7 +21,7 @@ export function OutlineRow({ row }: { row: Row }) {
   const { reducedMotion } = useTheme();
   const { view, mover, setting, subscribe } = useOutline();
 
-  const select = useShallow(() => {
+  const select = useStableSelector(() => {
     const { rows, top, reveal } = view.state.getState();
     const { node, index, expanded } = row;
     return {

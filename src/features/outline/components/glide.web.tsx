@@ -28,16 +28,18 @@ export function prepareGlide(list: FlashListRef<Row>, from: readonly Row[]): voi
   const before = placesOf(list, from);
   requestAnimationFrame(() => {
     waiting.delete(list);
-    placesOf(list, list.props.data ?? []).forEach(({ cell, y }, node) => {
-      const distance = (before.get(node)?.y ?? y) - y;
-      if (distance === 0 || Math.abs(distance) > innerHeight) return;
-      // Above new rows, which are uncovered as it slides away.
-      cell.style.zIndex = '1';
+    const moves = Array.from(placesOf(list, list.props.data ?? []), ([node, { cell, y }]) => ({
+      cell,
+      distance: (before.get(node)?.y ?? y) - y,
+    })).filter(({ distance }) => distance !== 0 && Math.abs(distance) < innerHeight);
+    // Above new rows, which are uncovered as they slide away. All styles go first, since animating reads them.
+    for (const { cell } of moves) cell.style.zIndex = '1';
+    for (const { cell, distance } of moves) {
       const glide = cell.animate(
         { translate: [`0 ${distance}px`, '0 0'] },
         { duration: motion.reflow, easing: 'ease-out' },
       );
       glide.onfinish = () => cell.style.removeProperty('z-index');
-    });
+    }
   });
 }

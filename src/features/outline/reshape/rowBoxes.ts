@@ -3,7 +3,11 @@ import type { FlashListRef } from '@shopify/flash-list';
 
 export type RowList = Pick<
   FlashListRef<Row>,
-  'getLayout' | 'getFirstItemOffset' | 'getFirstVisibleIndex' | 'getWindowSize'
+  | 'getLayout'
+  | 'getFirstItemOffset'
+  | 'getFirstVisibleIndex'
+  | 'getWindowSize'
+  | 'getAbsoluteLastScrollOffset'
 >;
 
 /** Measured from the top of the scrolling content. */

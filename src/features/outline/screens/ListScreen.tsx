@@ -1,28 +1,17 @@
-import {
-  Banner,
-  Button,
-  EmptyState,
-  GlyphButton,
-  isPastTitle,
-  LargeTitle,
-  NavBar,
-  Screen,
-  sheet,
-  SKETCHES,
-} from '@/components';
+import { Button, EmptyState, isPastTitle, LargeTitle, Screen, SKETCHES } from '@/components';
 import { t } from '@/i18n';
-import { useList, useTask } from '@/state';
+import { useList } from '@/state';
 import { useTheme } from '@/theme';
 import type { Id, TaskList } from '@/tree';
 import { useIsFocused, useNavigation, type NavigationProp } from '@react-navigation/native';
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { Breadcrumb } from '../components/Breadcrumb';
+import { createStore } from 'zustand/vanilla';
 import { HiddenDone } from '../components/HiddenDone';
 import { ListCounts } from '../components/ListCounts';
+import { AT_TOP, ListBanner, ListTopBar } from '../components/ListTop';
 import { OutlineBar } from '../components/OutlineBar';
 import { OutlineList } from '../components/OutlineList';
-import { ListMenu } from '../menu/ListMenu';
 import { useFocus } from '../useFocus';
 import type { SlotChoice } from '../view/slotChoice';
 import { useOutlineView, useViewState } from '../view/useOutlineView';
@@ -63,17 +52,12 @@ function ListView({ list, params }: { list: TaskList; params: ListParams }) {
 
   // Each focus has a list of its own, which starts at its top.
   const listKey = isEmpty ? 'empty' : `under/${focusId}`;
-  const [scroll, setScroll] = useState({ listKey, scrolled: false, parentId: null as Id | null });
-  if (scroll.listKey !== listKey) setScroll({ listKey, scrolled: false, parentId: null });
-  const followScroll = (offset: number, parentId: Id | null) => {
-    const scrolled = isPastTitle(offset);
-    setScroll((old) =>
-      old.scrolled === scrolled && old.parentId === parentId ? old : { ...old, scrolled, parentId },
-    );
-  };
-
-  const title = useTask(focusId)?.title ?? list.name;
-  const parentAbove = useTask(scroll.parentId === focusId ? null : scroll.parentId);
+  const [scroll] = useState(() => createStore(() => AT_TOP));
+  const shownKey = useRef(listKey);
+  useLayoutEffect(() => {
+    if (shownKey.current !== listKey) scroll.setState(AT_TOP);
+    shownKey.current = listKey;
+  }, [scroll, listKey]);
 
   const openPaste = (text?: string) => {
     Keyboard.dismiss();
@@ -88,33 +72,17 @@ function ListView({ list, params }: { list: TaskList; params: ListParams }) {
 
   return (
     <Screen
-      backdrop={<Banner color={color} scrolled={scroll.scrolled} />}
+      backdrop={<ListBanner color={color} scroll={scroll} />}
       footer={<OutlineBar view={view} color={color} summons={addAt} onOutline={openPaste} />}
     >
-      <NavBar
-        title={title}
-        subtitle={parentAbove?.title}
-        scrolled={scroll.scrolled}
-        onBack={focusId === null ? undefined : () => widenTo(null)}
-        below={
-          focusId !== null && (
-            <Breadcrumb listName={list.name} focusId={focusId} color={color} onFocus={widenTo} />
-          )
-        }
-      >
-        <GlyphButton
-          testID="paste-open"
-          icon="clipboard-outline"
-          label={t('outline.paste')}
-          onPress={() => openPaste()}
-        />
-        <GlyphButton
-          testID="list-menu"
-          icon="ellipsis-horizontal"
-          label={t('outline.menu.open', { name: title })}
-          onPress={() => sheet.show(<ListMenu view={view} />)}
-        />
-      </NavBar>
+      <ListTopBar
+        list={list}
+        view={view}
+        color={color}
+        scroll={scroll}
+        onWiden={widenTo}
+        onPaste={() => openPaste()}
+      />
       {isEmpty && header}
       {!isEmpty ? (
         <OutlineList
@@ -123,7 +91,7 @@ function ListView({ list, params }: { list: TaskList; params: ListParams }) {
           color={color}
           header={focusId === null ? header : null}
           onFocus={focusOn}
-          onScroll={followScroll}
+          onScroll={(offset, parentId) => scroll.setState({ pastTitle: isPastTitle(offset), parentId })}
         />
       ) : hidesSome ? (
         <EmptyState
