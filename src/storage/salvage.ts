@@ -1,4 +1,4 @@
-import { LIMITS, type Id, type Records } from '@/tree';
+import type { Id, Records } from '@/tree';
 import { LOST_CHARACTER } from './bytes';
 import { badFieldIn, isObject, recordOf, type Section, type Unchecked } from './fields';
 import { parseDocument } from './format';

@@ -17,8 +17,9 @@ function isText(bytes: Bytes): boolean {
   try {
     decodeText(bytes, { fatal: true });
     return true;
-  } catch {
-    return false;
+  } catch (error) {
+    if ((error as Error).name === 'TypeError') return false;
+    throw error;
   }
 }
 
@@ -28,9 +29,12 @@ async function readCopy(files: DataFiles, name: string): Promise<Records | Halt 
   if (text === null) return null;
   // Only the bytes tell damage from a read that failed, or from a U+FFFD that the user pasted.
   if (text === undefined || text.includes(LOST_CHARACTER)) {
-    const bytes = await files.readBytes(name).catch(() => undefined);
-    if (bytes && !isText(bytes)) return 'damaged';
-    if (!bytes || text === undefined) return 'unreadable';
+    const decodes = await files
+      .readBytes(name)
+      .then(isText)
+      .catch(() => undefined);
+    if (decodes === false) return 'damaged';
+    if (!decodes || text === undefined) return 'unreadable';
   }
   return decodeDocument(text);
 }

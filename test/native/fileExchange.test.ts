@@ -7,19 +7,11 @@ import { runAtOnce } from '../support/backups';
 import frozen from '../cases/backup-v1.json';
 import { Directory, disk, File, Paths } from '../support/expoFileSystem';
 import { NOW } from '../support/plans';
+import './hermesDecoder';
 
 jest.mock('expo-file-system', () => jest.requireActual('../support/expoFileSystem'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-
-// The decoder picks its code as it loads. Beside Node's Buffer it would take Expo's TextDecoder, which
-// knows only UTF-8, for Node's. It is loaded here as it is on Hermes.
-beforeAll(() => {
-  const { Buffer, HermesInternal } = globalThis;
-  Object.assign(globalThis, { Buffer: undefined, HermesInternal: {} });
-  jest.requireActual('@exodus/bytes/encoding-lite.js');
-  Object.assign(globalThis, { Buffer, HermesInternal });
-});
 
 beforeEach(() => {
   disk.reset();

@@ -3,6 +3,7 @@ import { FILE_NAMES } from '../../src/storage';
 import { buildTree } from '../../src/tree';
 import { documentText, memoryFiles } from '../support/memoryStorage';
 import { recordsFrom } from '../support/plans';
+import './hermesDecoder';
 import { press, startPhone, wait } from './phone';
 
 test('a cut file can be kept, and then shared and imported from Settings', async () => {

@@ -106,8 +106,8 @@ const FAULTS = {
   'a crash': fail,
 };
 
-/** Launches and saves twice. Returns the notes that the user was last told were safe. */
-async function useApp() {
+/** Returns the notes that the user was last told were safe. */
+async function launchAndSaveTwice() {
   const store = await launch();
   let promised = 'New';
   for (const notes of ['One', 'Two']) {
@@ -129,7 +129,7 @@ describe.each(STARTS)('from a folder %s', (_state, contents, mustKeep) => {
           await install(system, contents);
           calls = 0;
           disk.onCall = (call) => (calls++ < first ? undefined : FAULTS[fault](call, calls - 1 - first));
-          const promised = await useApp();
+          const promised = await launchAndSaveTwice();
           disk.onCall = () => {};
           const store = await launch();
           expectUsable(store);
