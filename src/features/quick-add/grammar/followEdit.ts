@@ -1,4 +1,4 @@
-import type { Span } from './span';
+import type { Span } from './words';
 
 /**
  * Moves spans along with their words as the text changes. A span shrinks when part of it is

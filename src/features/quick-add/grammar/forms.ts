@@ -10,9 +10,9 @@ import {
 } from '@/calendar';
 import type { Lookalike } from './lookalikes';
 import { MONTH_END, type Meaning, type Unit } from './meaning';
-import { DETERMINERS } from './neighbours';
+import { DETERMINERS, NUMBERED, VERBS } from './neighbours';
 import { comingWeekday, weekdayInWeekOf } from './schedule';
-import type { Facts } from './vocabulary';
+import { VOCABULARY, type Facts } from './vocabulary';
 
 /** The facts of the words that fit a form. Of two numbers, `n` is the first and `lastN` the second. */
 export interface Found extends Facts {
@@ -30,11 +30,12 @@ const [MONDAY, FRIDAY, SATURDAY] = [1, 5, 6];
 const MONTHLY: Unit = { freq: 'monthly', interval: 1 };
 
 const unread = (): Meaning => ({ unread: true });
-const unknownDay = (): Meaning => ({ unknownDay: true });
+const unknownDay = (): Meaning => ({ unknownDay: 'period' });
+const namedDay = (): Meaning => ({ unknownDay: 'whole' });
 const guess = (meaning: Meaning): Meaning => ({ ...meaning, doubt: 'guess' });
 const range = (meaning: Meaning | null): Meaning | null => meaning && { ...meaning, doubt: 'range' };
 const calendarDate = ({ n, month, year }: Found): Meaning => ({ date: n, month, ...(year && { year }) });
-const dayAndMonth = (found: Found) => (found.n < 100 ? calendarDate(found) : null);
+const dayAndMonth = (found: Found) => (found.n < 40 ? calendarDate(found) : null);
 const nthWeekday = ({ n, days }: Found): Meaning | null =>
   n <= 4 ? { weekOfMonth: n, weekday: days[0] } : null;
 const monthlyOnWeekday = (found: Found): Meaning => ({ ...(nthWeekday(found) ?? unread()), every: MONTHLY });
@@ -96,6 +97,12 @@ function spoken({ lastN, pm, exact }: Found, minutes: number): Meaning | null {
     : at(exact ? (hour + 23) % 24 : hour - 1 || 12, 60 + minutes, exact);
 }
 
+/** "Pub 8 tonight", but not "take 2 tonight" or "chapter 8 tonight". After "at", the hour is a part by itself. */
+function bareHour({ n, before }: Found, meaning: Meaning): Meaning | null {
+  const isTaken = VOCABULARY.has(before) || NUMBERED.has(before) || VERBS.has(before);
+  return n < 5 || n > 12 || isTaken ? null : guess({ ...meaning, ...at(n, 0, false) });
+}
+
 function every({ n, unit }: Pick<Found, 'n' | 'unit'>): Meaning {
   const interval = n * unit.interval;
   if (interval < 1 || interval > MAX_INTERVAL) return unread();
@@ -145,6 +152,7 @@ export const FORMS: readonly Form[] = [
   ['SHORT_DATE', calendarDate, 'fraction'],
   [`MONTH the|-? ${DAY} YEAR?`, dayAndMonth, 'person'],
   [`the? ${DAY} of|-? MONTH YEAR?`, dayAndMonth, 'person'],
+  ['NUMBER - MONTH - YEAR', calendarDate],
   ['in|of MONTH YEAR?', ({ month, year }) => ({ month, ...(year && { year }) }), 'adjective'],
   ['the? ORDINAL', ({ n }) => ({ date: n }), 'rank'],
   ['the? ORDINAL|EDGE of the? month', ({ n }) => ({ date: n }), 'adjective'],
@@ -160,6 +168,7 @@ export const FORMS: readonly Form[] = [
   ['NUMBER NUMBER HALF', (found) => (found.lastN > 12 ? clockWithHalf({ ...found, minute: found.lastN }) : null)],
   ['NUMBER NUMBER', (found) => (found.lastN % 15 === 0 ? clock({ ...found, minute: found.lastN }) : null), 'amount'],
   ['CLOCK', (found) => clock(found) ?? unread(), 'ratio'],
+  ['NUMBER|YEAR hour', (found) => (found.n >= 1000 ? clock(found) : null), 'amount'],
   ['NUMBER|FIGURE|YEAR', clock, 'amount'],
   [`${HOUR} -? o'clock|ish`, clock, 'label'],
   ['half past? NUMBER HALF?', (found) => spoken(found, 30), 'adjective'],
@@ -171,6 +180,8 @@ export const FORMS: readonly Form[] = [
   ['NUMBER midnight', ({ n }) => (n === 12 ? at(24) : null)],
   ['noon', () => at(12), 'adjective'],
   ['midnight', () => at(24), 'adjective'],
+  ['NUMBER tonight', (found) => bareHour(found, { day: found.today, part: 'night' })],
+  ['NUMBER this PART', (found) => bareHour(found, { day: found.today, part: found.part })],
   ['in the PART', ({ part }) => ({ part }), 'adjective'],
   ['PART', ({ part }) => ({ part }), 'noun'],
   ['in? the? HALF', ({ pm }) => ({ part: pm ? 'afternoon' : 'morning' }), 'noun'],
@@ -193,6 +204,7 @@ export const FORMS: readonly Form[] = [
   [`every ${DAYS}`, ({ days }) => ({ weekdays: days })],
   [`every other|NUMBER ${DAYS}`, ({ n, days }) => ({ ...every({ n, unit: { freq: 'weekly', interval: 1 } }), weekdays: days })],
   ['HABIT', ({ days }) => ({ weekdays: days }), 'label'],
+  ['every? WEEKDAY|LIST|weekday|weekend PARTS', ({ days, part }) => ({ weekdays: days, part }), 'label'],
   ['LIST', ({ days }) => ({ weekdays: days, needsEvery: true })],
   ['RANGE', ({ days }) => ({ weekdays: days, needsEvery: true, ...(days.length < 5 && { weekday: days[0] }) })],
   [`except|but|not on|for? the? ${DAYS}`, ({ days }) => ({ except: days })],
@@ -214,18 +226,19 @@ export const FORMS: readonly Form[] = [
   [`${HOUR} HALF to|-|until NUMBER|FIGURE`, (found) => range(clockWithHalf(found)), 'adjective'],
   [`${HOUR} ${UP_TO} ${HOUR}`, (found) => range(clock(found)), 'amounts'],
   ['this|next LIST|RANGE', unread],
-  ['for the? next? NUMBER|a UNIT', () => range({}), 'noun'],
+  ['for|and the? next? NUMBER|a UNIT', () => range({}), 'noun'],
+  ['until|before MONTH', () => range({}), 'noun'],
 
   // Words about time that no schedule can hold
   ['yesterday', unknownDay],
-  ['HOLIDAY day|PART|weekend?', unknownDay, 'adjective'],
+  ['HOLIDAY day|PART|weekend?', namedDay, 'adjective'],
   ['last UNIT|PART|MONTH|weekend', unknownDay],
   ['NUMBER|a UNIT|DURATION ago', unknownDay],
   ['next|this|early -? MONTH|quarter', unknownDay, 'adjective'],
   ['in a? few|couple|NUMBER? of? UNIT|DURATION|HABIT', unknownDay, 'adjective'],
   ['the? next|following day|PART|week|month|WEEKDAY', unknownDay, 'adjective'],
-  ['weekend|weekday', unknownDay, 'adjective'],
-  ['the? early|EDGE of|-? next|this week|month|year', unread],
+  ['weekend|weekday', namedDay, 'adjective'],
+  ['the? early|starting|EDGE of|-? next|this week|month|year', unread],
   ['the? WEEKDAY|weekend before|after next|last|HOLIDAY', unread],
   ['NUMBER|a UNIT|DURATION before|after|from', unread],
   ['the? day|week|weekend|night before|after|of', unknownDay],
@@ -233,6 +246,7 @@ export const FORMS: readonly Form[] = [
   [`every|in NUMBER ${UP_TO} NUMBER UNIT|DURATION`, unread],
   ['every? ORDINAL and ORDINAL|last WEEKDAY', unread],
   ['every ORDINAL and the? ORDINAL|last', unread],
+  ['starting|from in? MONTH', unread, 'noun'],
   ['twice a|per|every? UNIT|ADVERB', unread],
   ['NUMBER times a|per|every|/? UNIT|ADVERB', unread],
   ['biweekly|dawn', unread, 'adjective'],

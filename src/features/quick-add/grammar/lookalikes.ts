@@ -22,7 +22,9 @@ const CONTINUES = wordSet(`and or vs than was were we i they he she who mr mrs m
 const SCRIPTURE = wordSet(`genesis exodus psalm psalms proverbs isaiah jeremiah romans corinthians ephesians
   philippians hebrews revelation acts verse surah`);
 
-const COMMON_FRACTION = /^(?:1\/[2348]|2\/3|3\/[48]|[57]\/8)$/;
+export const COMMON_FRACTION = /^(?:1\/[234]|2\/3|3\/4|[1357]\/8|[13579]\/16)$/;
+const AFTER_SAT_OR_SUN =
+  /^(?:and|on|in|with|nav|prep|cream|screen|lotion|block|hat|glasses|visor|lounger|shade|dried)s?$/;
 const OWNS_ORDINAL = /'s$|^(?:her|this|that|it|dads|mums|moms|henry|edward|george|richard|louis)$/;
 const GOSPEL = /^(?:read|study|memori[sz]e|on|\d) (?:matthew|mark|luke|john|james|peter)$/;
 
@@ -53,7 +55,7 @@ function homonym(around: Neighbours): boolean {
   if (isOwned(around) || lead === 'at' || `${before} ${lower}` === 'in sun') return true;
   if (precedesDate || (opens && (lead || followsDate))) return false;
   if (typed === 'SAT' && (runsOn || lead === 'for' || VERBS.has(before))) return true;
-  if (opens) return /^(?:and|on|in|with|nav|prep)$/.test(next) || (runsOn && lower === 'sun');
+  if (opens) return AFTER_SAT_OR_SUN.test(next);
   return runsOn || (typed === 'Sun' && !lead && around.followsName && around.earlier === 'to');
 }
 
@@ -97,7 +99,7 @@ function fraction(around: Neighbours): boolean {
   const isDecimal = lower.includes('.') && !year && word.end - word.start === lower.length;
   if (isDecimal && (around.followsName || lower.length < 5)) return true;
   if (TAKES_AMOUNT.has(around.verb) && /^\d\/(?:[2-58]|10)$/.test(lower)) return true;
-  const isCommon = COMMON_FRACTION.test(lower) || (next === 'in' && lower.endsWith('/16'));
+  const isCommon = COMMON_FRACTION.test(lower);
   return opens ? runsOn && isCommon : runsOn || (isCommon && lead !== 'by' && (next !== '' || lead === 'at'));
 }
 
@@ -120,6 +122,7 @@ function amount(around: Neighbours): boolean {
   if (MEASURES.has(next) || next === 'a' || (runsOn && (STREETS.has(second) || STREETS.has(third))))
     return true;
   if (lead === 'for' || lead === 'on' || (n >= 100 && minute % 5 !== 0)) return true;
+  if (!lead && n >= 100 && word.lower.length === 3 && !(isRound && minute > 0)) return true;
   if (around.followsDate) return !lead && !(kind === 'FIGURE' && opens) && (runsOn || isSpelt(around));
   if ((runsOn && !(opens && lead)) || (next === 'for' && n <= 3 && second === `${n - 1}`)) return true;
   if (TAKES_AMOUNT.has(before) || (TAKES_AMOUNT.has(verb) && (lead !== 'at' || !isRound))) return true;
@@ -137,7 +140,9 @@ function amount(around: Neighbours): boolean {
 function amounts(around: Neighbours): boolean {
   const { word, lead, before, precedesDate } = around;
   if (word.term.kind === 'CLOCK') return ratio(around);
-  return !lead && precedesDate ? NUMBERED.has(before) || before.endsWith('s') : amount(around);
+  return !lead && precedesDate && word.lower.length < 3
+    ? NUMBERED.has(before) || before.endsWith('s')
+    : amount(around);
 }
 
 /** A `label` is never text by itself, but is in doubt before a noun: "in 2 weeks notice". */

@@ -29,8 +29,8 @@ export interface Meaning {
   needsEvery?: boolean;
   /** A `guess` may be wrong. A `range` says more than chips can hold, so its words stay in the title. */
   doubt?: 'guess' | 'range';
-  /** A day that cannot be worked out: "Easter", "last week". */
-  unknownDay?: boolean;
+  /** A day that cannot be worked out, named `whole` ("Easter") or by its `period` ("last week"). */
+  unknownDay?: 'whole' | 'period';
   /** Words about time that spoil any phrase they are in. */
   unread?: boolean;
 }
@@ -47,4 +47,6 @@ export function chipsFor(meaning: Meaning): ChipKind[] {
 }
 
 export const together = (items: readonly { meaning: Meaning }[]): Meaning =>
-  items.reduce<Meaning>((all, { meaning }) => Object.assign(all, meaning), {});
+  items.length === 1
+    ? items[0]!.meaning
+    : items.reduce<Meaning>((all, { meaning }) => Object.assign(all, meaning), {});

@@ -13,7 +13,7 @@ const LINKS = wordSet(`about abt re regarding with w w/ without at @ for before 
   upstairs downstairs online early first again too behind beside opposite across around through onto into under
   using but once whether that what how where why the my our i we you he she they and & + or to in on from by a an
   maybe urgent ok thanks not no just only is as also anyway sometime ideally probably definitely hopefully
-  tbc dont don't need needs must off up out`);
+  tbc dont don't need needs must`);
 
 /** What a task, or an afterthought to one, starts with. */
 export const VERBS = wordSet(`add ask bake book bring buy call cancel change check clean collect confirm cook
@@ -34,6 +34,8 @@ export interface Stretch {
   end: number;
   /** The name of the last leading word: "on" in "due on Friday". Empty if there is none. */
   lead: string;
+  /** Nothing but date words stands before it. */
+  opens: boolean;
 }
 
 /** Neighbours are in lower case, and empty beyond punctuation or where other date words stand. */
@@ -58,36 +60,44 @@ export interface Neighbours {
 
 export const isCapitalised = (word?: Word): boolean => word !== undefined && /^[A-Z][a-z]/.test(word.typed);
 
+/** The word at `index`, unless a dash is there or punctuation comes before the word at `gap`. */
+function across(words: readonly Word[], index: number, gap: number): string {
+  if (index < 0 || index >= words.length || words[gap]!.afterPause) return '';
+  return words[index]!.term.name === '-' ? '' : words[index]!.lower;
+}
+
+/** People leave out the comma before an afterthought: "Costco Saturday get towels", "Pay Jo Sunday £15". */
+function isAfterthought(before: string, next: string, second: string): boolean {
+  if (VERBS.has(next)) return second !== '' && second !== 'with' && !VERBS.has(before);
+  return second === '' ? /^[$£€]/.test(next) : NUMBERED.has(next) && /^\d/.test(second);
+}
+
 export function neighboursOf(
   words: readonly Word[],
-  { leadStart, first, end, lead }: Stretch,
-  place: Pick<Neighbours, 'opens' | 'followsDate' | 'precedesDate'>,
+  { leadStart, first, lead, opens }: Stretch,
+  end: number,
+  followsDate: boolean,
+  precedesDate: boolean,
 ): Neighbours {
-  const across = (index: number, gap: number) =>
-    words[gap]?.afterPause || words[index]?.term.name === '-' ? '' : (words[index]?.lower ?? '');
-  const before = place.followsDate ? '' : across(leadStart - 1, leadStart);
-  const next = place.precedesDate ? '' : across(end, end);
-  const second = next && across(end + 1, end + 1);
-  // People leave out the comma before an afterthought: "Costco Saturday get towels", "Pay Jo Sunday £15".
-  const startsAnew = place.opens
-    ? VERBS.has(next) || DETERMINERS.has(second)
-    : (VERBS.has(next) &&
-        second !== '' &&
-        !VERBS.has(before) &&
-        (DETERMINERS.has(second) || second !== 'with')) ||
-      (NUMBERED.has(next) && /^\d/.test(second)) ||
-      (/^[$£€]/.test(next) && second === '');
+  const before = followsDate ? '' : across(words, leadStart - 1, leadStart);
+  const next = precedesDate ? '' : across(words, end, end);
+  const second = next && across(words, end + 1, end + 1);
+  const isLinked = next === '' || LINKS.has(next) || /^(?:[#@]|w\/|http)/.test(next);
   return {
-    ...place,
     lead,
     word: words[first]!,
     before,
-    earlier: before && across(leadStart - 2, leadStart - 1),
+    earlier: before && across(words, leadStart - 2, leadStart - 1),
     next,
     second,
-    third: second && across(end + 2, end + 2),
+    third: second && across(words, end + 2, end + 2),
     verb: words[0]!.lower,
-    followsName: before !== '' && leadStart > 1 && /^[A-Z]/.test(words[leadStart - 1]!.typed),
-    runsOn: next !== '' && !LINKS.has(next) && !/^(?:[#@]|w\/|http)/.test(next) && !startsAnew,
+    opens,
+    followsDate,
+    precedesDate,
+    followsName: before !== '' && leadStart > 1 && words[leadStart - 1]!.typed[0] !== before[0],
+    runsOn:
+      !isLinked &&
+      !(opens ? VERBS.has(next) || DETERMINERS.has(second) : isAfterthought(before, next, second)),
   };
 }

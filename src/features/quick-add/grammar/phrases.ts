@@ -13,8 +13,8 @@ const clashes = (said: Meaning, added: Meaning): boolean =>
 function isSecondDate(said: Meaning, { meaning, lead }: Part): boolean {
   if (!chipsFor(said).includes('date') || !chipsFor(meaning).includes('date')) return false;
   if (meaning.day || clashes(said, meaning) || DOUBTFUL_LEADS.has(lead)) return true;
-  if (said.unknownDay || meaning.unknownDay)
-    return (lead === '' ? (said.weekday ?? meaning.weekday) : said.weekday) === undefined;
+  const unknown = said.unknownDay ?? meaning.unknownDay;
+  if (unknown) return unknown === 'whole' || lead !== '' || (said.weekday ?? meaning.weekday) === undefined;
   if (said.day && !namesDay(meaning)) return false;
   return (
     namesDay(said) &&
@@ -55,7 +55,7 @@ export function groupPhrases(words: readonly Word[], parts: readonly Part[], tod
   parts.forEach((part, index) => {
     const joiner = joinerOf(words, parts[index - 1], part);
     const meaning = joiner === null ? null : contribution(said, part, joiner, words[part.first]!, today);
-    if (meaning) phrases.at(-1)!.push({ ...part, meaning, leadStart: parts[index - 1]!.end });
+    if (meaning) phrases.at(-1)!.push(Object.assign(part, { meaning, leadStart: parts[index - 1]!.end }));
     else phrases.push([part]);
     said = meaning ? { ...said, ...meaning } : part.meaning;
   });

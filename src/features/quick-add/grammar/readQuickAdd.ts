@@ -6,9 +6,9 @@ import { chipsFor, together, type ChipKind, type Meaning } from './meaning';
 import { findParts, type Part } from './parts';
 import { groupPhrases } from './phrases';
 import { readSchedule, type Understood } from './schedule';
-import { overlap, type Span } from './span';
+
 import { titleWithout } from './title';
-import { classifyWords, type Word } from './words';
+import { classifyWords, type Span, type Word } from './words';
 
 /** Words that chips stand for. */
 export interface Match extends Span {
@@ -36,6 +36,7 @@ export interface Options {
 
 interface Phrase {
   meaning: Meaning;
+  kinds: readonly ChipKind[];
   understood: Understood | null;
   verdict: Verdict;
   isAccepted: boolean;
@@ -46,50 +47,55 @@ interface Phrase {
 
 /** No phrases are long enough to bring a longer text within a title's limit. */
 const LONGEST_READ = 2 * LIMITS.title;
-const EVENING_EVENT = /^(?:dinner|supper|drinks|pub|party|evening|night)$/;
 
-/** Nobody has "dinner at 7" in the morning. */
-function withEvening(meaning: Meaning, words: readonly Word[], head: Part): Meaning {
+/** "Dinner at 7" is not in the morning, nor "breakfast at 6" in the evening. */
+function withImpliedPart(meaning: Meaning, words: readonly Word[], head: Part): Meaning {
   const { clock, part } = meaning;
-  if (!clock || part || clock.exact || clock.hour < 7 || clock.hour > 9) return meaning;
-  const isEvening = [words[0], words[head.leadStart - 1]].some((word) =>
-    EVENING_EVENT.test(word?.lower ?? ''),
-  );
-  return isEvening ? { ...meaning, part: 'evening' } : meaning;
+  if (!clock || part || clock.exact || clock.hour < 4 || clock.hour > 9) return meaning;
+  const event = `${words[0]!.lower} ${words[head.leadStart - 1]?.lower}`;
+  if (/\b(?:dinner|supper|drinks|pub|party|evening|night)\b/.test(event))
+    return { ...meaning, part: 'evening' };
+  return /\b(?:breakfast|morning|wake)\b/.test(event) ? { ...meaning, part: 'morning' } : meaning;
 }
 
 function readPhrases(
-  text: string,
+  words: readonly Word[],
+  parts: readonly Part[],
   clock: WallClock,
-  { now, dateStyle, kept = [], accepted = [] }: Options,
+  { kept = [], accepted = [] }: Options,
 ): Phrase[] {
-  const words = classifyWords(text, dateStyle);
-  const parts = findParts(words, clock.day, now);
-  if (parts.length === 0) return [];
   const inClause = markClauses(words);
-  const spanOf = ({ leadStart, end }: Part) => ({ start: words[leadStart]!.start, end: words[end - 1]!.end });
-  const isIn = (spans: readonly Span[], part: Part) =>
-    spans.some((span) => overlap(span, spanOf({ ...part, leadStart: part.first })));
+  const isIn = (spans: readonly Span[], { first, end }: Part) =>
+    spans.some((span) => span.start < words[end - 1]!.end && words[first]!.start < span.end);
 
-  return groupPhrases(words, parts, clock.day).flatMap((phrase, index, phrases) => {
-    const live = phrase.filter((part) => !isIn(kept, part));
-    const head = phrase[0]!;
-    if (live.length === 0) return [];
-    const meaning = withEvening(together(live), words, head);
+  const phrases: Phrase[] = [];
+  groupPhrases(words, parts, clock.day).forEach((group, index, groups) => {
+    const live = kept.length > 0 ? group.filter((part) => !isIn(kept, part)) : group;
+    const head = group[0]!;
+    if (live.length === 0) return;
+    const meaning = withImpliedPart(together(live), words, head);
+    const kinds = chipsFor(meaning);
     const understood = readSchedule(meaning, clock);
-    const doubts = { doubtful: understood?.doubtful ?? false, inClause: inClause[head.leadStart]! };
-    return {
+    phrases.push({
       meaning,
+      kinds,
       understood,
-      verdict: understood ? decide(words, phrase, phrases[index + 1]?.[0], doubts) : 'left',
-      isAccepted: understood !== null && phrase.some((part) => isIn(accepted, part)),
+      verdict: understood
+        ? decide(words, group, groups[index + 1]?.[0], understood, inClause[head.leadStart]!)
+        : 'left',
+      isAccepted: understood !== null && accepted.length > 0 && group.some((part) => isIn(accepted, part)),
       yields: head.lead === 'for',
-      matches: live.map((part) => ({
-        ...spanOf(part),
-        kinds: chipsFor(chipsFor(part.meaning).length > 0 ? part.meaning : meaning),
-      })),
-    };
+      matches: live.map((part) => {
+        const own = chipsFor(part.meaning);
+        return {
+          start: words[part.leadStart]!.start,
+          end: words[part.end - 1]!.end,
+          kinds: own[0] ? own : kinds,
+        };
+      }),
+    });
   });
+  return phrases;
 }
 
 /** The last date, the last time and the last repeat, in order. A phrase is taken whole or not at all. */
@@ -97,7 +103,7 @@ function lastOfEachKind(phrases: readonly Phrase[]): Phrase[] {
   if (phrases.length < 2) return [...phrases];
   const taken = new Map<ChipKind, Phrase>();
   for (const phrase of [...phrases].reverse().sort((a, b) => Number(a.yields) - Number(b.yields))) {
-    const kinds = chipsFor(phrase.meaning);
+    const { kinds } = phrase;
     if (!kinds.some((kind) => taken.has(kind))) for (const kind of kinds) taken.set(kind, phrase);
   }
   const winners = [...taken.values()];
@@ -107,15 +113,20 @@ function lastOfEachKind(phrases: readonly Phrase[]): Phrase[] {
 const readTogether = (phrases: readonly Phrase[], clock: WallClock): Understood | null =>
   phrases.length > 1 ? readSchedule(together(phrases), clock) : (phrases[0]?.understood ?? null);
 
-const tellsDay = ({ meaning }: Phrase): boolean =>
-  meaning.unread || chipsFor(meaning).some((kind) => kind !== 'time');
+const matchesOf = (phrases: readonly Phrase[]): Match[] =>
+  phrases.length === 1 ? phrases[0]!.matches : phrases.flatMap(({ matches }) => matches);
+
+const tellsDay = ({ meaning, kinds }: Phrase): boolean =>
+  meaning.unread || kinds.some((kind) => kind !== 'time');
 
 /** Takes a due date, a time and a repeat out of typed text. The steps are in docs/quick-add.md. */
 export function readQuickAdd(text: string, options: Options): Reading {
   const plain = { title: text.trim(), schedule: NO_SCHEDULE, matches: [], offer: null };
+  const words = fits(text, LONGEST_READ) ? classifyWords(text, options.dateStyle) : [];
+  const parts = findParts(words, options.now);
+  if (parts.length === 0) return plain;
   const clock = wallClockOf(options.now);
-  const phrases = fits(text, LONGEST_READ) ? readPhrases(text, clock, options) : [];
-  if (phrases.length === 0) return plain;
+  const phrases = readPhrases(words, parts, clock, options);
 
   const applied = lastOfEachKind(
     phrases.filter(({ verdict, isAccepted }) => verdict === 'applied' || isAccepted),
@@ -126,12 +137,9 @@ export function readQuickAdd(text: string, options: Options): Reading {
   if (understood && (isSure || applied.some(({ isAccepted }) => isAccepted))) {
     const cut = applied.filter(({ verdict }) => verdict === 'applied' || verdict === 'offered');
     return {
-      title: titleWithout(
-        text,
-        cut.flatMap(({ matches }) => matches),
-      ),
+      title: titleWithout(text, matchesOf(cut)),
       schedule: understood.schedule,
-      matches: applied.flatMap(({ matches }) => matches),
+      matches: matchesOf(applied),
       offer: null,
     };
   }
@@ -141,9 +149,7 @@ export function readQuickAdd(text: string, options: Options): Reading {
   );
   const schedule =
     (offered.some(tellsDay) || !phrases.some(tellsDay)) && readTogether(offered, clock)?.schedule;
-  return schedule
-    ? { ...plain, offer: { schedule, spans: offered.flatMap(({ matches }) => matches) } }
-    : plain;
+  return schedule ? { ...plain, offer: { schedule, spans: matchesOf(offered) } } : plain;
 }
 
 /** `kept` once a chip is removed. An earlier phrase does not step into the chip's place. */

@@ -4,6 +4,7 @@ import {
   addDays,
   anchorRepeat,
   dayInMonth,
+  daysBetween,
   editSchedule,
   firstOccurrence,
   makeDay,
@@ -120,6 +121,7 @@ export interface Understood {
   schedule: Schedule;
   /** The words disagree with each other or with the clock, or were only guessed at. */
   doubtful: boolean;
+  daysAhead: number;
 }
 
 export function readSchedule(meaning: Meaning, now: WallClock): Understood | null {
@@ -145,5 +147,6 @@ export function readSchedule(meaning: Meaning, now: WallClock): Understood | nul
   return {
     schedule: editSchedule(NO_SCHEDULE, { dueDate, dueTime, repeat }, now),
     doubtful: contradicts || hasPassed || isGuess,
+    daysAhead: rest.month && named ? daysBetween(now.day, named) : 0,
   };
 }

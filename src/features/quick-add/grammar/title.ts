@@ -1,4 +1,4 @@
-import type { Span } from './span';
+import type { Span } from './words';
 
 // A dash counts only when it stands free, so "-5 degrees" keeps its sign.
 const ENDS_IN_SEPARATOR = /(?:[,;:—]|(?<!\S)[-–])$/;
@@ -8,6 +8,7 @@ const STARTS_WITH_SEPARATOR = /^(?:[,;—]|[-–:](?!\S))/;
 function join(before: string, after: string): string {
   let left = before.trim();
   let right = after.trim();
+  if (right === '') return left.replace(ENDS_IN_SEPARATOR, '').trimEnd();
   if ((left.endsWith('(') && right.startsWith(')')) || (left.endsWith('[') && right.startsWith(']'))) {
     left = left.slice(0, -1).trimEnd();
     right = right.slice(1).trimStart();
@@ -18,7 +19,7 @@ function join(before: string, after: string): string {
       .replace(STARTS_WITH_SEPARATOR, '')
       .trimStart();
 
-  const clings = /^(?:[.:!?…]+(?!\S)|[,;)\]]|$)/.test(right);
+  const clings = /^(?:[.:!?…]+(?!\S)|[,;)\]])/.test(right);
   if (clings || STARTS_WITH_SEPARATOR.test(right)) left = left.replace(ENDS_IN_SEPARATOR, '').trimEnd();
   return clings || left.endsWith('(') ? left + right : `${left} ${right}`;
 }

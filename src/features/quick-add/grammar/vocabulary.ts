@@ -37,7 +37,7 @@ function define(kind: string, entries: string, factsOf?: (index: number, name: s
 
 define(
   'WEEKDAY',
-  `sunday|sun monday|mon tuesday|tue|tues wednesday|wed|weds|wensday|wendsday thursday|thu|thur|thurs
+  `sunday|sun monday|mon tuesday|tue|tues wednesday|wed|weds|wedn|wensday|wendsday thursday|thu|thr|thur|thurs
    friday|fri saturday|sat`,
   (day) => ({ days: [day] }),
 );
@@ -67,25 +67,27 @@ const UNITS: readonly Unit[] = [
 ];
 define(
   'UNIT',
-  'day|days week|weeks|wk|wks fortnight month|months|mo|mos|mth|mths|mnth quarter year|years|yr|yrs',
+  "day|days|days' week|weeks|weeks'|week's|wk|wks fortnight month|months|months'|month's|mo|mos|mth|mths quarter year|years|yr|yrs",
   (index) => ({ unit: UNITS[index] }),
 );
 define('ADVERB', 'daily|everyday weekly fortnightly monthly quarterly yearly|annually', (index) => ({
   unit: UNITS[index],
 }));
 define('DURATION', 'minute|minutes|min|mins|m hour|hours|hr|hrs|h', (index) => ({ minute: index ? 60 : 1 }));
-define(
-  'PART',
-  'morning|mornings|morn afternoon|afternoons|arvo|aft evening|evenings|eve night|nights|nite',
-  (_, name) => ({ part: name as DayPart }),
-);
+const PARTS: readonly DayPart[] = ['morning', 'afternoon', 'evening', 'night'];
+define('PART', 'morning|morn afternoon|arvo|aft evening|eve night|nite', (index) => ({ part: PARTS[index] }));
+define('PARTS', 'mornings afternoons evenings nights', (index) => ({ part: PARTS[index] }));
 define('HALF', 'am|a.m pm|p.m', (index) => ({ pm: index === 1, exact: true }));
 define('NUMBER', 'one two three four five six seven eight nine ten eleven twelve', (index) => ({
   n: index + 1,
 }));
-define('NUMBER', 'fourteen fifteen twenty thirty forty forty-five|forty_five fifty', (index) => ({
-  n: [14, 15, 20, 30, 40, 45, 50][index],
-}));
+define(
+  'NUMBER',
+  'fourteen fifteen twenty twenty-five|twenty_five thirty forty forty-five|forty_five fifty',
+  (index) => ({
+    n: [14, 15, 20, 25, 30, 40, 45, 50][index],
+  }),
+);
 define(
   'ORDINAL',
   'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth fourteenth fifteenth',
@@ -95,26 +97,38 @@ define('EDGE', 'start|first_day end|last_day', (index) => ({ n: index ? MONTH_EN
 define('SMALL', 'other|alternate couple|a_couple', () => ({ n: 2 }));
 define('SMALL', 'a|an', () => ({ n: 1 }));
 define('SMALL', 'last', () => ({ n: LAST_WEEK }));
-define('HOLIDAY', "christmas|xmas easter thanksgiving halloween nye|new_year|new_years|new_year's");
+define(
+  'HOLIDAY',
+  `christmas|xmas easter thanksgiving halloween nye|new_year|new_years|new_year's
+ boxing_day valentines|valentine's mothers_day|mother's_day fathers_day|father's_day labor_day memorial_day`,
+);
 define('ZONE', 'utc gmt bst cet cest est edt et cst cdt ct mst pst pdt pt ist aest eastern pacific');
 define(
   'SMALL',
-  `today|tdy|2day|todya|toady|tody tonight|tonite|2nite|2night|tnite yesterday nightly
-   tomorrow|tmrw|tmr|tmw|tmrow|tmro|tomo|tomoz|tomoro|tomorow|tommorow|tomm|tomrw|2moro|2morrow|2mrw
+  `today|tdy|2day|tody|toda tonight|tonite|2nite|2night|tnite yesterday nightly
+   tomorrow|tmw|tomo|tomoz|tomm
    noon|midday midnight o'clock|oclock|o_clock half past ish lunchtime|lunch_time eod|cob eow eom
-   dawn|dusk|sunrise|sunset|teatime biweekly|bi-weekly|bimonthly|bi-monthly
+   dawn|dusk|sunrise|sunset|teatime biweekly|hourly|bi-weekly|bimonthly|bi-monthly
    every|each|evry|ev|evey|eveyr next|nxt|nex this coming|upcoming following once twice times|x time per ago few|several
    except|excluding|excl|but_not|apart_from|other_than but early|mid|late later the of in and|&|+ or
-   on at|@ by due around|approx|~ for before|b4 after until|till|til|untill dated from since between
+   on at|@|at_about by due around|approx|~ for before|b4 after until|till|til|untill dated from since between
    starting|beginning|starts to|through|thru -|– / not now over`,
 );
 
-const OFTEN_MISSPELT = `tomorrow tonight monday tuesday wednesday thursday friday saturday sunday afternoon
-  january february september october november december`.split(/\s+/);
-const MAY_BE_MISSPELT = /^(?!sundae|sundry)[adfjmnostw][a-z]{4,8}[a-rt-z]$/;
+const OFTEN_MISSPELT =
+  `today tomorrow tonight monday tuesday wednesday thursday friday saturday sunday morning
+  afternoon evening everyday weekend january february september october november december`.split(/\s+/);
+const SHORT_UNITS = ['day', 'week', 'month', 'year'];
+const BY_INITIAL = new Map<string, string[]>();
+for (const word of [...OFTEN_MISSPELT, ...SHORT_UNITS])
+  BY_INITIAL.set(word[0]!, [...(BY_INITIAL.get(word[0]!) ?? []), word]);
+const SQUEEZED_TOMORROW = /^[t2]o?m+o?r+o?w?$/;
+/** Real words that are one slip away, and possessives with no apostrophe. */
+const NO_SLIP = /^(?:sundae|sundry|frida|toddy|mourning|moaning|mooring|eventing|weeknd)$|s$|[^a-z]/;
 
 /** One letter is wrong, missing, added, or swapped with the next. */
 function isOneSlipFrom(typed: string, word: string): boolean {
+  if (Math.abs(typed.length - word.length) > 1) return false;
   let at = 0;
   while (at < word.length && typed[at] === word[at]) at++;
   const [rest, right] = [typed.slice(at), word.slice(at)];
@@ -122,9 +136,15 @@ function isOneSlipFrom(typed: string, word: string): boolean {
   return rest.slice(1) === right.slice(1) || `${rest[1]}${rest[0]}${rest.slice(2)}` === right;
 }
 
-export function misspeltTerm(typed: string): Term | undefined {
-  if (!MAY_BE_MISSPELT.test(typed)) return undefined;
-  return VOCABULARY.get(
-    OFTEN_MISSPELT.find((word) => word[0] === typed[0] && isOneSlipFrom(typed, word)) ?? '',
+/** A word as short as "week" is mended only where a unit is expected. */
+export function misspeltTerm(typed: string, expectsUnit: boolean): Term | undefined {
+  const initial = typed[0] === '2' ? 't' : typed[0]!;
+  const nearby = BY_INITIAL.get(initial);
+  if (!nearby || typed.length < 3) return undefined;
+  if (initial === 't' && SQUEEZED_TOMORROW.test(typed)) return VOCABULARY.get('tomorrow');
+  if (typed.length < 5 && !expectsUnit) return undefined;
+  const meant = nearby.find(
+    (word) => isOneSlipFrom(typed, word) && (expectsUnit || !SHORT_UNITS.includes(word)),
   );
+  return meant && !NO_SLIP.test(typed) ? VOCABULARY.get(meant) : undefined;
 }

@@ -1,8 +1,14 @@
 // Step 1: split the text into words, and classify each one once.
 
 import type { DateStyle } from './dateStyle';
-import type { Span } from './span';
+
 import { misspeltTerm, VOCABULARY, type Term } from './vocabulary';
+
+/** A stretch of the typed text, as `slice` takes it. */
+export interface Span {
+  start: number;
+  end: number;
+}
 
 export interface Word extends Span {
   term: Term;
@@ -12,14 +18,20 @@ export interface Word extends Span {
   afterPause: boolean;
 }
 
-const PLAIN: Term = { name: '', kind: '' };
+const PLAIN: Term = { name: '', kind: '', facts: undefined };
 
 const QUOTATION = String.raw`(?<![^\s([])(?:["“„«][^"“”„«»]*["”“»]|['‘][^'‘’]*['’](?![a-z]))`;
 const BREAKS = String.raw`\s,;()[\]!?*—…\u2600-\u27bf\ud800-\udfff\ufe0f\u200b-\u200f`;
+const SPACED_NUMBER = String.raw`\d{1,4}(?:\. \d\d?\. \d+|(?:,\d{3})+\b)`;
+const JOINT = String.raw`(?:\.|(?<=\d):|@(?!\d))`;
+const ANY_WORD = `[^${BREAKS}.:][^${BREAKS}.:@]*(?:${JOINT}[^${BREAKS}.:@]+)*`;
 const WORD = new RegExp(
-  String.raw`${QUOTATION}|(?:https?:|www\.)\S+|\d{1,4}(?:\. \d\d?\. \d+|(?:,\d{3})+\b)|[^${BREAKS}.:]+(?:[.:][^${BREAKS}.:]+)*`,
+  String.raw`(?! )(?:[A-Za-z]+(?= |$)|${QUOTATION}|(?:https?:|www\.)\S+|${SPACED_NUMBER}|${ANY_WORD})`,
   'g',
 );
+const PICKS_UNIT = new Set(['next', 'this', 'last', 'every']);
+const HAS_PIECES = /[\d@~&+/–-]/;
+const PAIR_STARTS = new Set(Array.from(VOCABULARY.keys(), (spelling) => spelling.split(' ').at(-2)));
 const PIECE = /\d+\/\d+(?:\/\d+)?|\d+(?:st|nd|rd|th|[:.]\d\d)?|[ap]\.m|[a-z']+|./g;
 const NUMBER = /^(\d{1,4})(?:(st|nd|rd|th)|(?:([:.])(\d\d))?([ap])?)$/;
 const NUMERIC_DATE = /^(\d{4}|\d\d?)([/.-]) ?(\d\d?)(?:\2 ?(\d{4}|\d\d?))?$/;
@@ -42,7 +54,7 @@ function numberTerm(text: string): Term | undefined {
 }
 
 /** A DATE can be nothing else. A SHORT_DATE may be a fraction, a decimal or a version. */
-function numericDateTerm(text: string, style: DateStyle, previous?: Word): Term | undefined {
+function numericDateTerm(text: string, style: DateStyle, lead = ''): Term | undefined {
   const [, a, separator, b, c] = NUMERIC_DATE.exec(text) ?? [];
   if (!a) return undefined;
   const yearLeads = a.length === 4 || (style.yearFirst && c?.length === 2);
@@ -54,7 +66,7 @@ function numericDateTerm(text: string, style: DateStyle, previous?: Word): Term 
     year: year ? Number(year.padStart(4, '20')) : undefined,
   };
   if (year?.length === 4) return YEAR.test(year) ? { name: '', kind: 'DATE', facts } : undefined;
-  const lead = previous?.term.name;
+
   const isLed = lead === 'on' || lead === 'due';
   const isLocal = separator === style.separator && facts.month >= 1 && facts.month <= 12;
   const fits = year
@@ -81,43 +93,58 @@ function joinWeekdays(words: Word[], word: Word): boolean {
   return true;
 }
 
-export function classifyWords(text: string, style: DateStyle): Word[] {
+function addWord(words: Word[], text: string, term: Term, start: number, typed: string, lower: string): void {
+  const previous = words.length > 0 ? words[words.length - 1]! : null;
+  const isNext = !previous || (start === previous.end + 1 && text[previous.end] === ' ');
+  const afterPause = !isNext && text.slice(previous.end, start).trim() !== '';
+  const word = { term, start, end: start + typed.length, typed, lower, afterPause };
+  if (term !== PLAIN && ownsDot(word, text)) word.end++;
+  const mayPair = previous && !afterPause && PAIR_STARTS.has(previous.lower);
+  const pair = mayPair && VOCABULARY.get(`${previous.lower} ${lower}`);
+  if (pair) Object.assign(previous, { term: pair, end: word.end });
+  else if (!term.facts?.days || !joinWeekdays(words, word)) words.push(word);
+}
+
+/** "3pm", "@4/24" and "mon-fri" are several words, but "2-sided" and "7-Eleven" are one each. */
+function addPieces(words: Word[], text: string, from: number, lower: string, style: DateStyle): boolean {
+  const pieces = /^[/+][a-z]|-eleven/.test(lower) ? [] : (lower.match(PIECE) ?? []);
+  const terms = pieces.map(
+    (piece) => VOCABULARY.get(piece) ?? numberTerm(piece) ?? numericDateTerm(piece, style),
+  );
+  if (terms.length === 0 || terms.includes(undefined)) return false;
+  let start = from;
+  pieces.forEach((piece, index) => {
+    addWord(words, text, terms[index]!, start, text.slice(start, start + piece.length), piece);
+    start += piece.length;
+  });
+  return true;
+}
+
+export function classifyWords(typedText: string, style: DateStyle): Word[] {
+  const text = typedText.replaceAll('’', "'");
   const words: Word[] = [];
-
-  function add(term: Term, start: number, typed: string, lower: string) {
-    const previous = words[words.length - 1];
-    const gap = previous ? text.slice(previous.end, start) : '';
-    const word = { term, start, end: start + typed.length, typed, lower, afterPause: gap.trim() !== '' };
-    if (text[word.end] === '.' && ownsDot(word, text)) word.end++;
-    const pair = previous && !word.afterPause && VOCABULARY.get(`${previous.lower} ${lower}`);
-    if (pair) Object.assign(previous, { term: pair, end: word.end });
-    else if (!term.facts?.days || !joinWeekdays(words, word)) words.push(word);
-  }
-
-  WORD.lastIndex = 0;
-  for (let found = WORD.exec(text); found; found = WORD.exec(text)) {
-    const typed = found[0];
-    const lower = typed.toLowerCase().replace('’', "'");
-    let term = VOCABULARY.get(lower.endsWith("s'") ? lower.slice(0, -1) : lower) ?? misspeltTerm(lower);
-    const isCompound = !term && /[\d@~&+/–-]/.test(lower);
-    if (isCompound) term = numericDateTerm(lower, style, words.at(-1)) ?? numberTerm(lower);
-    // "3pm", "@4/24" and "mon-fri" are several words, but "2-sided" and "7-Eleven" are one each.
-    const pieces = isCompound && !term && !/^[/+][a-z]|-eleven/.test(lower) ? lower.match(PIECE) : null;
-    const terms = pieces?.map(
-      (piece) => VOCABULARY.get(piece) ?? numberTerm(piece) ?? numericDateTerm(piece, style),
-    );
-    if (pieces && terms?.every((known) => known !== undefined)) {
-      let start = found.index;
-      pieces.forEach((piece, index) =>
-        add(terms[index]!, start, text.slice(start, (start += piece.length)), piece),
-      );
-    } else add(term ?? PLAIN, found.index, typed, lower);
-  }
+  let end = 0;
+  text.match(WORD)?.forEach((typed) => {
+    const start = text.indexOf(typed, end);
+    end = start + typed.length;
+    const lower = typed.toLowerCase();
+    const previous = words.length > 0 ? words[words.length - 1]!.term.name : '';
+    const expectsUnit = previous !== '' && PICKS_UNIT.has(previous);
+    let term = VOCABULARY.get(lower) ?? misspeltTerm(lower, expectsUnit);
+    // "Next months rent" is a possessive.
+    if (expectsUnit && term?.kind === 'UNIT' && /s'?$/.test(lower)) term = PLAIN;
+    if (!term && HAS_PIECES.test(lower)) {
+      term = numericDateTerm(lower, style, previous) ?? numberTerm(lower);
+      if (!term && addPieces(words, text, start, lower, style)) return;
+    }
+    addWord(words, text, term ?? PLAIN, start, typed, lower);
+  });
   return words;
 }
 
 /** The dot of "p.m.", "4.5." or "Sept. 4", as opposed to a full stop. */
 function ownsDot({ term, lower, end }: Word, text: string): boolean {
+  if (!text.startsWith('.', end)) return false;
   if (lower.includes('.')) return term.kind === 'HALF' || term.kind.endsWith('DATE');
   const isShortened = (term.kind === 'WEEKDAY' || term.kind === 'MONTH') && lower !== term.name;
   return isShortened && /^,? +\S/.test(text.slice(end + 1, end + 5));
