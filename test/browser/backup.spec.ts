@@ -148,6 +148,10 @@ test('a refused file shows its cause and changes nothing', async ({ app }, testI
       'Task 1 (“{{count}} <b>”) has a parent that is not in the file.',
     ],
     [asFile({ ...frozen, version: 2 }), 'newer version of Sprigline'],
+    [
+      { ...asFile({}), buffer: Buffer.from('{"format":"todo-tree",\n}') },
+      'At line 2, column 1, a closing bracket follows a comma',
+    ],
     [oversized, 'The limit is 100 MB.'],
   ];
   await startInSettings(app);

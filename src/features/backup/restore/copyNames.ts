@@ -1,8 +1,8 @@
 import { LIMITS } from '@/tree';
 
 /** As much of a name as leaves room for a number of that many digits. */
-const stemOf = (name: string, digits: number): string =>
-  Array.from(name)
+const stemOf = (characters: readonly string[], digits: number): string =>
+  characters
     .slice(0, LIMITS.name - ' ()'.length - digits)
     .join('')
     .trimEnd();
@@ -13,8 +13,9 @@ export function createCopyNamer(inUse: readonly string[]): (name: string) => str
   // Counted by stem, which long names can share, so that no name is tried twice.
   const nextNumbers = new Map<string, number>();
   return (name) => {
+    const characters = Array.from(name);
     for (let digits = 1; ; digits++) {
-      const stem = stemOf(name, digits);
+      const stem = stemOf(characters, digits);
       const series = `${digits} ${stem}`;
       const end = 10 ** digits;
       let number = nextNumbers.get(series) ?? Math.max(end / 10, 2);
