@@ -61,7 +61,8 @@ test('a screen reader puts a task off by a named action', async () => {
 });
 
 test('a phone cuts a long path at its start', async () => {
-  await openToday();
+  await startPhone('A\n  B', { fields: { B: DUE } });
+  await press('open-today');
   expect(screen.getAllByTestId('task-path')[0].props).toMatchObject({
     ellipsizeMode: 'head',
     numberOfLines: 1,

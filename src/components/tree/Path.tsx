@@ -29,7 +29,7 @@ interface Props {
 export function Path({ list, trail }: Props) {
   const { colors, shade } = useTheme();
   const name = list?.name ?? '';
-  const rest = name && trail ? SEPARATOR + trail : trail;
+  const rest = name ? SEPARATOR + trail : trail;
   const mark = RIGHT_TO_LEFT_LETTER.test(name + trail) ? LEFT_TO_RIGHT : '';
   const soft = { color: colors.inkSoft };
   return (
@@ -37,12 +37,16 @@ export function Path({ list, trail }: Props) {
       testID="task-path"
       numberOfLines={1}
       style={[styles.path, list ? { color: shade(list.color) } : soft]}
-      {...LINE}
+      {...(trail !== '' && LINE)}
     >
-      <Text {...STEPS}>
-        {mark + name}
-        {rest !== '' && <Text style={soft}>{rest.replaceAll(SEPARATOR, mark + SEPARATOR)}</Text>}
-      </Text>
+      {trail === '' ? (
+        mark + name
+      ) : (
+        <Text {...STEPS}>
+          {mark + name}
+          <Text style={soft}>{rest.replaceAll(SEPARATOR, mark + SEPARATOR)}</Text>
+        </Text>
+      )}
     </Text>
   );
 }

@@ -1,4 +1,5 @@
 import { NavBar, Screen } from '@/components';
+import { useOpened } from '@/features/task';
 import { useTheme } from '@/theme';
 import { useDeferredValue, useState } from 'react';
 import { SearchBox } from '../components/SearchBox';
@@ -8,13 +9,14 @@ export function SearchScreen() {
   const color = useTheme().hue('blue');
   const [query, setQuery] = useState('');
   // The box is drawn first, when the screen opens and at each keystroke. The results follow it.
-  const settled = useDeferredValue<string | null>(query, null);
+  const settled = useDeferredValue(query);
+  const opened = useOpened();
   return (
     <Screen>
       <NavBar>
         <SearchBox query={query} onChange={setQuery} color={color} />
       </NavBar>
-      {settled !== null && <SearchResults query={settled} color={color} />}
+      {(opened || settled !== '') && <SearchResults query={settled} color={color} />}
     </Screen>
   );
 }

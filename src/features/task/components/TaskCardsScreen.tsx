@@ -1,5 +1,6 @@
 import {
   Banner,
+  DRAW_DISTANCE,
   EmptyState,
   LargeTitle,
   NavBar,
@@ -10,9 +11,10 @@ import {
 } from '@/components';
 import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
+import { useOpened } from '../useOpened';
 
-/** What a list needs in order to scroll its screen's title away. */
-export type TitledList = Pick<FlashListProps<unknown>, 'ListHeaderComponent' | 'onScroll'>;
+/** What the screen gives its list. */
+export type TitledList = Pick<FlashListProps<unknown>, 'ListHeaderComponent' | 'onScroll' | 'drawDistance'>;
 
 interface Props {
   title: string;
@@ -27,6 +29,7 @@ interface Props {
 /** A titled view across all lists, which a row leaves when it is ticked or unticked. */
 export function TaskCardsScreen({ title, subtitle, color, hasItems, empty, action, children }: Props) {
   const [scrolled, onScroll] = useScrolledPastTitle(hasItems);
+  const drawDistance = useOpened() ? DRAW_DISTANCE : 0;
   const header = (
     <LargeTitle title={title}>
       <Txt variant="label" tone="inkSoft">
@@ -40,7 +43,7 @@ export function TaskCardsScreen({ title, subtitle, color, hasItems, empty, actio
         {hasItems && action}
       </NavBar>
       {hasItems ? (
-        children({ ListHeaderComponent: header, onScroll })
+        children({ ListHeaderComponent: header, onScroll, drawDistance })
       ) : (
         <>
           {header}

@@ -1,39 +1,29 @@
-import { haptics } from '@/components';
-import { useTouchLock } from '@/components/useTouchLock';
+import { useRowSwipe, useTouchLock, type SwipeSide } from '@/components';
 import { motion } from '@/theme';
 import type { Id } from '@/tree';
 import { useRef, useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
-import { useStore } from 'zustand';
-import { createStore } from 'zustand/vanilla';
-import { PUT_OFF_DISTANCE, SwipeContext } from './swipeContext';
+import { SwipeContext } from './swipeContext';
 
-/** Left to the system's swipe back. */
-const BACK_EDGE = Platform.OS === 'ios' ? 24 : 0;
-
-function isFarEnough(dx: number): boolean {
-  'worklet';
-  return Math.abs(dx) >= PUT_OFF_DISTANCE;
-}
-
-/** Which row a swipe is about. A quick swipe can end before React has drawn its start. */
-function createHold() {
-  const held = createStore<Id | null>(() => null);
+/** Which row a swipe is about. It is kept out of React, since a quick swipe can end before its start is drawn. */
+function createHold(show: (id: Id | null) => void) {
   let touched: Id | null = null;
-  let swiping = false;
+  let swipe: { id: Id | null } | null = null;
   return {
-    held,
-    ownsTouch: (): boolean => swiping,
+    isSwiping: (): boolean => swipe !== null,
     touch: (id: Id | null): void => void (touched = id),
-    grab: (): void => {
-      swiping = true;
-      held.setState(touched);
+    start: (): void => show((swipe = { id: touched }).id),
+
+    /** Returns the row, which is still drawn as held for `returnMs`. */
+    letGo: (returnMs: number): Id | null => {
+      const id = swipe?.id ?? null;
+      swipe = null;
+      if (returnMs === 0) show(null);
+      else setTimeout(() => show(swipe?.id ?? null), returnMs);
+      return id;
     },
-    endTouch: (): void => void (swiping = false),
-    release: (): void => held.setState(null),
   };
 }
 
@@ -42,57 +32,20 @@ interface Props {
   children: ReactNode;
 }
 
-/** One detector for all the `SwipeableCard`s inside it. A move that is not sideways scrolls. */
+/** One detector for all the `SwipeableCard`s inside it. */
 export function SwipeArea({ onSwipe, children }: Props) {
-  const [{ held, ownsTouch, touch, grab, endTouch, release }] = useState(createHold);
-  const heldId = useStore(held);
-  const area = useRef<View>(null);
-  useTouchLock(area, ownsTouch);
-  const startX = useSharedValue(0);
+  const [heldId, setHeldId] = useState<Id | null>(null);
+  const [{ isSwiping, touch, start, letGo }] = useState(() => createHold(setHeldId));
   const dx = useSharedValue(0);
+  const area = useRef<View>(null);
+  useTouchLock(area, isSwiping);
 
-  const finish = () => {
-    const id = held.getState();
-    release();
-    if (id !== null) onSwipe(id);
+  const end = (side: SwipeSide | null) => {
+    const id = letGo(side ? 0 : motion.fade);
+    if (!side) dx.set(withTiming(0, { duration: motion.fade }));
+    else if (id !== null) onSwipe(id);
   };
-
-  const passThreshold = () => {
-    if (held.getState() !== null) haptics.notch();
-  };
-
-  const swipe = Gesture.Pan()
-    .withTestId('put-off')
-    .maxPointers(1)
-    .activeOffsetX([-16, 16])
-    .failOffsetY([-12, 12])
-    .hitSlop({ left: -BACK_EDGE })
-    .onBegin(({ x }) => {
-      'worklet';
-      startX.set(x);
-    })
-    .onStart(({ x }) => {
-      'worklet';
-      dx.set(x - startX.get());
-      scheduleOnRN(grab);
-    })
-    .onUpdate(({ x }) => {
-      'worklet';
-      const moved = x - startX.get();
-      if (isFarEnough(moved) !== isFarEnough(dx.get())) scheduleOnRN(passThreshold);
-      dx.set(moved);
-    })
-    .onEnd((_event, lifted) => {
-      'worklet';
-      scheduleOnRN(endTouch);
-      if (lifted && isFarEnough(dx.get())) return scheduleOnRN(finish);
-      dx.set(
-        withTiming(0, { duration: motion.fade }, (home) => {
-          'worklet';
-          if (home) scheduleOnRN(release);
-        }),
-      );
-    });
+  const swipe = useRowSwipe({ start, end }, dx, 'put-off');
 
   // Heard before any row hears of the touch, so a swipe across a heading holds nothing.
   const forgetTouch = () => {

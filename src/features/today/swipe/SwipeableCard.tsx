@@ -1,4 +1,4 @@
-import { CARD_CORNERS, Icon, Txt } from '@/components';
+import { CARD_CORNERS, Icon, SWIPE_THRESHOLD, Txt } from '@/components';
 import type { CardFrameProps } from '@/features/task';
 import { formatDue } from '@/i18n';
 import { useTask, useToday } from '@/state';
@@ -7,7 +7,7 @@ import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { dayPutOffTo } from '../replan';
-import { PUT_OFF_DISTANCE, SwipeContext } from './swipeContext';
+import { SwipeContext } from './swipeContext';
 
 interface HeldProps extends CardFrameProps {
   dx: SharedValue<number>;
@@ -20,7 +20,7 @@ function NewDay({ id, first, last, dx, direction }: Omit<HeldProps, 'children'> 
   const task = useTask(id);
   const today = useToday();
   const strength = useAnimatedStyle(() => {
-    const progress = (direction * dx.get()) / PUT_OFF_DISTANCE;
+    const progress = (direction * dx.get()) / SWIPE_THRESHOLD;
     return { opacity: progress >= 1 ? 1 : clamp(progress, 0, 1) / 2 };
   });
   return (

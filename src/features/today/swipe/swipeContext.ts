@@ -2,9 +2,6 @@ import type { Id } from '@/tree';
 import { createContext } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
-/** How far a row must go, either way, to be put off. */
-export const PUT_OFF_DISTANCE = 64;
-
 export interface Swipe {
   /** The task under the finger, or on its way back. */
   readonly heldId: Id | null;
