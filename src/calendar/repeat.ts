@@ -40,10 +40,11 @@ export function anchorRepeat(repeat: LooseRepeat, day: Day): Repeat {
   const { month, date } = partsOf(movedFrom ?? day);
   const onWeekday = freq === 'monthly' && weekOfMonth !== undefined;
   const hasWeekdays = freq === 'weekly' || onWeekday;
+  const days = weekdays?.length ? weekdays : [weekdayOf(movedFrom ?? day)];
   return {
     freq,
     interval,
-    weekdays: !hasWeekdays ? null : weekdays?.length ? weekdays : [weekdayOf(movedFrom ?? day)],
+    weekdays: onWeekday ? days.slice(0, 1) : hasWeekdays ? days : null,
     anchorDay: hasWeekdays || countsDays(repeat) ? null : (anchorDay ?? date),
     anchorMonth: freq === 'yearly' ? (anchorMonth ?? month) : null,
     ...(onWeekday && { weekOfMonth }),

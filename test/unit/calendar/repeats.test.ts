@@ -59,3 +59,9 @@ test('rules are the same whatever order their weekdays were picked in', () => {
   expect(isSameRepeat(on(1, 5), on(5, 1))).toBe(true);
   expect(isSameRepeat(on(1, 5), on(1))).toBe(false);
 });
+
+test('a weekday of the month is exactly one weekday', () => {
+  expect(anchorRepeat({ freq: 'monthly', weekOfMonth: 2, weekdays: [2, 4] }, '2026-03-10').weekdays).toEqual([
+    2,
+  ]);
+});

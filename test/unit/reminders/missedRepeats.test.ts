@@ -128,7 +128,8 @@ test('the rings foreseen for a repeat and its step are where ticks take their re
       { freq: 'yearly' },
     ]);
     // Between unevenly spaced days, ticks draw a late reminder onto one of them, which cannot be foreseen.
-    const reminderDay = addDays(dueDate, random.between(-35, kind.weekdays ? 0 : 35));
+    const latest = kind.weekdays ? 0 : kind.freq === 'monthly' ? 27 : 35;
+    const reminderDay = addDays(dueDate, random.between(-35, latest));
     const { edit, task, rule } = given('P\n  S', {
       P: {
         dueDate,

@@ -34,46 +34,49 @@ export function IntervalStepper({ rule: { freq, interval }, color, onChange }: P
   };
 
   return (
-    <>
-      <View style={styles.row}>
+    <View style={styles.row}>
+      {/* Beside the field, where the keyboard cannot hide it. */}
+      {invalid ? (
+        <Hint style={styles.hint}>{t('schedule.badInterval', { max: MAX_INTERVAL })}</Hint>
+      ) : (
         <Txt aria-live="polite" style={styles.title}>
           {t(`schedule.every.${freq === 'everyN' ? 'daily' : freq}`, { count: interval })}
         </Txt>
-        <GlyphButton
-          icon="remove"
-          label={t('schedule.shorter')}
-          disabled={interval <= 1}
-          onPress={() => stepBy(-1)}
-        />
-        <TextInput
-          testID="repeat-interval"
-          aria-label={t('schedule.interval')}
-          value={typing?.text ?? String(interval)}
-          onChangeText={type}
-          onBlur={() => setTyped(null)}
-          inputMode="numeric"
-          enterKeyHint="done"
-          maxLength={String(MAX_INTERVAL).length}
-          maxFontSizeMultiplier={LARGEST_TEXT}
-          selectTextOnFocus
-          cursorColor={color}
-          style={[styles.input, invalid && styles.invalid]}
-        />
-        <GlyphButton
-          icon="add"
-          label={t('schedule.longer')}
-          disabled={interval >= MAX_INTERVAL}
-          onPress={() => stepBy(1)}
-        />
-      </View>
-      {invalid && <Hint>{t('schedule.badInterval', { max: MAX_INTERVAL })}</Hint>}
-    </>
+      )}
+      <GlyphButton
+        icon="remove"
+        label={t('schedule.shorter')}
+        disabled={interval <= 1}
+        onPress={() => stepBy(-1)}
+      />
+      <TextInput
+        testID="repeat-interval"
+        aria-label={t('schedule.interval')}
+        value={typing?.text ?? String(interval)}
+        onChangeText={type}
+        onBlur={() => setTyped(null)}
+        inputMode="numeric"
+        enterKeyHint="done"
+        maxLength={String(MAX_INTERVAL).length}
+        maxFontSizeMultiplier={LARGEST_TEXT}
+        selectTextOnFocus
+        cursorColor={color}
+        style={[styles.input, invalid && styles.invalid]}
+      />
+      <GlyphButton
+        icon="add"
+        label={t('schedule.longer')}
+        disabled={interval >= MAX_INTERVAL}
+        onPress={() => stepBy(1)}
+      />
+    </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   title: { flex: 1 },
+  hint: { flex: 1, paddingVertical: 0 },
   input: {
     fontFamily: textStyles.strong.fontFamily,
     fontSize: textStyles.subheading.fontSize,

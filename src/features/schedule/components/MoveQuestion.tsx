@@ -1,66 +1,48 @@
 import { asksAboutMove, editSchedule, nextOccurrence, wallClockOf } from '@/calendar';
-import { ignoreSecondTap, Touchable, Txt, type TouchableProps } from '@/components';
+import { ignoreSecondTap, Touchable, Txt } from '@/components';
 import { useAnnouncement } from '@/components/messages/useAnnouncement';
 import { describeRepeat, formatDay, t } from '@/i18n';
-import { radius, space, TOUCH_TARGET, withAlpha } from '@/theme';
+import { makeStyles, radius, space, TOUCH_TARGET } from '@/theme';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { ScheduleEditor } from '../useSchedule';
 
-interface AnswerProps extends Pick<TouchableProps, 'testID' | 'onPress'> {
-  title: string;
-  outcome: string;
-  color: string;
-}
-
-const Answer = ({ title, outcome, color, ...props }: AnswerProps) => (
-  <Touchable
-    label={`${title}, ${outcome}`}
-    style={[styles.answer, { backgroundColor: withAlpha(color, 0.08), borderColor: withAlpha(color, 0.6) }]}
-    {...props}
-  >
-    <Txt variant="strong" color={color}>
-      {title}
-    </Txt>
-    <Txt variant="caption" tone="inkSoft">
-      {outcome}
-    </Txt>
-  </Touchable>
-);
-
 function Question({ schedule, visit, color, now, today, change }: ScheduleEditor) {
+  const styles = useStyles();
   const question = t('schedule.move.question');
   useAnnouncement(question);
   // The sheet grows to make room, which can put an answer under the finger.
   useEffect(() => ignoreSecondTap(), []);
-  const next = nextOccurrence(schedule.repeat!, schedule.dueDate!);
+  const day = formatDay(nextOccurrence(schedule.repeat!, schedule.dueDate!), today);
   const rule = describeRepeat(editSchedule(schedule, { fromNowOn: true }, wallClockOf(now), visit).repeat!);
+
+  const answer = (testID: string, fromNowOn: boolean, title: string, outcome: string) => (
+    <Touchable
+      testID={testID}
+      label={`${title}, ${outcome}`}
+      style={styles.answer}
+      onPress={() => {
+        ignoreSecondTap();
+        change({ fromNowOn }, { announce: () => (fromNowOn ? t('schedule.move.changed', { rule }) : null) });
+      }}
+    >
+      <Txt variant="strong" color={color}>
+        {title}
+      </Txt>
+      <Txt variant="caption" tone="inkSoft">
+        {outcome}
+      </Txt>
+    </Touchable>
+  );
+
   return (
     <View role="group" aria-label={question} style={styles.question}>
-      <Txt role="alert" variant="caption" tone="inkSoft">
+      <Txt role="alert" variant="captionStrong">
         {question}
       </Txt>
       <View style={styles.answers}>
-        <Answer
-          testID="repeat-this-time"
-          title={t('schedule.move.thisTime')}
-          outcome={t('schedule.move.then', { day: formatDay(next, today) })}
-          color={color}
-          onPress={() => {
-            ignoreSecondTap();
-            change({ fromNowOn: false });
-          }}
-        />
-        <Answer
-          testID="repeat-from-now"
-          title={t('schedule.move.fromNowOn')}
-          outcome={rule}
-          color={color}
-          onPress={() => {
-            ignoreSecondTap();
-            change({ fromNowOn: true }, { announce: () => t('schedule.move.changed', { rule }) });
-          }}
-        />
+        {answer('repeat-this-time', false, t('schedule.move.thisTime'), t('schedule.move.then', { day }))}
+        {answer('repeat-from-now', true, t('schedule.move.fromNowOn'), rule)}
       </View>
     </View>
   );
@@ -70,7 +52,7 @@ function Question({ schedule, visit, color, now, today, change }: ScheduleEditor
 export const MoveQuestion = (editor: ScheduleEditor) =>
   asksAboutMove(editor.schedule, editor.visit) && <Question {...editor} />;
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((colors) => ({
   question: { gap: space.sm, paddingBottom: space.md },
   answers: { flexDirection: 'row', gap: space.sm },
   answer: {
@@ -80,5 +62,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.sm,
     borderWidth: 1,
+    borderColor: colors.edge,
+    backgroundColor: colors.raised,
   },
-});
+}));

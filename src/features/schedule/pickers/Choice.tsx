@@ -21,6 +21,12 @@ interface Props extends Omit<TouchableProps, 'onPress' | 'style'> {
 export function Choice({ text, chosen, color, look = 'plain', onPress, ...props }: Props) {
   const styles = useStyles();
   const lit = chosen || look === 'ringed';
+  const shown = text ?? props.label;
+  // At large text sizes a word shrinks to fit its plate, and does not break.
+  const fitting = look === 'plate' && {
+    adjustsFontSizeToFit: true,
+    numberOfLines: shown.includes(' ') ? 2 : 1,
+  };
   const choose = () => {
     haptics.notch();
     onPress();
@@ -41,8 +47,9 @@ export function Choice({ text, chosen, color, look = 'plain', onPress, ...props 
           color={lit && !chosen ? color : undefined}
           maxFontSizeMultiplier={LARGEST_TEXT}
           style={styles.text}
+          {...fitting}
         >
-          {text ?? props.label}
+          {shown}
         </Txt>
       </View>
     </Touchable>
