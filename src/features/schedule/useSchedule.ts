@@ -32,7 +32,7 @@ export interface ScheduleEditor {
   change: (patch: SchedulePatch, options?: CommitOptions) => void;
 }
 
-const NO_VISIT: { opening: string; log: VisitLog } = { opening: '', log: [] };
+const NO_VISIT: { opening?: object; log: VisitLog } = { log: [] };
 
 function scheduleIn(tree: Tree, id: Id): Schedule | undefined {
   const task = tree.tasks.get(id)?.task;
@@ -47,9 +47,9 @@ export function useSchedule(id: Id): ScheduleEditor | null {
   const task = useTask(id);
   const list = useList(task?.listId ?? null);
   const schedule = useTaskState(({ tree }) => scheduleIn(tree, id));
-  // Pages unmount as the sheet swaps them. The first one's key lasts until the sheet closes.
-  const opening = useSheet(({ pages }) => `${pages[0]?.key}/${id}`);
-  const [kept, keep, readKept] = useDraft('scheduleVisit', NO_VISIT);
+  // Pages unmount as the sheet swaps them. The first one's entry stands for this opening of the sheet.
+  const opening = useSheet(({ pages }) => pages[0]);
+  const [kept, keep, readKept] = useDraft(`scheduleVisit/${id}`, NO_VISIT);
   if (!task || !list || !schedule) return null;
   const logIn = (draft: typeof NO_VISIT) => (draft.opening === opening ? draft.log : NO_VISIT.log);
 
