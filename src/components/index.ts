@@ -9,7 +9,7 @@ export * from './controls/GrowingInput';
 export * from './controls/OptionRow';
 export * from './controls/ShortcutCard';
 export * from './controls/Touchable';
-export * from './controls/useCardColumns';
+export * from './controls/useIsCramped';
 export * from './DoubleTapGuard';
 export * from './drag/EdgeScroller';
 export * from './drag/useHoldAndDrag';

@@ -92,7 +92,7 @@ test('an ad that loads only after the next tick is skipped', async () => {
   expect(phone.ads.showInterstitial).not.toHaveBeenCalled();
 });
 
-const NO_VIDEO = 'No video is available. Every feature is free without one';
+const NO_VIDEO = 'No video is available';
 
 test('with no video to show, the row says so before it is tapped, and grants nothing', async () => {
   const phone = await startPhone('', { ...due(), ads: noAds });

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 import { Icon, type IconName } from '../Icon';
 import { Txt, type Tinted } from '../Txt';
+import { useIsCramped } from './useIsCramped';
 
 interface Props extends Tinted, Pick<PressableProps, 'onPress' | 'disabled' | 'testID'> {
   icon: IconName;
@@ -17,6 +18,12 @@ interface Props extends Tinted, Pick<PressableProps, 'onPress' | 'disabled' | 't
 /** A row of a settings group or a sheet that leads somewhere or does something. */
 export function OptionRow({ icon, title, caption, value, tone, color, accessory, ...props }: Props) {
   const styles = useStyles();
+  const stacked = useIsCramped();
+  const setting = value !== undefined && (
+    <Txt variant="strong" tone={tone} color={color} style={[styles.value, !stacked && styles.atEnd]}>
+      {value}
+    </Txt>
+  );
   return (
     <Pressable
       role="button"
@@ -25,19 +32,16 @@ export function OptionRow({ icon, title, caption, value, tone, color, accessory,
       {...props}
     >
       <Icon name={icon} />
-      <View style={caption ? styles.wideText : styles.text}>
+      <View style={caption || stacked ? styles.wideText : styles.text}>
         <Txt variant={caption ? 'strong' : 'body'}>{title}</Txt>
         {caption !== undefined && (
           <Txt variant="caption" tone="inkSoft">
             {caption}
           </Txt>
         )}
+        {stacked && setting}
       </View>
-      {value !== undefined && (
-        <Txt variant="strong" tone={tone} color={color} style={styles.value}>
-          {value}
-        </Txt>
-      )}
+      {!stacked && setting}
       {accessory === undefined ? <Icon name="chevron-forward" size={16} /> : accessory}
     </Pressable>
   );
@@ -48,5 +52,6 @@ const useStyles = makeStyles(() => ({
   pressed: { opacity: 0.6 },
   text: { flexGrow: 1, paddingRight: space.xs },
   wideText: { flex: 1, minWidth: '52%' },
-  value: { flexShrink: 1, fontSize: 13.5, textAlign: 'right' },
+  value: { fontSize: 13.5 },
+  atEnd: { flexShrink: 1, textAlign: 'right' },
 }));

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '../Icon';
 import { Txt } from '../Txt';
 import { Touchable, type TouchableProps } from './Touchable';
-import { useCardColumns } from './useCardColumns';
+import { useIsCramped } from './useIsCramped';
 
 interface Props extends Pick<TouchableProps, 'onPress' | 'testID'> {
   icon: IconName;
@@ -16,7 +16,7 @@ interface Props extends Pick<TouchableProps, 'onPress' | 'testID'> {
 /** A way into a view across all lists, with its counts. It goes in a row that wraps. */
 export function ShortcutCard({ icon, color, title, summary, warning = null, ...props }: Props) {
   const styles = useStyles();
-  const alone = useCardColumns() === 1;
+  const alone = useIsCramped();
   return (
     <Touchable
       label={[title, summary, warning].filter(Boolean).join(', ')}

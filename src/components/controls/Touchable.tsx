@@ -34,7 +34,7 @@ export function Touchable({ label, style, ...props }: TouchableProps) {
       aria-label={label}
       onPressIn={() => setScale(PRESSED)}
       onPressOut={() => setScale(RELEASED)}
-      style={scale ? [style, scale, !reducedMotion && EASED] : style}
+      style={scale ? [scale, !reducedMotion && EASED, style] : style}
       {...props}
     />
   );

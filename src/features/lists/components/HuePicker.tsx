@@ -1,14 +1,15 @@
 import { Icon, Touchable } from '@/components';
 import { t } from '@/i18n';
-import { HUES, radius, space, TOUCH_TARGET, useTheme, type Hue } from '@/theme';
+import { HUES, radius, space, tintsOf, TOUCH_TARGET, useTheme, type Hue } from '@/theme';
 import { StyleSheet, View } from 'react-native';
 
 export function HuePicker({ color, onPick }: { color: string; onPick: (color: string) => void }) {
-  const { hue, shade } = useTheme();
+  const { hue, shade, scheme } = useTheme();
   return (
     <View role="radiogroup" aria-label={t('lists.colour')} style={styles.grid}>
       {(Object.keys(HUES) as Hue[]).map((name) => {
         const chosen = hue(name) === shade(color);
+        const { vivid } = tintsOf(hue(name), scheme);
         return (
           <Touchable
             key={name}
@@ -16,9 +17,9 @@ export function HuePicker({ color, onPick }: { color: string; onPick: (color: st
             aria-checked={chosen}
             label={t(`lists.hues.${name}`)}
             onPress={() => onPick(HUES[name].dark)}
-            style={[styles.ring, chosen && { borderColor: hue(name) }]}
+            style={[styles.ring, chosen && { borderColor: vivid }]}
           >
-            <View style={[styles.swatch, { backgroundColor: hue(name) }]}>
+            <View style={[styles.swatch, { backgroundColor: vivid }]}>
               {chosen && <Icon name="checkmark-sharp" tone="onColor" />}
             </View>
           </Touchable>

@@ -5,6 +5,9 @@ import { makeStyles, radius, space, useTheme, withAlpha } from '@/theme';
 import type { Id } from '@/tree';
 import { View } from 'react-native';
 
+/** Longer than two lines usually hold. */
+const LONG_NAME = 28;
+
 export const useCardFacts = (id: Id) =>
   useTaskState(({ tree }) => {
     const node = tree.lists.get(id);
@@ -29,7 +32,7 @@ export function CardFace({ id }: { id: Id }) {
           <Icon name="add-circle-outline" size={34} color={color} />
         )}
       </View>
-      <Txt variant="subheading" style={styles.name}>
+      <Txt variant="subheading" style={[styles.name, facts.name.length > LONG_NAME && styles.longName]}>
         {facts.name}
       </Txt>
       <Txt variant="caption" tone="inkSoft" style={styles.count}>
@@ -50,8 +53,9 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.panel,
     overflow: 'hidden',
   },
-  // A browser loses a touch whose target is removed, as part of a drawing is when a drag recycles its card.
+  // A browser loses a touch whose target is removed, as part of a drawing is when another card takes its place.
   art: { height: 120, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   name: { flexGrow: 1, paddingTop: PADDING, paddingHorizontal: PADDING, lineHeight: 20, textAlign: 'left' },
+  longName: { fontSize: 14, lineHeight: 18 },
   count: { padding: PADDING, paddingTop: 2, paddingRight: PADDING + space.xl },
 }));

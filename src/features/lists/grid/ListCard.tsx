@@ -1,33 +1,35 @@
 import { GlyphButton, Touchable } from '@/components';
 import { t } from '@/i18n';
 import type { Id } from '@/tree';
-import { memo } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CARD_GAP } from './cardBoxes';
 import type { CardActions } from './cardDrag';
-import { CardFace, useCardFacts } from './CardFace';
+import { useCardFacts } from './CardFace';
 
 interface Props {
   id: Id;
-  /** It is following the finger, and this only keeps its place. */
-  lifted: boolean;
   actions: CardActions;
+  /** Some card is being dragged, and others are passing through this one's place. */
+  dragging: boolean;
+  children: ReactNode;
 }
 
-export const ListCard = memo(function ListCard({ id, lifted, actions }: Props) {
+/** A card's two buttons, around its face. */
+export function ListCard({ id, actions, dragging, children }: Props) {
   const facts = useCardFacts(id);
   if (!facts) return null;
 
   const { name, count } = facts;
   return (
-    <View collapsable={false} style={[styles.card, lifted && styles.lifted]}>
+    <View style={styles.card}>
       <Touchable
         testID="list-card"
         label={`${name}, ${t('lists.open', { count })}`}
         onPress={() => actions.open(id)}
-        style={styles.fill}
+        style={[styles.fill, dragging && styles.unpressed]}
       >
-        <CardFace id={id} />
+        {children}
       </Touchable>
       <GlyphButton
         testID="list-options"
@@ -35,15 +37,16 @@ export const ListCard = memo(function ListCard({ id, lifted, actions }: Props) {
         icon="ellipsis-horizontal"
         label={t('lists.options', { name })}
         onPress={() => actions.showOptions(id)}
-        style={styles.options}
+        style={[styles.options, dragging && styles.unseen]}
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, marginHorizontal: CARD_GAP / 2, marginBottom: CARD_GAP },
-  lifted: { opacity: 0.25 },
   fill: { flexGrow: 1 },
   options: { position: 'absolute', right: 0, bottom: 0 },
+  unpressed: { transform: [{ scale: 1 }] },
+  unseen: { opacity: 0 },
 });

@@ -1,5 +1,5 @@
 import { LIST_END_SPACE, SectionLabel, sheet, VirtualList } from '@/components';
-import { useCardColumns } from '@/components/controls/useCardColumns';
+import { useIsCramped } from '@/components/controls/useIsCramped';
 import { useHoldAndDrag } from '@/components/drag/useHoldAndDrag';
 import { useTouchLock } from '@/components/drag/useTouchLock';
 import { useViewport } from '@/components/drag/useViewport';
@@ -9,28 +9,29 @@ import type { Id } from '@/tree';
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { ListSheet } from '../components/ListSheet';
 import { reorderList } from '../reorder';
-import { CARD_GAP, GRID_INSET } from './cardBoxes';
+import { CARD_GAP, GRID_INSET, inRows } from './cardBoxes';
 import { createCardDrag, orderAround, type CardActions } from './cardDrag';
+import { CardRow } from './CardRow';
 import { FloatingCard } from './FloatingCard';
-import { GridCell, GridLoaded } from './GridCell';
-import { ListCard } from './ListCard';
 
-const keyOf = (id: Id) => id;
+interface Props extends Pick<ScrollViewProps, 'onScroll'> {
+  ids: readonly Id[];
+  children: ReactNode;
+}
 
 /** The lists' cards, which a hold lifts to reorder. `children` scroll with them, above. */
-export function ListGrid({ ids, children }: { ids: readonly Id[]; children: ReactNode }) {
+export function ListGrid({ ids, onScroll, children }: Props) {
   const store = useTaskStore();
   const navigation = useNavigation();
-  const columns = useCardColumns();
+  const columns = useIsCramped() ? 1 : 2;
   const frame = useRef<View>(null);
-  const grid = useRef<FlashListRef<Id>>(null);
-  const [loaded, setLoaded] = useState(false);
+  const rows = useRef<FlashListRef<Id[]>>(null);
 
   const actions: CardActions = {
     open: (listId) => navigation.navigate('List', { listId }),
@@ -39,12 +40,11 @@ export function ListGrid({ ids, children }: { ids: readonly Id[]; children: Reac
   };
   const [drag] = useState(() => createCardDrag(actions));
   const lifted = useStore(drag.state);
-  const liftedId = lifted?.id;
   useLayoutEffect(() => {
-    if (grid.current) drag.setGrid(grid.current, ids);
-  }, [drag, ids]);
+    if (rows.current) drag.setGrid({ rows: rows.current, ids, columns });
+  }, [drag, ids, columns]);
 
-  const { viewport, measureFrame, measureContent } = useViewport(grid);
+  const { viewport, measureFrame, measureContent } = useViewport(rows);
   const headerHeight = useSharedValue(0);
   const { gesture, finger } = useHoldAndDrag(drag, {
     testId: 'drag-card',
@@ -56,29 +56,26 @@ export function ListGrid({ ids, children }: { ids: readonly Id[]; children: Reac
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View ref={frame} collapsable={false} onLayout={measureFrame} style={styles.frame}>
-        <GridLoaded value={loaded}>
-          <VirtualList
-            ref={grid}
-            testID="list-grid"
-            data={orderAround(ids, lifted)}
-            numColumns={columns}
-            keyExtractor={keyOf}
-            renderItem={({ item }) => <ListCard id={item} lifted={item === liftedId} actions={actions} />}
-            CellRendererComponent={GridCell}
-            ListHeaderComponent={
-              <View
-                onLayout={(event) => headerHeight.set(event.nativeEvent.layout.height)}
-                style={styles.header}
-              >
-                {children}
-                <SectionLabel title={t('lists.heading')} />
-              </View>
-            }
-            contentContainerStyle={styles.content}
-            onLoad={() => setLoaded(true)}
-            onContentSizeChange={measureContent}
-          />
-        </GridLoaded>
+        <VirtualList
+          ref={rows}
+          testID="list-grid"
+          data={inRows(orderAround(ids, lifted), columns)}
+          renderItem={({ item, index }) => (
+            <CardRow ids={item} row={index} columns={columns} lifted={lifted} actions={actions} />
+          )}
+          ListHeaderComponent={
+            <View
+              onLayout={(event) => headerHeight.set(event.nativeEvent.layout.height)}
+              style={styles.header}
+            >
+              {children}
+              <SectionLabel title={t('lists.heading')} />
+            </View>
+          }
+          contentContainerStyle={styles.content}
+          onScroll={onScroll}
+          onContentSizeChange={measureContent}
+        />
         {lifted && <FloatingCard card={lifted} finger={finger} viewport={viewport} onLanded={drag.putDown} />}
       </View>
     </GestureDetector>

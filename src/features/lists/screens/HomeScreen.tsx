@@ -3,11 +3,11 @@ import { CompletedCard } from '@/features/completed';
 import { TodayCard } from '@/features/today';
 import { t } from '@/i18n';
 import { useTaskState } from '@/state';
-import { GUTTER, space, useTheme } from '@/theme';
+import { GUTTER, makeStyles, space, useTheme } from '@/theme';
 import { listsInOrder } from '@/tree';
 import { useNavigation } from '@react-navigation/native';
-import { createContext, use, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, use, useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { NewListSheet } from '../components/NewListSheet';
 import { ListGrid } from '../grid/ListGrid';
 
@@ -17,10 +17,12 @@ export const HomeNotice = createContext<ReactNode>(null);
 const startList = () => sheet.show(<NewListSheet />);
 
 export function HomeScreen() {
+  const styles = useStyles();
   const navigation = useNavigation();
   const { hue } = useTheme();
   const ids = useTaskState(({ tree }) => listsInOrder(tree).map((node) => node.list.id));
   const notice = use(HomeNotice);
+  const [scrolled, setScrolled] = useState(false);
 
   const overview = (
     <>
@@ -46,8 +48,8 @@ export function HomeScreen() {
         )
       }
     >
-      <View style={styles.header}>
-        <Txt variant="title" role="heading" numberOfLines={1} style={styles.name}>
+      <View style={[styles.header, scrolled && ids.length > 0 && styles.ruled]}>
+        <Txt variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.name}>
           {t('common.appName')}
         </Txt>
         <GlyphButton
@@ -64,7 +66,9 @@ export function HomeScreen() {
         />
       </View>
       {ids.length > 0 ? (
-        <ListGrid ids={ids}>{overview}</ListGrid>
+        <ListGrid ids={ids} onScroll={(event) => setScrolled(event.nativeEvent.contentOffset.y > space.xs)}>
+          {overview}
+        </ListGrid>
       ) : (
         <ScrollView contentContainerStyle={styles.firstRun}>
           <View style={styles.gutters}>{overview}</View>
@@ -77,17 +81,20 @@ export function HomeScreen() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((colors) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: GUTTER,
     paddingVertical: space.md,
+    borderBottomWidth: 1,
+    borderColor: 'transparent',
   },
+  ruled: { borderColor: colors.edge },
   name: { flex: 1 },
   shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md, paddingVertical: space.xs },
   firstRun: { flexGrow: 1 },
   gutters: { paddingHorizontal: GUTTER },
   newList: { marginHorizontal: GUTTER, marginTop: space.sm, marginBottom: space.md },
-});
+}));

@@ -43,11 +43,16 @@ export function ThemeTiles() {
                   <Path d="M70 0H100V100H30z" fill={PREVIEWS.dark.page} />
                 </Svg>
               )}
-              <View>
+              <View style={styles.sketch}>
                 <Sketch rows={SKETCHES.underWay} color={PREVIEWS[choice].line} width={76} />
               </View>
             </View>
-            <Txt variant="captionStrong" tone={choice === theme ? 'ink' : 'inkSoft'} style={styles.name}>
+            <Txt
+              variant="captionStrong"
+              tone={choice === theme ? 'ink' : 'inkSoft'}
+              maxFontSizeMultiplier={1.6}
+              style={styles.name}
+            >
               {t(`settings.themes.${choice}`)}
             </Txt>
           </View>
@@ -71,12 +76,12 @@ const useStyles = makeStyles((colors) => ({
   chosen: { borderColor: colors.actionInk },
   preview: {
     height: 80,
-    alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.sm,
     borderWidth: 1,
     borderColor: colors.edge,
     overflow: 'hidden',
   },
-  name: { textAlign: 'center' },
+  sketch: { alignItems: 'center' },
+  name: { marginHorizontal: -6, textAlign: 'center' },
 }));
