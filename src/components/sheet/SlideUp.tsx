@@ -1,5 +1,5 @@
 import { motion, useTheme } from '@/theme';
-import { Dimensions, StyleSheet, useWindowDimensions } from 'react-native';
+import { Dimensions, Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { BACKDROP_OPACITY, type SlideUpProps } from './slideUpProps';
 
@@ -27,7 +27,10 @@ export function SlideUp({ open, onBackdropPress, onBack, onHidden, style, childr
       animationOut={slide(0, height)}
       animationOutTiming={duration}
       useNativeDriver
-      onBackdropPress={onBackdropPress}
+      // A screen reader would stop at the library's own, which has no name.
+      customBackdrop={
+        <Pressable aria-hidden focusable={false} onPress={onBackdropPress} style={styles.backdrop} />
+      }
       onBackButtonPress={onBack}
       onModalHide={onHidden}
       style={[styles.edgeToEdge, style]}
@@ -37,4 +40,7 @@ export function SlideUp({ open, onBackdropPress, onBack, onHidden, style, childr
   );
 }
 
-const styles = StyleSheet.create({ edgeToEdge: { margin: 0 } });
+const styles = StyleSheet.create({
+  edgeToEdge: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: 'black' },
+});

@@ -1,6 +1,4 @@
-import { EdgeScroller } from '@/components/drag/EdgeScroller';
-import type { Finger } from '@/components/drag/useHoldAndDrag';
-import type { Viewport } from '@/components/drag/useViewport';
+import { EdgeScroller, type Finger, type Viewport } from '@/components';
 import { makeStyles, motion, radius } from '@/theme';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,8 +1,13 @@
-import { LIST_END_SPACE, SectionLabel, sheet, VirtualList } from '@/components';
-import { useIsCramped } from '@/components/controls/useIsCramped';
-import { useHoldAndDrag } from '@/components/drag/useHoldAndDrag';
-import { useTouchLock } from '@/components/drag/useTouchLock';
-import { useViewport } from '@/components/drag/useViewport';
+import {
+  LIST_END_SPACE,
+  SectionLabel,
+  sheet,
+  useHoldAndDrag,
+  useIsCramped,
+  useTouchLock,
+  useViewport,
+  VirtualList,
+} from '@/components';
 import { t } from '@/i18n';
 import { useTaskStore } from '@/state';
 import type { Id } from '@/tree';

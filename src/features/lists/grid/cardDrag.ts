@@ -1,5 +1,4 @@
-import { haptics } from '@/components';
-import type { DragEnding } from '@/components/drag/useHoldAndDrag';
+import { haptics, type DragEnding } from '@/components';
 import { TOUCH_TARGET } from '@/theme';
 import type { Id } from '@/tree';
 import { createStore } from 'zustand/vanilla';
