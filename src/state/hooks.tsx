@@ -1,14 +1,11 @@
 import type { SmallRecord } from '@/storage';
 import type { Id, Task, TaskList, Tree } from '@/tree';
-import { createContext, use, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
-import { useStore } from 'zustand';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import type { TaskState, TaskStore } from './store';
-import { useStableSelector } from './useStableSelector';
+import { useStoreState, useSubscription, type Subscribe } from './useSubscription';
 
 /** Long enough for the screen in front to finish animating. */
 const CATCH_UP_MS = 700;
-
-type Subscribe = (listener: () => void) => () => void;
 
 const StoreContext = createContext<{ store: TaskStore; subscribe: Subscribe } | null>(null);
 
@@ -55,18 +52,14 @@ export function StoreProvider({ store, covered = false, children }: StoreProvide
 
 export const useTaskStore = (): TaskStore => useStoreContext().store;
 
-function useSelection<T>(select: (state: TaskState) => T): T {
-  const { store, subscribe } = useStoreContext();
-  return useSyncExternalStore(subscribe, () => select(store.getState()));
-}
-
 /** Renders again only when the selection changes, compared one level deep. Nodes never look changed. */
 export function useTaskState<T>(select: (state: TaskState) => T): T {
-  return useSelection(useStableSelector(select));
+  const { store, subscribe } = useStoreContext();
+  return useSubscription(subscribe, () => select(store.getState()));
 }
 
 /** The whole tree, as a new object after every change or fold. */
-export const useTree = (): Tree => useSelection((state) => state.tree);
+export const useTree = (): Tree => useTaskState(({ tree }) => ({ tree })).tree;
 
 export const useTask = (id: Id | null): Task | undefined =>
   useTaskState(({ tree }) => (id === null ? undefined : tree.tasks.get(id)?.task));
@@ -76,5 +69,5 @@ export const useList = (id: Id | null): TaskList | undefined =>
 
 export function useRecord<T extends object>(record: SmallRecord<T>): [T, (fields: Partial<T>) => void] {
   const store = useTaskStore().record(record);
-  return [useStore(store), store.setState];
+  return [useStoreState(store, (fields) => fields), store.setState];
 }

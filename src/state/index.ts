@@ -2,6 +2,6 @@ export * from './hooks';
 export * from './store';
 export * from './useDraft';
 export * from './useMinute';
-export * from './useStableSelector';
+export * from './useSubscription';
 export * from './useToday';
 export * from './workQueue';

@@ -1,5 +1,5 @@
-import { useSyncExternalStore } from 'react';
 import { useTaskStore } from './hooks';
+import { useSubscription } from './useSubscription';
 
 /**
  * State that is still there when the user leaves its screen and comes back; `blank` must be a constant.
@@ -8,5 +8,5 @@ import { useTaskStore } from './hooks';
 export function useDraft<T>(key: string, blank: T): [T, (draft: T) => void, () => T] {
   const { drafts } = useTaskStore();
   const read = () => drafts.get<T>(key) ?? blank;
-  return [useSyncExternalStore(drafts.subscribe, read), (next) => drafts.set(key, next), read];
+  return [useSubscription(drafts.subscribe, read), (next) => drafts.set(key, next), read];
 }

@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { useSubscription } from './useSubscription';
 
 const MINUTE_MS = 60_000;
 const GLANCE_MS = 1000;
@@ -11,4 +11,4 @@ function watchClock(onChange: () => void): () => void {
 }
 
 /** The start of the present minute. Renders again only when that changes. */
-export const useMinute = (): Date => new Date(useSyncExternalStore(watchClock, thisMinute));
+export const useMinute = (): Date => new Date(useSubscription(watchClock, thisMinute));

@@ -55,7 +55,7 @@ export function useSheetText({ key, saved, problemOf, edit }: SheetText) {
 
   const leave = useEffectEvent(() => {
     const latest = readTyped();
-    if (latest === null) return;
+    if (latest === null || store.getState().status !== 'ready') return;
     const refused = save();
     if (refused && !isBlank(latest)) return toast.fail(t('task.textUnsaved', { reason: explain(refused) }));
     if (refused) toast.say(hintFor(latest, refused));

@@ -22,7 +22,7 @@ import { SLOT_NODE } from '../view/layOutRows';
 import type { OutlineView } from '../view/outlineView';
 import { useViewState } from '../view/useOutlineView';
 import { prepareGlide } from './glide';
-import { HiddenDone } from './HiddenDone';
+import { ListFoot } from './ListFoot';
 import { OutlineCell } from './OutlineCell';
 import { OutlineContext } from './outlineContext';
 import { OutlineRow } from './OutlineRow';
@@ -105,7 +105,7 @@ export function OutlineList({ view, color, header, onFocus, onScroll }: Props) {
             renderItem={renderRow}
             CellRendererComponent={OutlineCell}
             ListHeaderComponent={header}
-            ListFooterComponent={<HiddenDone view={view} color={color} />}
+            ListFooterComponent={<ListFoot view={view} color={color} />}
             onLoad={() => setLoaded(true)}
             onScroll={reportScroll}
             onContentSizeChange={(width, height) => {

@@ -1,8 +1,7 @@
 import { AnimatedView, createAnimations, inkTiming, rowLook, TreeRow, useInkWave } from '@/components';
-import { useStableSelector, useTaskStore } from '@/state';
+import { useSubscription, useTaskStore } from '@/state';
 import { radius, space, useTheme, withAlpha } from '@/theme';
 import type { Row } from '@/tree';
-import { useSyncExternalStore } from 'react';
 import type { MoveState } from '../reshape/rowMover';
 import { SPOTLIGHT_MS } from '../useKeepInView';
 import { useOutline } from './outlineContext';
@@ -21,7 +20,7 @@ export function OutlineRow({ row }: { row: Row }) {
   const { reducedMotion } = useTheme();
   const { view, mover, setting, subscribe } = useOutline();
 
-  const select = useStableSelector(() => {
+  const look = useSubscription(subscribe, () => {
     const { rows, top, reveal } = view.state.getState();
     const { node, index, expanded } = row;
     return {
@@ -32,7 +31,6 @@ export function OutlineRow({ row }: { row: Row }) {
       lit: reveal?.id === node.task.id && !reveal.quietly,
     };
   });
-  const look = useSyncExternalStore(subscribe, () => select(null));
 
   const wave = useInkWave(look, () => {
     const { last } = store.getState();

@@ -7,7 +7,7 @@ import { useIsFocused, useNavigation, type NavigationProp } from '@react-navigat
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { createStore } from 'zustand/vanilla';
-import { HiddenDone } from '../components/HiddenDone';
+import { ListFoot } from '../components/ListFoot';
 import { ListCounts } from '../components/ListCounts';
 import { AT_TOP, ListBanner, ListTopBar } from '../components/ListTop';
 import { OutlineBar } from '../components/OutlineBar';
@@ -100,7 +100,7 @@ function ListView({ list, params }: { list: TaskList; params: ListParams }) {
           color={color}
           sketch={SKETCHES.finished}
         >
-          <HiddenDone view={view} color={color} />
+          <ListFoot view={view} color={color} />
         </EmptyState>
       ) : (
         <EmptyState

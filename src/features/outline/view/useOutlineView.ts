@@ -1,7 +1,6 @@
-import { useRecord, useStableSelector, useTaskStore } from '@/state';
+import { useRecord, useStoreState, useTaskStore } from '@/state';
 import type { Id } from '@/tree';
 import { useLayoutEffect, useState } from 'react';
-import { useStore } from 'zustand';
 import { HIDE_DONE } from './hideDone';
 import { createOutlineView, type OutlineView, type ViewState } from './outlineView';
 
@@ -17,5 +16,5 @@ export function useOutlineView(listId: Id, focusId: Id | null): OutlineView {
 
 /** Renders again only when the selection changes, compared one level deep. */
 export function useViewState<T>(view: OutlineView, select: (state: ViewState) => T): T {
-  return useStore(view.state, useStableSelector(select));
+  return useStoreState(view.state, select);
 }

@@ -7,11 +7,20 @@ import { setHideDone } from '../view/hideDone';
 import type { OutlineView } from '../view/outlineView';
 import { useViewState } from '../view/useOutlineView';
 
-/** The list's foot, while it hides done tasks. */
-export function HiddenDone({ view, color }: { view: OutlineView; color: string }) {
+/** Says what the rows above do not: that done tasks are hidden, or that the slot is all there is. */
+export function ListFoot({ view, color }: { view: OutlineView; color: string }) {
   const store = useTaskStore();
   const count = useViewState(view, (state) => state.hiddenCount);
-  if (count === 0) return null;
+  const onlySlot = useViewState(view, ({ rows, typing }) => typing && rows.length === 1);
+  if (count === 0) {
+    return (
+      onlySlot && (
+        <Txt variant="caption" tone="inkSoft" style={styles.empty}>
+          {t('outline.empty.title')}
+        </Txt>
+      )
+    );
+  }
   const text = t('outline.hidden', { count });
   return (
     <Touchable
@@ -40,5 +49,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: GUTTER,
   },
+  empty: { textAlign: 'center', paddingTop: space.md },
   text: { flexShrink: 1 },
 });

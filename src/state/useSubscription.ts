@@ -1,0 +1,41 @@
+import { useRef, useSyncExternalStore } from 'react';
+import { shallow } from 'zustand/shallow';
+
+export type Subscribe = (listener: () => void) => () => void;
+
+type Fields = Record<string, unknown>;
+
+const isPlain = (value: unknown): value is Fields => value?.constructor === Object;
+
+// Every mounted row comes through here after every change, and zustand's own builds two Maps each time.
+function isSame(a: unknown, b: unknown): boolean {
+  if (a === b || !isPlain(a) || !isPlain(b)) return shallow(a, b);
+  for (const key in a) if (a[key] !== b[key]) return false;
+  for (const key in b) if (!(key in a)) return false;
+  return true;
+}
+
+/** Renders again only when what `read` gives has changed, compared one level deep. */
+export function useSubscription<T>(subscribe: Subscribe, read: () => T): T {
+  const last = useRef<T>(undefined);
+
+  const resubscribe: Subscribe = (listener) => {
+    // A covered screen is unsubscribed in a browser, and React does not look again when it comes back.
+    listener();
+    return subscribe(listener);
+  };
+
+  return useSyncExternalStore(resubscribe, () => {
+    const next = read();
+    return isSame(last.current, next) ? (last.current as T) : (last.current = next);
+  });
+}
+
+interface Store<State> {
+  readonly subscribe: Subscribe;
+  readonly getState: () => State;
+}
+
+export function useStoreState<State, T>(store: Store<State>, select: (state: State) => T): T {
+  return useSubscription(store.subscribe, () => select(store.getState()));
+}
