@@ -18,6 +18,8 @@ const LEVELS = [
   ['the letter i after h', '1.\tA\ng.\tB\nh.\tC\ni.\tD\nj.\tE', 'A{B, C, D, E}', 'levels'],
   ['Google Docs’ bullets, copied from midway', '○ Pegs\n● Stove\n○ Gas\n■ Spare\n● Map', 'Pegs, Stove{Gas{Spare}}, Map', 'levels'],
   ['Apple’s numbers', '\t1\tLoft\n\t◦\tLadder\n\t2\tShed', 'Loft{Ladder}, Shed', 'levels'],
+  ['bullets under typed numbers', '1. Hall\n○ Size\n2. Band\n•\tSongs\no\tFirst dance', 'Hall{Size}, Band{Songs{First dance}}', 'levels'],
+  ['Word’s bullets under dotted numbers', '1. Hall\n1.1 Size\n•\tSeats\no\tSpare\n2. Band', 'Hall{Size{Seats{Spare}}}, Band', 'levels'],
   ['a drawn tree', 'Trip\n├── Pack\n│   └── [x] Socks\n│\n└── Go', 'Trip{Pack{✓Socks}, Go}', 'levels'],
   ['lines in bold over lists', '## Camp\n**Kit:**\n- Tent\n\n🍎 **Food**\n1. Oats', 'Camp{Kit:{Tent}, 🍎 Food{Oats}}', 'levels formatting'],
 ];
@@ -32,6 +34,9 @@ const DONE_MARKS = [
     '- ~~Post it~~',
     '- [-] Post it',
     '✓ Post it',
+    '- [Complete] Post it',
+    '(DONE) Post it',
+    'CANCELLED: Post it',
     '- [x] Post it ✅ 2026-03-01',
   ].map((text) => [text, text, '✓Post it', 'done']),
   ['open marks under a done task', '- DONE A\n  - NOW B\n  - [/] C\n  - D', 'A{B, C, ✓D}', 'done'],
@@ -76,7 +81,13 @@ const WHOLE_APPS = [
   ['Dynalist’s and OmniOutliner’s OPML', opml('<outline text="**A** !(2026-03-04)" complete="true"/><outline text="- 1. B" _status="checked"/>'), '✓A<2026-03-04>, ✓- 1. B', 'done formatting dates'],
   ['OPML entries with no title', opml('<outline text="A"/><outline text=""><outline text="B"/></outline><outline _note="C"/>'), 'A, B, C', ''],
   ['lists in Org, with and without prose', '* TODO Roof\n  Two ways:\n  - slate\n    - dear\n  - [ ] Choose\n* Shop\n  - Nails', 'Roof«Two ways:\n- slate\n  - dear»{Choose}, Shop{Nails}', 'levels done notes'],
-  ['TaskPaper with no project', '- Fence\n\tAsk next door\n- Gate @done\nShed\n\tInside\n\t\t- Sweep', 'Fence«Ask next door», ✓Gate, Shed{Inside{Sweep}}', 'done notes'],
+  ['TaskPaper with no project', '- Fence\n\tAsk next door.\n- Gate @done\nShed\n\tInside\n\t\t- Sweep', 'Fence«Ask next door.», ✓Gate, Shed{Inside{Sweep}}', 'done notes'],
+  ['a table of tasks beside a list', '# Fair\n| Task | Who |\n|---|---|\n| Signs | Al |\n\n- Float', 'Fair{Signs«Who: Al», Float}', 'levels formatting'],
+  ['TaskPaper with no indent', 'Car:\n- Tax @done\n- Tyres\nShed:\nLoft:\n- Lag', 'Car:{✓Tax, Tyres}, Shed:, Loft:{Lag}', 'levels done'],
+  ['Notion’s export', '# Move\n\nCreated: March 3, 2026\nRoom: Loft\n\n- [ ]  Van\n    \n    [Prices](Prices%201.md)\n    \n- [x]  Keys\n\n<aside>\n💡 Two sets\n\n</aside>', 'Move«Created: March 3, 2026\nRoom: Loft»{Van«[Prices](Prices%201.md)», ✓Keys«💡 Two sets»}', 'levels notes'],
+  ['Google Docs’ Markdown', '# **1\\. Fair \\- May**\n\n* Tea \\+ cake\\!', '1. Fair - May{Tea + cake!}', 'levels formatting'],
+  ['a heading that says its list is finished', '## ✅ Done\n- Bins\n## Next\n- Mop', '✓Done{✓Bins}, Next{Mop}', 'levels done'],
+  ['HTML in an OPML note', opml('<outline text="A" _note="&lt;i&gt;Salt&lt;/i&gt; &amp;amp; &lt;a href=&quot;a.b&quot;&gt;oil&lt;/a&gt;"/>'), 'A«Salt & oil\na.b»', 'notes formatting'],
   ['a page of tables', '## Bag\n| # | Item | Where |\n|---|:--|---|\n| 1 | Torch | Loft |\n| 2 | [x] Map | |', 'Bag{Torch«#: 1\nWhere: Loft», ✓Map«#: 2»}', 'levels formatting'],
 ];
 

@@ -1,5 +1,6 @@
 import { MAX_LINES, parseOutline } from '@/features/paste/reading';
 import { FROM_OTHER_APPS, opml } from '../../cases/outlinesFromApps';
+import { HURRIED } from '../../cases/outlinesHurried';
 import { resaved } from './resaved';
 
 function drawn({ lines }) {
@@ -18,6 +19,10 @@ test.each(FROM_OTHER_APPS)('reads %s, however it was saved', (_, text, tree, chi
     const reading = parseOutline(saved);
     expect([drawn(reading), reading.found.join(' ')]).toEqual([tree, chips]);
   }
+});
+
+test.each(HURRIED)('keeps every task of %j', (text, tree) => {
+  for (const saved of resaved(text)) expect(drawn(parseOutline(saved))).toBe(tree);
 });
 
 test.each([

@@ -1,22 +1,26 @@
 import type { Dialect, Reader } from './line';
 import { readOpmlNotes, readOpmlTicks } from './opml';
-import { readCodeBlocks, readComments, readFrontMatter, readOrgBlocks } from './readers/blocks';
+import { readCallouts, readCodeBlocks, readComments, readFrontMatter, readOrgBlocks } from './readers/blocks';
 import { readBodies, readOrgBodies } from './readers/bodies';
 import { readDueMarks, readPlanning } from './readers/dates';
-import {
-  readDoneTags,
-  readKeywords,
-  readStrikes,
-  readTickSigns,
-  readTodoTxtTicks,
-} from './readers/doneMarks';
+import { readDoneTags, readStrikes, readTickSigns, readTodoTxtTicks } from './readers/doneMarks';
 import { readDottedNumbers } from './readers/dottedNumbers';
-import { readHtml, readInnerHeadings, readLinks, readOrgLinks, readPairs } from './readers/formatting';
-import { readBoldLines, readHashes, readStars, readUnderlines } from './readers/headings';
+import {
+  readExportEscapes,
+  readHtml,
+  readHtmlInNotes,
+  readInnerHeadings,
+  readLinks,
+  readOrgLinks,
+  readPairs,
+} from './readers/formatting';
+import { readBoldLines, readHashes, readProjects, readStars, readUnderlines } from './readers/headings';
+import { readKeywords } from './readers/keywords';
 import { readDrawnBranches, readMarkerLevels } from './readers/markerLevels';
 import { readProperties, readQuotedNotes, readQuotes, readRules } from './readers/notes';
-import { readFigures, readProse, readWraps } from './readers/prose';
+import { readFigures, readProse } from './readers/prose';
 import { readTables } from './readers/tables';
+import { readWraps } from './readers/wraps';
 
 /** In the order that the preview shows them. */
 export const CHIPS = ['levels', 'done', 'notes', 'formatting', 'dates', 'nest'] as const;
@@ -36,17 +40,19 @@ const OF_LINES: readonly Convention[] = [
   { chip: 'notes', read: readOrgBlocks, only: ['org', 'logseq'] },
   { chip: 'notes', read: readCodeBlocks, signs: ['```', '~~~'] },
   { chip: 'notes', read: readComments, only: ['markdown'], signs: ['<!--'] },
+  { chip: 'notes', read: readCallouts, signs: ['<aside>'] },
   { chip: 'notes', read: readQuotedNotes, signs: ['"', '“'] },
   { chip: 'notes', read: readQuotes, signs: ['>'] },
-  { chip: 'levels', read: readStars, only: ['org'] },
+  { chip: 'levels', read: readStars, only: ['org', 'stars'] },
   { chip: 'levels', read: readHashes, only: ['plain', 'markdown', 'logseq', 'todoTxt'], signs: ['#'] },
   { chip: 'levels', read: readUnderlines, only: ['plain', 'markdown'], signs: ['===', '---'] },
   { chip: 'notes', read: readRules },
   { chip: 'notes', read: readProperties, signs: ['::', ': <', ': ['] },
   { chip: 'levels', read: readDottedNumbers, only: ['plain', 'markdown'], signs: ['.1'] },
   { chip: 'levels', read: readDrawnBranches, signs: ['├', '└'] },
-  { chip: 'done', read: readTickSigns },
   { chip: 'levels', read: readBoldLines, only: ['markdown'], signs: ['**'] },
+  { chip: 'levels', read: readProjects, only: ['taskPaper'] },
+  { chip: 'done', read: readTickSigns },
   { chip: 'formatting', read: readTables, only: ['markdown'], signs: ['|'] },
   { chip: 'notes', read: readFigures, only: ['markdown'], signs: ['|', '![', ']: ', '<'] },
   { chip: 'notes', read: readOrgBodies, only: ['org'] },
@@ -68,6 +74,7 @@ const OF_TITLES: readonly Convention[] = [
   { chip: 'formatting', read: readOrgLinks, only: ['org'], signs: [']['] },
   { chip: 'formatting', read: readLinks, signs: [']('] },
   { chip: 'formatting', read: readPairs, signs: ['**', '~~'] },
+  { chip: 'formatting', read: readExportEscapes, only: ['markdown'], signs: ['\\'] },
 ];
 
 export const TEXT_CONVENTIONS = [...OF_LINES, ...OF_TITLES];
@@ -75,6 +82,7 @@ export const TEXT_CONVENTIONS = [...OF_LINES, ...OF_TITLES];
 export const OPML_CONVENTIONS: readonly Convention[] = [
   { chip: 'notes', read: readOpmlNotes },
   { chip: 'formatting', read: readHtml, signs: ['&'] },
+  { chip: 'formatting', read: readHtmlInNotes, signs: ['&'] },
   ...OF_TITLES,
   { chip: 'done', read: readOpmlTicks },
 ];

@@ -2,9 +2,11 @@ import type { Line } from './line';
 
 const WIDEST_TAB = 4;
 
+/** An ideographic space indents as a tab does. */
 function tabsIn(indent: string): number {
   let tabs = 0;
-  for (let index = 0; index < indent.length; index++) if (indent[index] === '\t') tabs++;
+  for (let index = 0; index < indent.length; index++)
+    if (indent[index] === '\t' || indent[index] === '\u3000') tabs++;
   return tabs;
 }
 
@@ -28,7 +30,11 @@ export function depthsOf(lines: readonly Line[]): number[] {
   const unit = spaceUnit(indents);
   const tabWidth = unit === 1 ? WIDEST_TAB : Math.min(unit, WIDEST_TAB);
   // One space more is a slip, unless the outline is indented by single spaces.
-  const leastStep = unit === 1 && new Set(indents.map(tabsIn)).size === 1 ? 1 : 2;
+  const bySingleSpaces =
+    unit === 1 &&
+    new Set(indents.map(tabsIn)).size === 1 &&
+    indents.filter((indent) => indent !== indents[0]).length > 1;
+  const leastStep = bySingleSpaces ? 1 : 2;
   const ancestors: { width: number; rank: number }[] = [];
 
   return lines.map(({ indent, rank }) => {

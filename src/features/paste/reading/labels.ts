@@ -1,8 +1,8 @@
 import type { Dialect, Line } from './line';
 import { setMarker } from './markers';
 
-/** Could be an initial, a year, a priority or a quantity: "E. coli", "1984. Reread it", "(A) Call the bank". */
-const DOUBTFUL = /^(?:[b-hj-zA-Z]\.|\d{1,3}|\d{4}\.|\((?:[A-Z]|\d{4})\))$/;
+/** Could be an initial, a date, a priority or a quantity: "E. coli", "1984. Reread it", "(A) Call the bank". */
+const DOUBTFUL = /^(?:[b-hj-zA-Z]\.|\d{1,3}|\d{2,4}\.|\((?:[A-Z2-9]|\d{2,4})\))$/;
 const TWO_INITIALS = /^[A-Z]\. [A-Z]\. /;
 const ROMAN_BEFORE: Partial<Record<string, string>> = {
   ii: 'i',

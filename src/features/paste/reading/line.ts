@@ -35,7 +35,7 @@ export interface Line {
   attribute: 'note' | 'complete' | null;
 }
 
-export type Dialect = 'plain' | 'markdown' | 'logseq' | 'org' | 'taskPaper' | 'todoTxt' | 'opml';
+export type Dialect = 'plain' | 'markdown' | 'logseq' | 'org' | 'stars' | 'taskPaper' | 'todoTxt' | 'opml';
 
 /** Revises the lines that follow one convention, and says whether any did. */
 export type Reader = (lines: readonly Line[], dialect: Dialect) => boolean;
@@ -67,6 +67,8 @@ export const isTask = (line: Line): boolean => line.role === 'task';
 export const isMarked = (line: Line): boolean => line.marker !== '' || line.box !== null;
 export const isHeading = (line: Line): boolean => line.rank < PLAIN_RANK;
 export const isListItem = (line: Line): boolean => isMarked(line) && !isHeading(line);
+export const isBare = (line: Line | undefined): line is Line =>
+  line !== undefined && isTask(line) && !isMarked(line);
 export const touches = (above: Line, below: Line): boolean => above.number + 1 === below.number;
 
 /** Gives each line that is still a task to `revise`, and says whether it took any. */
@@ -97,5 +99,12 @@ export function cut(line: Line, { 0: mark, index }: RegExpExecArray): boolean {
   const rest = before === '' ? after.trimStart() : before + after;
   if (isBlank(rest)) return false;
   line.text = rest;
+  return true;
+}
+
+/** Takes a mark out of the title, and gives the line the box that it stands for. */
+export function takeMark(line: Line, found: RegExpExecArray | null, box: Line['box'] = 'ticked'): boolean {
+  if (!found || !cut(line, found)) return false;
+  line.box = box;
   return true;
 }

@@ -6,7 +6,7 @@ const GAP = String.raw`[\s${INVISIBLE}]*`;
 const BEFORE_GAP = String.raw`(?=\s|$)`;
 
 /** What follows the sign in "> 5 guests", which is a comparison and no quote. */
-export const AMOUNT = String.raw` [$€£]?\d+(?![\d.)])`;
+export const AMOUNT = String.raw` [$€£]?\d+(?:\.\d+)?(?![\d.)])`;
 const MAIL_QUOTE = String.raw`>(?: ?>){0,20}(?!${AMOUNT})(?: |${BEFORE_GAP})`;
 
 // Word's Symbol and Wingdings bullets arrive as private-use characters.

@@ -1,16 +1,19 @@
-import { isTask, makeNote, skip, type Line, type Reader } from '../line';
+import { isMarked, isTask, makeNote, skip, type Line, type Reader } from '../line';
 import { PROPERTY } from './notes';
 
-const YAML_KEY = /^(?:[a-z][\w -]*:(?:\s|$)|[A-Z][\w -]*:\s+\S)/;
+/** Without one of these, "Monday: gym" between two rules is a task. */
+const YAML_KEY =
+  /^(?:title|name|tags?|alias(?:es)?|date|created|updated|modified|author|description|layout|type|status|categor(?:y|ies)|u?id|cssclass(?:es)?|publish|kanban-plugin)(?:[ _-]\w+)?:/i;
 const ORG_SETTING = /^#(?:\+\w+:|\s|$)/;
 const FENCE = /^(?:(`{3,})[^`]*|(~{3,})[^~]*)$/;
 const ORG_BLOCK = /^(?:#\+begin_(\w+)|:(?!end:)[a-z_]+:$)/i;
 
 function yamlLength(lines: readonly Line[]): number {
-  if (lines[0]?.body !== '---' || !YAML_KEY.test(lines[1]?.body ?? '')) return 0;
+  if (lines[0]?.body !== '---') return 0;
   const end = lines.findIndex(({ body }, index) => index > 0 && (body === '---' || body === '...'));
   const isYaml = ({ body, indent, box }: Line) => box === null && (indent !== '' || /^[-#]|:/.test(body));
-  return end > 0 && lines.slice(1, end).every(isYaml) ? end + 1 : 0;
+  const inside = lines.slice(1, Math.max(end, 0));
+  return inside.every(isYaml) && inside.some(({ body }) => YAML_KEY.test(body)) ? end + 1 : 0;
 }
 
 /** What describes the page and not its tasks: YAML, Org's settings, Logseq's page properties. */
@@ -105,3 +108,14 @@ export const readComments: Reader = (lines) => {
   });
   return long || short.length > 0;
 };
+
+/** Notion's callouts. A list inside one is still tasks. */
+export const readCallouts: Reader = (lines) =>
+  readBlocks(lines, {
+    closerOf: ({ body }) => (body === '<aside>' ? '</aside>' : undefined),
+    closes: ({ body }, closer) => body === closer,
+    take: (block) => {
+      [block.shift()!, block.pop()!].forEach(skip);
+      for (const line of block) if (isTask(line) && !isMarked(line)) makeNote(line);
+    },
+  });

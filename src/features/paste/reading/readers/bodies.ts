@@ -1,21 +1,22 @@
 import { isMarked, isTask, makeNote, reviseTasks, type Line, type Reader } from '../line';
-import { STARS } from './headings';
+import { isProject, STARS } from './headings';
 
 const ORG_LOG = /^- (?:State "|Note taken on \[|Rescheduled from |CLOSING NOTE \[)/;
 
-/** TaskPaper's "Errands:", which tags may follow. */
-export const isProject = (line: Line): boolean =>
-  !isMarked(line) && line.body.split(' @', 1)[0]!.endsWith(':');
+const headsTasks = (line: Line, next: Line | undefined): boolean =>
+  isProject(line) || (next !== undefined && isMarked(next) && next.indent.length > line.indent.length);
 
-/** Where every task has a bullet, an indented line with none is about the task above it. */
-export const readBodies: Reader = (lines, dialect) =>
-  reviseTasks(lines, (line, index) => {
-    if (index === 0 || isMarked(line) || line.indent.length <= lines[0]!.indent.length) return false;
-    if (dialect !== 'taskPaper') return makeNote(line);
-    const next = lines[index + 1];
-    const hasTasks = next !== undefined && isMarked(next) && next.indent.length > line.indent.length;
-    return !hasTasks && !isProject(line) && makeNote(line);
+/** Where every task has a bullet, a line with none that is indented under one is about that task. */
+export const readBodies: Reader = (lines, dialect) => {
+  let above: Line | undefined;
+  return reviseTasks(lines, (line, index) => {
+    const isUnder = above !== undefined && isMarked(above) && line.indent.length > above.indent.length;
+    if (isUnder && !isMarked(line) && !(dialect === 'taskPaper' && headsTasks(line, lines[index + 1])))
+      return makeNote(line);
+    above = line;
+    return false;
   });
+};
 
 function readOrgBody(body: readonly Line[]): boolean {
   const margin = body[0]!.indent.length;

@@ -1,7 +1,7 @@
 import { isDay, makeTime } from '@/calendar';
 import { cut, isTask, reviseTasks, type Line, type Reader } from '../line';
 
-export const PLANNING = /^(?:DEADLINE|SCHEDULED|CLOSED): [<[]\d/;
+export const PLANNING = /^(?:DEADLINE|SCHEDULED|CLOSED): [<[]\d{4}-/;
 
 const DAY = String.raw`\d{4}-\d\d-\d\d`;
 const CLOCK = String.raw`\d\d?(?::\d\d(?::\d\d)?(?: ?[ap]m)?| ?[ap]m)`;

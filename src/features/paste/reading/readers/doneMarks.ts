@@ -1,86 +1,40 @@
-import { cut, isTask, reviseTasks, type Line, type Reader } from '../line';
+import { isHeading, reviseTasks, takeMark, type Reader } from '../line';
 
 const DAY = String.raw`\d{4}-\d\d-\d\d`;
 
 /** The day it was finished, then perhaps the day it was made. */
 export const TODO_TXT_DONE = new RegExp(`^x(?: ${DAY}){1,2} `);
 
-const SIGN = /^(?:\[(?:COMPLETE|[-/])\](?!\()|[☑☒✅✓✔][\ufe0e\ufe0f]?)/;
-const DONE_TAG = /(?:^|\s)@(?:done|cancell?ed)(?:\([^()]*\)| \(\d[^()]*\))?(?=\s|$)/;
+const SIGN = /^(?:\[(?:completed?|done|[-/])\](?!\()|\(done\)|[☑☒✅✓✔][\ufe0e\ufe0f]?)/i;
+const SAYS_FINISHED = /\b(?:done|completed|finished|shipped)\b/i;
+const DONE_TAG = /(?:^|\s)@(?:done|cancell?ed)(?:\([^()]*\)| \(\d[^()]*\)|(?! [a-z]))(?=\s|$)/;
 const FINISHED_ON = new RegExp(String.raw`✅\ufe0f?\s?${DAY}(?=\s|$)`);
 const STRUCK = /^~~((?:[^~]|~(?!~))+)~~$/;
-
-const FIRST_WORD = /^([A-Z][A-Z_-]+):?\s/;
-const FINISHED = ['DONE', 'CANCELLED', 'CANCELED'];
-const UNFINISHED = ['TODO', 'DOING', 'LATER', 'IN-PROGRESS'];
-/** Ordinary words too, so they count only beside the others. */
-const PERHAPS_UNFINISHED = ['NOW', 'NEXT', 'WAIT', 'WAITING', 'STARTED', 'HOLD', 'SOMEDAY'];
-
-function mark(line: Line, found: RegExpExecArray | null, box: Line['box'] = 'ticked'): boolean {
-  if (!found || !cut(line, found)) return false;
-  line.box = box;
-  return true;
-}
 
 /** A tick, or a box that only some apps have. In Org, "[-]" is partly done and not cancelled. */
 export const readTickSigns: Reader = (lines, dialect) =>
   reviseTasks(lines, (line) => {
     const found = line.box === null ? SIGN.exec(line.text) : null;
+    // "## ✅ Packing list" is decoration, and would tick the whole list.
+    if (found?.[0][0] === '✅' && isHeading(line) && !SAYS_FINISHED.test(line.text)) return false;
     const open = found?.[0] === '[/]' || (found?.[0] === '[-]' && dialect === 'org');
-    return mark(line, found, open ? 'empty' : 'ticked');
+    return takeMark(line, found, open ? 'empty' : 'ticked');
   });
 
-/** The usual keywords, and those that Org declares as "#+TODO: OPEN | SHUT". With no bar, the last is done. */
-function keywordsOf(lines: readonly Line[]): Map<string, Line['box']> {
-  const keywords = new Map<string, Line['box']>();
-  const add = (words: string[], box: Line['box']) => words.forEach((word) => keywords.set(word, box));
-  add([...UNFINISHED, ...PERHAPS_UNFINISHED], 'empty');
-  add(FINISHED, 'ticked');
-  for (const { body } of lines) {
-    if (body[0] !== '#' || !/^#\+(?:SEQ_|TYP_)?TODO:/i.test(body)) continue;
-    const words = body
-      .split(/\s+/)
-      .slice(1)
-      .map((word) => word.split('(')[0]!);
-    add(words.splice(words.indexOf('|')), 'ticked');
-    add(words, 'empty');
-  }
-  return keywords;
-}
-
-/** "DONE DEAL" and "TODO LIST" are only capitals. */
-function showsKeywords(line: Line): boolean {
-  const word = isTask(line) && line.box === null ? FIRST_WORD.exec(line.text)?.[1] : undefined;
-  if (!word || !(FINISHED.includes(word) || UNFINISHED.includes(word))) return false;
-  const rest = line.text.slice(word.length);
-  return rest !== rest.toUpperCase() || !/[A-Z]{2}/.test(rest);
-}
-
-/** Org's and Logseq's "TODO" and "DONE", which stand where a box would. */
-export const readKeywords: Reader = (lines, dialect) => {
-  if (dialect !== 'org' && dialect !== 'logseq' && !lines.some(showsKeywords)) return false;
-  const keywords = keywordsOf(lines);
-  return reviseTasks(lines, (line) => {
-    const found = line.box === null ? FIRST_WORD.exec(line.text) : null;
-    const box = found && keywords.get(found[1]!);
-    return Boolean(box) && mark(line, found, box);
-  });
-};
-
-/** A bare "x" counts only in a text that is plainly todo.txt. */
+/** A bare "x" counts only in a text that is plainly todo.txt, and never in "x 2 batteries". */
 export const readTodoTxtTicks: Reader = (lines, dialect) =>
   reviseTasks(lines, (line) => {
     if (line.box !== null || line.text[0] !== 'x') return false;
-    return mark(
+    return takeMark(
       line,
-      TODO_TXT_DONE.exec(line.text) ?? (dialect === 'todoTxt' ? /^x /.exec(line.text) : null),
+      TODO_TXT_DONE.exec(line.text) ?? (dialect === 'todoTxt' ? /^x (?!\d)/.exec(line.text) : null),
     );
   });
 
 /** TaskPaper's "@done", and the day that Obsidian adds to a ticked task. */
 export const readDoneTags: Reader = (lines) =>
   reviseTasks(lines, (line) =>
-    mark(line, DONE_TAG.exec(line.text) ?? (line.box === 'ticked' ? FINISHED_ON.exec(line.text) : null)),
+    takeMark(line, DONE_TAG.exec(line.text) ?? (line.box === 'ticked' ? FINISHED_ON.exec(line.text) : null)),
   );
 
 /** A title that is struck through from end to end. */

@@ -1,8 +1,9 @@
 import { isHeading, isMarked, isTask, PLAIN_RANK, type Line, type Reader } from '../line';
 import { setMarker } from '../markers';
 
-const UNIT = String.raw`(?:[kmc]?[glm]|lbs?|oz|cups?|tb?sp|pints?|lit(?:re|er)s?|miles?|hours?|[kMGT]B|x)(?:\s|$)`;
-const NUMBER = new RegExp(String.raw`^(\d{1,4}(?:\.\d{1,4})*)[.)]?\s+(?!\s|${UNIT})`);
+const UNIT = String.raw`(?:[kmc]?[glm]|oz|tb?sp|inch(?:es)?|(?:lb|pound|kilo|gram|cup|pint|(?:lit|met)(?:re|er)|mile|hour)s?|[kMGT]B|x)(?:\s|$)`;
+// "9.00" and "9.05" are times.
+const NUMBER = new RegExp(String.raw`^(\d{1,4}(?:\.(?!0\d)\d{1,4})*)[.)]?\s+(?!\s|${UNIT})`);
 
 /** An item may have been deleted since they were numbered. */
 const LONGEST_STEP = 2;
@@ -32,9 +33,12 @@ function follows(before: Numbered | undefined, { line, parts }: Numbered): boole
   return parts.every((part, index) => index <= level || part === 1);
 }
 
-/** Two in a row show an outline if they change level or start at 1.1. Versions 2.1 and 2.2 do not. */
-const showsOutline = ({ parts }: Numbered, next: Numbered): boolean =>
-  parts.length !== next.parts.length || parts.join('.') === '1.1';
+/** A run shows an outline if it starts at 1.1 or changes level. Versions 2.1 and 2.2 do not, nor times 1.30 and 2. */
+function showsOutline(run: readonly Numbered[], next: Numbered): boolean {
+  const { parts } = run.at(-1)!;
+  const climbs = next.parts.length < parts.length && (run.length > 1 || parts.at(-1) === 1);
+  return climbs || next.parts.length > parts.length || parts.join('.') === '1.1';
+}
 
 function inSequence(lines: readonly Line[]): Numbered[] {
   const sure: Numbered[] = [];
@@ -45,7 +49,7 @@ function inSequence(lines: readonly Line[]): Numbered[] {
     const last = run.at(-1);
     if (follows(sure.at(-1), item)) sure.push(item);
     else if (!last || !follows(last, item)) run = [item];
-    else if (showsOutline(last, item)) sure.push(...run.splice(0), item);
+    else if (showsOutline(run, item)) sure.push(...run.splice(0), item);
     else run.push(item);
   }
   return sure;

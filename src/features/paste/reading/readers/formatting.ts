@@ -19,6 +19,7 @@ const pairOf = (sign: string) =>
 const BOLD = pairOf('*');
 const STRUCK = pairOf('~');
 
+const EXPORT_ESCAPE = /\\(?:(?<=\d.)(?=[.)](?:\s|$))|(?<!\S.)(?=[-+=&#<>~])|(?=!(?:\s|$)))/g;
 const ORG_LINK = /\[\[([^[\]]+)\]\[([^[\]]+)\]\]/g;
 const ANCHOR = /<a\s[^<>]*>/gi;
 const TAG = /<\/?(?:a|b|i|u|s|em|strong|del|code|span|mark|time)(?:\s[^<>]*)?>/gi;
@@ -61,17 +62,36 @@ const unwrap = (text: string, signs: string, pair: RegExp): string =>
 
 export const readPairs = rewriting(({ text }) => unwrap(unwrap(text, '**', BOLD), '~~', STRUCK));
 
-/** The HTML that outliners put inside an OPML title. */
-export const readHtml = rewriting((line) => {
-  const decode = (text: string) =>
-    text.replace(ENTITY, (entity) => ENTITIES[entity as keyof typeof ENTITIES]);
-  const title = decode(line.text.replace(TAG, ''));
+/** The backslashes that Google Docs scatters over its Markdown, where no path or pattern would have one. */
+export const readExportEscapes = rewriting(({ text, escapes }) =>
+  escapes ? text : text.replace(EXPORT_ESCAPE, ''),
+);
+
+const decode = (text: string): string =>
+  text.replace(ENTITY, (entity) => ENTITIES[entity as keyof typeof ENTITIES]);
+
+function withoutHtml(line: Line): string {
+  const text = decode(line.text.replace(TAG, ''));
   for (const anchor of line.text.match(ANCHOR) ?? []) {
     const address = decode(/href=(["'])(.*?)\1/.exec(anchor)?.[2] ?? '');
-    if (!title.includes(address)) keepAddress(line, title, address);
+    if (!text.includes(address)) keepAddress(line, text, address);
   }
-  return title;
-});
+  return text;
+}
+
+/** The HTML that outliners put inside an OPML title. */
+export const readHtml = rewriting(withoutHtml);
+
+export const readHtmlInNotes: Reader = (lines) => {
+  let found = false;
+  for (const line of lines) {
+    if (line.role !== 'note') continue;
+    const text = withoutHtml(line) + line.aside;
+    found ||= text !== line.text;
+    line.text = text;
+  }
+  return found;
+};
 
 /** Logseq's "- ## Plans", where the signs only set the size of the type. One sign alone may mean "number". */
 export const readInnerHeadings: Reader = (lines, dialect) =>

@@ -1,4 +1,15 @@
-import { isListItem, isMarked, isTask, reviseTasks, skip, touches, type Line, type Reader } from '../line';
+import {
+  isBare,
+  isHeading,
+  isListItem,
+  isMarked,
+  isTask,
+  reviseTasks,
+  skip,
+  touches,
+  type Line,
+  type Reader,
+} from '../line';
 import { setMarker } from '../markers';
 
 // "# of chairs" is a number.
@@ -20,28 +31,46 @@ export const readHashes: Reader = (lines) =>
     );
   });
 
-/** Markdown's other heading: a line over "=====" or "-----". */
-export const readUnderlines: Reader = (lines) =>
-  reviseTasks(lines, (line, index) => {
+/** Markdown's other heading: a line over "=====" or "-----". Between two runs of plain lines, that is a divider. */
+export const readUnderlines: Reader = (lines) => {
+  const inUse = new Set<string>();
+  return reviseTasks(lines, (line, index) => {
     const [above, under, next] = [lines[index - 1], lines[index + 1], lines[index + 2]];
     if (isMarked(line) || !under || !touches(line, under) || !/^(?:={3,}|-{3,})$/.test(under.body))
       return false;
-    // Between two runs of plain lines it is a divider, unless it was cut to fit.
-    const fitted = under.body.length > 3 && under.body.length === line.body.length;
     const standsAlone = !above || !touches(above, line) || !isTask(above) || isMarked(above);
     const double = under.body[0] === '=';
-    if (!fitted && !(standsAlone && (double || (next && (isMarked(next) || !touches(under, next))))))
-      return false;
-    return skip(under) && makeHeading(line, double ? '=' : '--', line.text);
+    const fitted = under.body.length > 3 && under.body.length === line.body.length;
+    const opensSection = next !== undefined && (isMarked(next) || !touches(under, next));
+    const marker = double ? '=' : '--';
+    if (!(standsAlone || inUse.has(marker)) || !(double || fitted || opensSection)) return false;
+    inUse.add(marker);
+    return skip(under) && makeHeading(line, marker, line.text);
   });
+};
 
-/** Chat assistants head a list with a line in bold. It ranks below every real heading. */
-export const readBoldLines: Reader = (lines) =>
-  reviseTasks(lines, (line, index) => {
-    const next = isMarked(line) ? undefined : lines[index + 1];
-    const headsList = next !== undefined && isListItem(next) && next.indent === line.indent;
-    return headsList && BOLD_LINE.test(line.text) && makeHeading(line, '#######', line.text);
-  });
+const standsOverList = (line: Line, next: Line | undefined): boolean =>
+  isBare(line) && next !== undefined && isTask(next) && isListItem(next) && next.indent === line.indent;
+
+/** Chat assistants head lists with lines in bold, which rank below every real heading. One alone may be stress. */
+export const readBoldLines: Reader = (lines) => {
+  const heads = lines.filter(
+    (line, index) => standsOverList(line, lines[index + 1]) && BOLD_LINE.test(line.text),
+  );
+  if (heads.length < (lines.some(isHeading) ? 1 : 2)) return false;
+  return heads.every((line) => makeHeading(line, '#######', line.text));
+};
+
+/** TaskPaper's "Errands:", which tags may follow. */
+export const isProject = (line: Line): boolean =>
+  !isMarked(line) && line.body.split(' @', 1)[0]!.endsWith(':');
+
+/** A project holds the tasks below it, indented or not. */
+export const readProjects: Reader = (lines) => {
+  if (!lines.some((line, index) => standsOverList(line, lines[index + 1]) && isProject(line))) return false;
+  for (const line of lines) if (isProject(line)) line.rank--;
+  return true;
+};
 
 /** Org's "** Sow". Further in than the first of them, a star is a bullet. */
 export const readStars: Reader = (lines) => {

@@ -11,7 +11,7 @@ export function looseLists(lines: readonly Line[]): Line[] {
     const endsList = !isMarked(line) || isHeading(line);
     while (heads.length > 0 && heads.at(-1)!.width >= (endsList ? width : width + 1)) heads.pop();
     const head = heads.at(-1);
-    if (!isMarked(line)) heads.push({ width, count: 0 });
+    if (!isMarked(line) && !isHeading(line)) heads.push({ width, count: 0 });
     else if (head?.width === width) {
       items.push(line);
       if (++head.count > 1) worthOffering = true;

@@ -1,8 +1,8 @@
 import { counterOf, isLabel } from '../labels';
 import { isListItem, isTask, PLAIN_RANK, reviseTasks, skip, type Line, type Reader } from '../line';
-import { GLYPH, setMarker } from '../markers';
+import { setMarker } from '../markers';
 
-const STARTS_WITH_GLYPH = new RegExp(`^(?:${GLYPH}|[o§Ø]$)`);
+const TYPESET_GLYPH = /^[•●·∙o◦○§▪■Ø❖➢\uf020-\uf0ff]$/;
 
 /** Solid, hollow, square: the order in which word processors go inwards. */
 const TIERS = ['•●·∙\uf0b7', 'o◦○', '§▪■\uf0a7'];
@@ -17,19 +17,26 @@ function styleOf(marker: string, lastLetter: string): string {
   return marker.replace(counter, counter === counter.toLowerCase() ? first : first.toUpperCase());
 }
 
-// People mix "-", "*" and "1." freely when they type. A word processor puts a tab after its own.
+// People mix "-", "1." and emoji freely when they type. A word processor puts a tab after its own.
 const isTypeset = ({ marker, body }: Line): boolean =>
-  body[marker.length] === '\t' || STARTS_WITH_GLYPH.test(marker);
+  body[marker.length] === '\t' || TYPESET_GLYPH.test(marker);
+
+/** A bullet that no keyboard has, or one with a tab. */
+const showsWordProcessor = (line: Line): boolean =>
+  isTypeset(line) && line.marker !== '' && !line.body.startsWith('• ');
 
 /** A word processor's list, which loses its indent on the clipboard but keeps one kind of marker a level. */
 export const readMarkerLevels: Reader = (lines) => {
   const margin = lines.find(isTask)?.indent;
-  if (lines.some((line) => isTask(line) && (line.indent !== margin || line.rank > PLAIN_RANK))) return false;
+  if (lines.some((line) => isTask(line) && line.indent !== margin) || !lines.some(isTypeset)) return false;
+  // Dotted numbers have their levels already.
+  const numbersAreLevels = lines.some(showsWordProcessor) && !lines.some(({ rank }) => rank > PLAIN_RANK);
+  const isLevel = (line: Line) => (/^\d/.test(line.marker) ? numbersAreLevels : isTypeset(line));
   const open: string[] = [];
   let lastLetter = '';
 
   return reviseTasks(lines, (line) => {
-    if (!isListItem(line) || !isTypeset(line)) {
+    if (!isListItem(line) || !isLevel(line)) {
       if (open.length > 0) open.length = 0;
       return false;
     }

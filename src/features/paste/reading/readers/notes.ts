@@ -5,14 +5,18 @@ import { PLANNING } from './dates';
 export const PROPERTY = /^[\w.-]+::(?:\s|$)/;
 
 const COMPARISON = new RegExp(`^>(?:${AMOUNT}|[=\\d])`);
+const CLOSES_EARLY = /^["“][^"“”]*[^\s"“”]["”][\s,]/;
 const RULE = /^(?:[-*_=—─][-*_=—─ ]{2,}|(?:```|~~~)\w*)$/;
+
+/** Inside a quote, or where Copy as text writes notes. */
+const expectsQuote = (task: Line | undefined, above: Line | undefined, line: Line): boolean =>
+  above?.role === 'note' || (task?.escapes === true && line.indent.length > task.indent.length);
 
 /** Markdown's "> " lines. Those that open a text are a quoted e-mail, and stay tasks. */
 export const readQuotes: Reader = (lines) => {
   let task: Line | undefined;
   return reviseTasks(lines, (line, index) => {
-    const inQuote = task?.escapes || (index > 0 && lines[index - 1]!.role === 'note');
-    if (line.body[0] !== '>' || (!inQuote && COMPARISON.test(line.body))) {
+    if (line.body[0] !== '>' || (COMPARISON.test(line.body) && !expectsQuote(task, lines[index - 1], line))) {
       task = line;
       return false;
     }
@@ -31,7 +35,11 @@ const isUnbalanced = ({ body }: Line): boolean => body.split(/["“”]/).length
 /** Where the note that opens at `start` closes, or -1. */
 function endOfQuotedNote(lines: readonly Line[], start: number): number {
   const first = lines[start]!;
-  if (first.body.length > 1 && closesQuote(first)) return start;
+  if (first.body.length > 1 && closesQuote(first)) {
+    // A task has one note, so several quotations are titles.
+    const next = lines[start + 1];
+    return CLOSES_EARLY.test(first.body) || (next && opensQuote(next)) ? -1 : start;
+  }
   if (!isUnbalanced(first)) return -1;
   for (let end = start + 1; end < lines.length; end++) {
     const line = lines[end]!;

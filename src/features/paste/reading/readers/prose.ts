@@ -1,4 +1,6 @@
 import {
+  isBare,
+  isHeading,
   isListItem,
   isMarked,
   isTask,
@@ -9,47 +11,21 @@ import {
   type Line,
   type Reader,
 } from '../line';
+import { endsSentence, showsWrapping } from './wraps';
 
-/** An editor breaks no line that is shorter than this with its next word. */
-const NARROWEST_WRAP = 66;
 /** Anything shorter reads as well as a task. */
 const SHORTEST_SENTENCE = 40;
-const SHORTEST_UNFINISHED_SENTENCE = 100;
+const SHORTEST_PARAGRAPH = 100;
 
-const SENTENCE_END = /[.!?。…:][)"”*_]*$/;
 /** A table's row, a picture or badge, or a link's definition. */
-const FIGURE = /^(?:\|.*\|$|\[?!\[|\[[^\]]+\]: \S)/;
+const FIGURE = /^(?:\|.*\|$|\[?!\[[^\]]*\][([\]]|\[[^\]]+\]: <?(?:https?:|[./#]))/;
 const ONLY_TAGS = /^(?:<\/?(?:details|div|p|br|hr|center)\b[^<>]*>\s*)+$/i;
+const ONLY_LINK = /^\[[^\]]+\]\(\S+\)$/;
+const PAGE_FIELD =
+  /^\**(?:created|(?:last )?(?:updated|edited)|date|tags|status|priority|author|owner|version)[ a-z]{0,5}\**:\** \S/i;
 
-const isBare = (line: Line | undefined): line is Line =>
-  line !== undefined && isTask(line) && !isMarked(line);
-
-/** An editor broke `above` because the first word of `line` did not fit. */
-const runsOn = (above: Line, line: Line): boolean =>
-  touches(above, line) &&
-  line.indent.length >= above.indent.length &&
-  above.source.trimEnd().length + line.body.split(' ', 1)[0]!.length >= NARROWEST_WRAP;
-
-/** The lines that carry on the one at `start`. */
-function linesRunningOn(lines: readonly Line[], start: number): Line[] {
-  let end = start + 1;
-  while (isBare(lines[end]) && runsOn(lines[end - 1]!, lines[end]!)) end++;
-  return lines.slice(start + 1, end);
-}
-
-/** A list item that an editor broke across lines is one title. */
-export const readWraps: Reader = (lines) =>
-  reviseTasks(lines, (item, index) => {
-    if (!isBare(lines[index + 1]) || !isListItem(item)) return false;
-    const wraps = linesRunningOn(lines, index);
-    const [first] = wraps;
-    if (!first || (first.indent === item.indent && !/^\p{Ll}/u.test(first.body))) return false;
-    for (const wrap of wraps) {
-      wrap.role = 'wrap';
-      item.text += ` ${wrap.body}`;
-    }
-    return true;
-  });
+const ERRAND =
+  /^(?:(?:also|and|then|please|i|we) )?(?:ask|book|bring|buy|call|cancel|check|clean|collect|drop|e-?mail|find|finish|fix|get|go|order|pack|pay|phone|pick|post|print|put|remember|remind|renew|return|ring|send|sort|take|tell|text|wash|write|must|need to|have to|can you|don.?t forget) /i;
 
 /** Markdown's tables and pictures are notes. HTML that only lays the page out is skipped. */
 export const readFigures: Reader = (lines) =>
@@ -58,20 +34,70 @@ export const readFigures: Reader = (lines) =>
     return FIGURE.test(line.text) ? makeNote(line) : ONLY_TAGS.test(line.body) && skip(line);
   });
 
-/** In Markdown, a paragraph under a heading or a list item is a note. */
-export const readProse: Reader = (lines) => {
-  let owner: Line | undefined;
-  let readUpTo = -1;
-  return reviseTasks(lines, (line, index) => {
-    if (isMarked(line)) owner = line;
-    if (!owner || owner === line || index <= readUpTo) return false;
-    const paragraph = [line, ...linesRunningOn(lines, index)];
-    readUpTo = index + paragraph.length - 1;
-    const inItem = isListItem(owner) && line.indent.length > owner.indent.length;
-    const length = paragraph.reduce((sum, { body }) => sum + body.length, 0);
-    const isSentence =
-      SENTENCE_END.test(lines[readUpTo]!.body.slice(-6)) && (inItem || length >= SHORTEST_SENTENCE);
-    if (line.aside !== '' || (!isSentence && length < SHORTEST_UNFINISHED_SENTENCE)) return false;
-    return paragraph.every((part) => makeNote(part));
+/** Someone jotting tasks down uses one size of heading, leaves no room under it and wraps no lines. */
+function isLaidOut(lines: readonly Line[]): boolean {
+  const firstRank = lines.find(isHeading)?.rank;
+  return lines.some((line, index) => {
+    const next = lines[index + 1];
+    if (line.role === 'wrap') return true;
+    return isHeading(line) && next !== undefined && (line.rank !== firstRank || !touches(line, next));
   });
+}
+
+const isLong = ({ body }: Line): boolean => body.length >= SHORTEST_PARAGRAPH;
+const isSentence = (line: Line): boolean =>
+  isLong(line) || (line.body.length >= SHORTEST_SENTENCE && endsSentence(line));
+
+/** Short sentences, one to a line, are a list. */
+const isParagraph = (block: readonly Line[]): boolean =>
+  showsWrapping(block) || (block.every(isSentence) && block.some(isLong));
+
+const isPageFields = (block: readonly Line[]): boolean =>
+  block.every(({ body }) => body.includes(':')) && block.some(({ body }) => PAGE_FIELD.test(body));
+
+/** The sentence under an item's bold title, or one that a blank line sets off inside the item. */
+function describesItem(item: Line, block: readonly Line[]): boolean {
+  const first = block[0]!;
+  if (touches(item, first) && !item.text.startsWith('**')) return false;
+  return isParagraph(block) || (block.length === 1 && (endsSentence(first) || ONLY_LINK.test(first.body)));
+}
+
+/** A paragraph, the fields under a heading, or one sentence that a blank line sets off. */
+function describesSection(block: readonly Line[], above: Line, below: Line | undefined): boolean {
+  const first = block[0]!;
+  // Straight after an item, it is another that lacks its bullet.
+  if (ERRAND.test(first.body) || (isListItem(above) && touches(above, first))) return false;
+  if (isParagraph(block) || (isHeading(above) && isPageFields(block))) return true;
+  const setOff = !touches(above, first) || (below !== undefined && !touches(first, below));
+  return block.length === 1 && setOff && isSentence(first);
+}
+
+/** The unmarked lines from `start` to the next blank or marked one. */
+function blockAt(lines: readonly Line[], start: number): Line[] {
+  let end = start + 1;
+  while (isBare(lines[end]) && touches(lines[end - 1]!, lines[end]!)) end++;
+  return lines.slice(start, end);
+}
+
+/** A Markdown page's paragraphs are notes. In doubt a line stays a task, where it can be seen. */
+export const readProse: Reader = (lines) => {
+  const laidOut = isLaidOut(lines);
+  let owner: Line | undefined;
+  let found = false;
+
+  for (let index = 0; index < lines.length; index++) {
+    const line = lines[index]!;
+    if (!isTask(line)) continue;
+    if (isMarked(line)) owner = line;
+    else if (owner) {
+      const block = blockAt(lines, index);
+      const isNote =
+        isListItem(owner) && line.indent.length > owner.indent.length
+          ? describesItem(owner, block)
+          : laidOut && describesSection(block, lines[index - 1]!, lines[index + block.length]);
+      if (isNote) found = block.every((part) => makeNote(part));
+      index += block.length - 1;
+    }
+  }
+  return found;
 };

@@ -1,6 +1,8 @@
 import { isListItem, isTask, reviseTasks, skip, type Line, type Reader } from '../line';
 import { setMarker } from '../markers';
 
+const NAMES_TASKS = /\b(?:task|to-?do|item|job|chore|action|activity|step|what|status|done)s?\b/i;
+
 const isRow = (line: Line): boolean => isTask(line) && line.body[0] === '|';
 const cellsOf = ({ body }: Line): string[] =>
   body
@@ -8,15 +10,18 @@ const cellsOf = ({ body }: Line): string[] =>
     .split(/(?<!\\)\|/)
     .map((cell) => cell.trim());
 
-/** In a page with no list, its tables are the lists: a row's first worded cell is a task, and the rest its notes. */
+/**
+ * A row's first worded cell is a task, and the rest its notes. Beside a list, that takes a column
+ * whose name says so.
+ */
 export const readTables: Reader = (lines) => {
-  if (lines.some((line) => isTask(line) && isListItem(line))) return false;
+  const hasList = lines.some((line) => isTask(line) && isListItem(line));
   let names: string[] | null = null;
   return reviseTasks(lines, (line, index) => {
     const under = lines[index + 1];
     if (isRow(line) && under && /^\|[\s|:-]+$/.test(under.body) && under.body.includes('-')) {
-      names = cellsOf(line);
-      return skip(line) && skip(under);
+      names = hasList && !NAMES_TASKS.test(line.body) ? null : cellsOf(line);
+      return names !== null && skip(line) && skip(under);
     }
     if (!isRow(line)) names = null;
     const cells = names ? cellsOf(line) : [];
@@ -26,6 +31,6 @@ export const readTables: Reader = (lines) => {
       const name = names?.[column];
       if (cell !== '' && column !== title) line.aside += name ? `\n${name}: ${cell}` : `\n${cell}`;
     });
-    return setMarker(line, '', cells[title]!);
+    return setMarker(line, '|', cells[title]!);
   });
 };
