@@ -69,3 +69,15 @@ test('deleting a list states its count, asks first, and can be undone', async ({
   await app.openList('Home');
   await app.expectPlan('A', '  B', '    [x] C');
 });
+
+test('a list is edited as a second page of its menu', async ({ app }) => {
+  await app.startInList('A');
+  await app.menu('edit');
+  await app.id('list-name-input').fill('Flat');
+  await app.id('list-delete').tap();
+  await expect(app.text('Delete “Flat”?')).toBeVisible();
+  await app.button('Cancel').tap();
+  await app.id('sheet-back').tap();
+  await app.id('menu-undo').tap();
+  await expect(app.id('outline').getByRole('heading')).toHaveText('Home');
+});
