@@ -45,7 +45,7 @@ test('keys with no gap between them shrink and grow the results without an error
   }
 });
 
-test('a new query starts at the top, and a ticked result moves to Done', async ({ app }) => {
+test('results keep their place until the query changes, and a ticked one moves to Done', async ({ app }) => {
   await app.start({ records: recordsFrom({ Home: numbered(200) }) });
   await app.id('open-search').tap();
   await app.id('search-input').fill('task');
@@ -53,6 +53,11 @@ test('a new query starts at the top, and a ticked result moves to Done', async (
   await app.finger.moveBy(0, -550, 50);
   await expect(app.row('Task 15')).toBeInViewport();
   await app.finger.cancel();
+  await app.openTask('Task 15');
+  await app.id('quick-add-input').waitFor();
+  await app.id('back').tap();
+  await app.id('search-input').waitFor();
+  await expect(app.row('Task 15')).toBeInViewport();
   await app.id('search-input').fill('task 9');
   await expect(app.row('Task 9')).toBeInViewport({ ratio: 1 });
   await app.id('search-input').fill('task 99');

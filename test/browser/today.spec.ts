@@ -220,4 +220,6 @@ test('a long path keeps its end in view, and a tap on it unfolds the list to the
   await expect(app.row('Sign')).toHaveAttribute('aria-level', '3');
   await app.id('back').tap();
   await expectLines(app, ['Overdue', 'Sign']);
+  await app.swipe('Sign', 100);
+  await expectLines(app, ['Next 7 days', 'Tomorrow', 'Sign']);
 });

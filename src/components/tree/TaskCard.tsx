@@ -56,7 +56,12 @@ export function TaskCard(props: Props) {
   const titleLine = (
     <>
       <TaskTitle done={task.done}>{title ? <Highlights {...title} /> : task.title}</TaskTitle>
-      {childCount > 0 && <Progress {...progress} />}
+      {/* A browser would squeeze bare text beside a long title. */}
+      {childCount > 0 && (
+        <View>
+          <Progress {...progress} />
+        </View>
+      )}
       {task.repeatId !== null && <Icon name="repeat" size={14} />}
       {task.reminderAt !== null && !task.done && <Icon name="notifications-outline" size={13} />}
       {props.trailing}

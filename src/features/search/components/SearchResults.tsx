@@ -27,8 +27,11 @@ export function SearchResults({ query, color }: { query: string; color: string }
   };
 
   const list = useRef<ComponentRef<typeof TaskCards>>(null);
+  const listed = useRef(query);
   useLayoutEffect(() => {
-    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop();
+    // This also runs on the way back from a result, when the list keeps its place.
+    if (listed.current !== query && list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop();
+    listed.current = query;
   }, [query]);
 
   // Rows beyond the screen would be drawn for each keystroke and never seen, so they wait for a scroll.
