@@ -22,13 +22,16 @@ export const advanceTo = (schedule: Schedule, dueDate: Day, now: WallClock): Sch
   editSchedule(schedule, { dueDate, fromNowOn: true }, now);
 
 /** A plain step of a repeating task, moved as far as that task's rule went. */
-export function followStride({ anchorDay, ...schedule }: Schedule, { unit, count }: Stride): Schedule {
+export function followStride(
+  { anchorDay, movedFrom, ...schedule }: Schedule,
+  { unit, count }: Stride,
+): Schedule {
   const { dueDate, reminderAt } = schedule;
   const from = dueDate ?? (reminderAt && readReminder(reminderAt).day);
   if (!from) return schedule;
-  const { year, month, date } = partsOf(from);
+  const { year, month, date } = partsOf(movedFrom ?? from);
   const ownDay = anchorDay ?? date;
-  const to = unit === 'days' ? addDays(from, count) : dayInMonth(year, month + count, ownDay);
+  const to = unit === 'days' ? addDays(movedFrom ?? from, count) : dayInMonth(year, month + count, ownDay);
   const moved = { ...schedule, dueDate: dueDate && to, reminderAt: carryReminder(reminderAt, from, to) };
   return unit === 'months' && partsOf(to).date < ownDay ? { ...moved, anchorDay: ownDay } : moved;
 }

@@ -171,5 +171,5 @@ export function editSchedule(
   const reminderAt = reminderAfter(before, { dueDate, dueTime, repeat }, patch, visit);
   const keepsDay = (dueDate ?? reminderAt) === (before.dueDate ?? before.reminderAt);
   const after = { dueDate, dueTime, reminderAt, repeat };
-  return keepsDay && before.anchorDay !== undefined ? { ...after, anchorDay: before.anchorDay } : after;
+  return keepsDay ? { ...before, ...after } : after;
 }

@@ -9,6 +9,8 @@ export interface Dates {
   readonly reminderAt: string | null;
   /** A step of a monthly or yearly task keeps its own day here, only while a short month lacks that day. */
   readonly anchorDay?: number;
+  /** A step of a repeating task keeps its own date here, only while it is put off. */
+  readonly movedFrom?: Day;
 }
 
 export interface Schedule extends Dates {

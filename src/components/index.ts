@@ -32,6 +32,7 @@ export * from './layout/VirtualList';
 export * from './messages/Hint';
 export * from './messages/Snackbar';
 export * from './messages/toast';
+export * from './messages/useAnnouncement';
 export * from './Rise';
 export * from './sheet/Confirmation';
 export * from './sheet/sheet';

@@ -25,6 +25,22 @@ export function ancestorsOf(node: TaskNode): TaskNode[] {
   return ancestors.reverse();
 }
 
+/** Looks up something that each task takes from its parent, working it out once for each task on the way. */
+export function inherited<T>(
+  atTop: T,
+  derive: (above: T, node: TaskNode) => T,
+): (node: TaskNode | null) => T {
+  const known = new Map<TaskNode | null, T>([[null, atTop]]);
+  return (start) => {
+    const path: TaskNode[] = [];
+    let above = start;
+    for (; !known.has(above); above = above!.parent) path.push(above!);
+    let value = known.get(above) as T;
+    for (const node of path.reverse()) known.set(node, (value = derive(value, node)));
+    return value;
+  };
+}
+
 /** True for `root` itself too. */
 export function isInBranch(node: TaskNode | null, root: TaskNode): boolean {
   let above = node;

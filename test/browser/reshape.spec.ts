@@ -31,8 +31,8 @@ test('scenario: a lifted task shows how many it carries, and they dim', async ({
   await app.startInList('A\n  B\n    C\n    D\n  E\n    F\nG');
   await dragOver(app, 'A', 'D');
   await expect(app.id('held-row')).toContainText('+5');
-  await expect(app.check('F').locator('..')).toHaveCSS('opacity', '0.3');
-  await expect(app.check('G').locator('..')).toHaveCSS('opacity', '1');
+  await expect(app.check('F')).toHaveCSS('opacity', '0.3');
+  await expect(app.check('G')).toHaveCSS('opacity', '1');
   await app.finger.up();
   await app.expectPlan('A', '  B', '    C', '    D', '  E', '    F', 'G');
 });
@@ -84,6 +84,8 @@ test('a drag that the system cancels, or that goes nowhere, changes and opens no
   await app.finger.cancel();
   await expect(app.id('held-row')).toHaveCount(0);
   await dragOver(app, 'B', 'B');
+  await app.finger.moveBy(0, 20);
+  await app.finger.moveBy(0, -20);
   await app.finger.up();
   await expect(app.id('held-row')).toHaveCount(0);
   await app.expectPlan('A', 'B', 'C');

@@ -118,6 +118,7 @@ export class Reference {
         reminder: null,
         repeat: null,
         ownDay: null,
+        ownDate: null,
       };
       this.tasks.splice(next ? this.tasks.indexOf(next) : this.tasks.length, 0, task);
       this.schedule(task, line);
@@ -184,10 +185,20 @@ export class Reference {
       if (task.dueDate) task.reminder = carried(old.reminder, dueAt(from), dueAt(to));
       else if (relative) task.reminder = null;
     }
-    if ((task.dueDate ?? task.reminder) !== (old.dueDate ?? old.reminder)) task.ownDay = null;
+    if ((task.dueDate ?? task.reminder) !== (old.dueDate ?? old.reminder)) task.ownDay = task.ownDate = null;
+    if (task.repeat) task.ownDate = null;
 
     if (task.repeat && !old.repeat) this.reopen(task);
     if (task.done && !task.repeat) task.doneAt ??= this.stamp;
+  }
+
+  postpone(task, dueDate) {
+    const rule = !task.repeat && this.lineage(task).find(({ repeat }) => repeat)?.repeat;
+    const { ownDay } = task;
+    const ownDate = task.ownDate ?? task.dueDate;
+    this.schedule(task, { dueDate });
+    if (rule?.weekdays || rule?.anchorDay)
+      Object.assign(task, { ownDay, ownDate: ownDate === dueDate ? null : ownDate });
   }
 
   complete(task) {
@@ -220,8 +231,10 @@ export class Reference {
       step = { inMonths: repeat.anchorDay !== null, count: measure(repeat.movedFrom ?? from, to) };
       Object.assign(task, { repeat: unmoved(repeat), ownDay: null });
     } else if (from && step?.count) {
-      const ownDay = task.ownDay ?? Number(from.slice(8));
-      to = step.inMonths ? plusMonths(from, step.count, ownDay) : plusDays(from, step.count);
+      const own = task.ownDate ?? from;
+      task.ownDate = null;
+      const ownDay = task.ownDay ?? Number(own.slice(8));
+      to = step.inMonths ? plusMonths(own, step.count, ownDay) : plusDays(own, step.count);
       task.ownDay = step.inMonths && Number(to.slice(8)) !== ownDay ? ownDay : null;
     }
     task.dueDate &&= to;

@@ -10,8 +10,8 @@ export interface Revisions {
 }
 
 export function scheduleOf(tree: Tree, task: Task): Schedule {
-  const { dueDate, dueTime, reminderAt, anchorDay } = task;
-  return { dueDate, dueTime, reminderAt, anchorDay, repeat: repeatOf(tree, task) };
+  const { dueDate, dueTime, reminderAt, anchorDay, movedFrom } = task;
+  return { dueDate, dueTime, reminderAt, anchorDay, movedFrom, repeat: repeatOf(tree, task) };
 }
 
 const isSameRule = (a: Repeat | null, b: Repeat | null): boolean =>
@@ -21,6 +21,7 @@ export const isSameSchedule = (a: Schedule, b: Schedule): boolean =>
   a.dueDate === b.dueDate &&
   a.dueTime === b.dueTime &&
   a.reminderAt === b.reminderAt &&
+  a.movedFrom === b.movedFrom &&
   isSameRule(a.repeat, b.repeat);
 
 /** Writes a schedule into a task and its rule. `fields` has the id of a rule that comes or goes. */
@@ -28,11 +29,17 @@ export function reschedule(
   into: Revisions,
   tree: Tree,
   task: Task,
-  { repeat, anchorDay, ...dates }: Schedule,
+  { repeat, anchorDay, movedFrom, ...dates }: Schedule,
   fields: Partial<Task>,
 ): void {
-  const { anchorDay: _old, ...kept } = task;
-  const after = { ...kept, ...dates, ...fields, ...(anchorDay && { anchorDay }) };
+  const { anchorDay: _oldDay, movedFrom: _oldDate, ...kept } = task;
+  const after = {
+    ...kept,
+    ...dates,
+    ...fields,
+    ...(anchorDay && { anchorDay }),
+    ...(movedFrom && { movedFrom }),
+  };
   into.tasks.push({ before: task, after });
   const rule = repeatOf(tree, task);
   if (isSameRule(rule, repeat)) return;

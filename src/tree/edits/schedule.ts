@@ -1,5 +1,6 @@
 import {
   caughtUp,
+  countsDays,
   dayOf,
   editSchedule,
   wallClockOf,
@@ -9,8 +10,9 @@ import {
   type ScheduleVisit,
 } from '@/calendar';
 import { makeChange, refuse } from '../change';
-import type { Edit } from '../nodes';
+import { repeatOf, type Edit } from '../nodes';
 import type { Id } from '../records';
+import { inherited } from '../walk';
 import { reopenUpwards } from './complete';
 import { onTask } from './onTask';
 import { isSameSchedule, reschedule, scheduleOf, type Revisions } from './reschedule';
@@ -29,7 +31,12 @@ export const scheduleTask = (id: Id, patch: SchedulePatch, visit?: ScheduleVisit
     const done = task.done && !restarts;
     const doneAt = done && repeatId === null ? (task.doneAt ?? updatedAt) : null;
     const revisions: Revisions = { tasks: restarts ? reopenUpwards(parent, updatedAt) : [], repeats: [] };
-    reschedule(revisions, tree, task, after, { repeatId, done, doneAt, updatedAt });
+    reschedule(revisions, tree, task, restarts ? { ...after, movedFrom: undefined } : after, {
+      repeatId,
+      done,
+      doneAt,
+      updatedAt,
+    });
     return makeChange('schedule', id, revisions);
   });
 
@@ -40,11 +47,24 @@ export const postponeTasks =
     const revisions: Revisions = { tasks: [], repeats: [] };
     const stamped = { updatedAt: now.toISOString() };
     const clock = wallClockOf(now);
+    const ruleAt = inherited<Repeat | null>(null, (above, { task }) => repeatOf(tree, task) ?? above);
     for (const id of new Set(ids)) {
-      const task = tree.tasks.get(id)?.task;
-      if (!task) return refuse('gone');
+      const node = tree.tasks.get(id);
+      if (!node) return refuse('gone');
+      const { task, parent } = node;
       if (task.dueDate === dueDate) continue;
-      reschedule(revisions, tree, task, editSchedule(scheduleOf(tree, task), { dueDate }, clock), stamped);
+      const moved = editSchedule(scheduleOf(tree, task), { dueDate }, clock);
+      // A step returns to its own day with the rule above it, unless that rule just counts on.
+      const rule = task.repeatId === null ? ruleAt(parent) : null;
+      const ownDate = task.movedFrom ?? task.dueDate ?? dueDate;
+      const remembered = { anchorDay: task.anchorDay, movedFrom: ownDate === dueDate ? undefined : ownDate };
+      reschedule(
+        revisions,
+        tree,
+        task,
+        rule && !countsDays(rule) ? { ...moved, ...remembered } : moved,
+        stamped,
+      );
     }
     return makeChange('postpone', ids.length === 1 ? ids[0]! : null, revisions);
   };

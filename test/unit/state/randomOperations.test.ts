@@ -22,12 +22,13 @@ const withoutId = ({ id, ...fields }) => fields;
 const asReferenceList = ({ id, name, color }) => ({ id, name, color });
 
 function asReferenceTask(tree, task) {
-  const { position, createdAt, updatedAt, reminderAt, repeatId, anchorDay, ...fields } = task;
+  const { position, createdAt, updatedAt, reminderAt, repeatId, anchorDay, movedFrom, ...fields } = task;
   return {
     ...fields,
     reminder: reminderAt?.slice(0, 16) ?? null,
     repeat: repeatId && withoutId(repeatOf(tree, task)),
     ownDay: anchorDay ?? null,
+    ownDate: movedFrom ?? null,
   };
 }
 

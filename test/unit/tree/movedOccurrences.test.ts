@@ -69,6 +69,18 @@ test('the steps of a monthly task keep their own days, through a short month too
   expect(task('Loan')).not.toHaveProperty('anchorDay');
 });
 
+test.each([
+  ['weekly', '02-26', '02-25', '03-05', '03-04'],
+  ['monthly', '02-28', '02-15', '03-28', '03-15'],
+  ['daily', '02-26', '02-26', '03-04', '03-04'],
+])('a step that is put off with its %s parent comes back in its own place', (freq, parent, step, ...next) => {
+  const { edit, task } = given('P\n  S', { P: every(freq, parent), S: { dueDate: in2026(step) } });
+  for (const day of ['03-02', '03-03']) edit(postponeTasks(['P', 'S'], in2026(day)));
+  edit(completeTask('P'));
+  expect([task('P').dueDate, task('S').dueDate]).toEqual(next.map(in2026));
+  expect(task('S')).not.toHaveProperty('movedFrom');
+});
+
 test('catching up a moved occurrence returns to the rule’s dates', () => {
   const { edit, task, rule } = given('A', { A: every('monthly', '01-10') });
   edit(scheduleTask('A', { dueDate: in2026('01-12') }));
