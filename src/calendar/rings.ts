@@ -27,7 +27,9 @@ export function* ringsFrom(schedule: Schedule, round: Round | null, from: Day): 
 
   const { repeat, dueDate } = round;
   const origin = schedule.repeat ? lastOccurrenceBy(repeat, dueDate, first) : (repeat.movedFrom ?? dueDate);
-  const gap = daysBetween(origin, first);
+  const putOffBy =
+    schedule.movedFrom && schedule.dueDate ? daysBetween(schedule.movedFrom, schedule.dueDate) : 0;
+  const gap = daysBetween(origin, first) - putOffBy;
   const keepsOwnDay = !schedule.repeat && repeat.anchorDay !== null;
   const start = addDays(from, -gap - (keepsOwnDay ? MONTH_SLACK_DAYS : 0));
   for (const occurrence of laterOccurrences(repeat, dueDate, start, addDays(start, HORIZON_DAYS))) {

@@ -1,5 +1,5 @@
 import { motion, useTheme } from '@/theme';
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import type { ViewProps } from 'react-native';
 import { AnimatedView, createAnimations } from './AnimatedView';
 
@@ -15,7 +15,7 @@ interface Props extends ViewProps {
 export function Rise({ order = 0, duration = motion.enter, style, ...props }: Props) {
   const [risen, setRisen] = useState(useTheme().reducedMotion);
   // A browser restarts an animation when a covered screen comes back. Covering runs this clean-up.
-  useEffect(() => () => setRisen(true), []);
+  useLayoutEffect(() => () => setRisen(true), []);
   const timing = {
     animationDuration: `${duration}ms`,
     animationDelay: `${Math.min(order, LONGEST_QUEUE) * motion.stagger}ms`,

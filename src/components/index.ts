@@ -56,3 +56,4 @@ export * from './tree/TaskTitle';
 export * from './tree/TreeLine';
 export * from './tree/TreeRow';
 export * from './Txt';
+export * from './useOpened';

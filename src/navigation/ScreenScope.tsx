@@ -1,6 +1,7 @@
 import { StoreProvider, useTaskStore } from '@/state';
 import { useIsFocused } from '@react-navigation/native';
-import { Activity, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { Freeze } from 'react-freeze';
 import { Platform } from 'react-native';
 
 /** Keeps a covered screen from doing work while the user is busy on the one in front. */
@@ -9,7 +10,7 @@ export function ScreenScope({ children }: { children: ReactNode }) {
   return (
     <StoreProvider store={useTaskStore()} covered={covered}>
       {/* A browser gives a covered screen no size, and its list would take every row to fit in view. */}
-      <Activity mode={covered && Platform.OS === 'web' ? 'hidden' : 'visible'}>{children}</Activity>
+      <Freeze freeze={covered && Platform.OS === 'web'}>{children}</Freeze>
     </StoreProvider>
   );
 }

@@ -18,14 +18,7 @@ function isSame(a: unknown, b: unknown): boolean {
 /** Renders again only when what `read` gives has changed, compared one level deep. */
 export function useSubscription<T>(subscribe: Subscribe, read: () => T): T {
   const last = useRef<T>(undefined);
-
-  const resubscribe: Subscribe = (listener) => {
-    // A covered screen is unsubscribed in a browser, and React does not look again when it comes back.
-    listener();
-    return subscribe(listener);
-  };
-
-  return useSyncExternalStore(resubscribe, () => {
+  return useSyncExternalStore(subscribe, () => {
     const next = read();
     return isSame(last.current, next) ? (last.current as T) : (last.current = next);
   });

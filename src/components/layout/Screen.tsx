@@ -1,6 +1,6 @@
 import { makeStyles } from '@/theme';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -12,7 +12,7 @@ export const useFooterHeight = create(() => 0);
 function Footer({ children }: { children: ReactNode }) {
   const [height, setHeight] = useState(0);
   const focused = useIsFocused();
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (focused) useFooterHeight.setState(height);
   }, [focused, height]);
   return <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>{children}</View>;

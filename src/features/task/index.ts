@@ -2,6 +2,5 @@ export { moveBranch, showRefusal, toggleTask } from './actions';
 export * from './components/TaskCards';
 export * from './components/TaskSheet';
 export * from './components/TaskCardsScreen';
-export { useOpened } from './useOpened';
 export { useRevealTask } from './useRevealTask';
 export * from './useSheetText';

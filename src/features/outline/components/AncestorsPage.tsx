@@ -24,7 +24,7 @@ export function AncestorsPage({ focusId, color, onFocus }: Props) {
         renderItem={({ item, index }) => (
           <Touchable
             testID="ancestor"
-            label={t('outline.leaveFocusTo', { title: item.title })}
+            label={`${t('common.row.levelTag', { level: ancestors.length - index })} ${item.title}`}
             onPress={() => {
               sheet.close();
               onFocus(item.id);

@@ -9,10 +9,9 @@ export const GlidingView = ({ index, ...props }: ViewProps & { index: number }) 
 );
 
 /** Each mounted row's element and place. Read from the list's layout, since measuring would force one. */
-function placesOf(list: FlashListRef<Row>, rows: readonly Row[]) {
+function placesOf(scroller: HTMLElement, list: FlashListRef<Row>, rows: readonly Row[]) {
   const places = new Map<TaskNode | undefined, { cell: HTMLElement; y: number }>();
-  const scroller = list.getScrollableNode() as HTMLElement | undefined;
-  scroller?.querySelectorAll<HTMLElement>('[data-index]').forEach((cell) => {
+  scroller.querySelectorAll<HTMLElement>('[data-index]').forEach((cell) => {
     const index = Number(cell.dataset.index);
     places.set(rows[index]?.node, { cell, y: list.getLayout(index)?.y ?? 0 });
   });
@@ -25,10 +24,11 @@ const waiting = new WeakSet<object>();
 export function prepareGlide(list: FlashListRef<Row>, from: readonly Row[]): void {
   if (waiting.has(list)) return;
   waiting.add(list);
-  const before = placesOf(list, from);
+  const scroller = list.getScrollableNode() as HTMLElement;
+  const before = placesOf(scroller, list, from);
   requestAnimationFrame(() => {
     waiting.delete(list);
-    const moves = Array.from(placesOf(list, list.props.data ?? []), ([node, { cell, y }]) => ({
+    const moves = Array.from(placesOf(scroller, list, list.props.data ?? []), ([node, { cell, y }]) => ({
       cell,
       distance: (before.get(node)?.y ?? y) - y,
     })).filter(({ distance }) => distance !== 0 && Math.abs(distance) < innerHeight);

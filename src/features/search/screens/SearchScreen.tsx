@@ -1,5 +1,4 @@
-import { NavBar, Screen } from '@/components';
-import { useOpened } from '@/features/task';
+import { NavBar, Screen, useOpened } from '@/components';
 import { useTheme } from '@/theme';
 import { useDeferredValue, useState } from 'react';
 import { SearchBox } from '../components/SearchBox';

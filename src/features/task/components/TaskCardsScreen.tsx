@@ -1,6 +1,5 @@
 import {
   Banner,
-  DRAW_DISTANCE,
   EmptyState,
   LargeTitle,
   NavBar,
@@ -11,10 +10,9 @@ import {
 } from '@/components';
 import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { useOpened } from '../useOpened';
 
 /** What the screen gives its list. */
-export type TitledList = Pick<FlashListProps<unknown>, 'ListHeaderComponent' | 'onScroll' | 'drawDistance'>;
+export type TitledList = Pick<FlashListProps<unknown>, 'ListHeaderComponent' | 'onScroll'>;
 
 interface Props {
   title: string;
@@ -29,7 +27,6 @@ interface Props {
 /** A titled view across all lists, which a row leaves when it is ticked or unticked. */
 export function TaskCardsScreen({ title, subtitle, color, hasItems, empty, action, children }: Props) {
   const [scrolled, onScroll] = useScrolledPastTitle(hasItems);
-  const drawDistance = useOpened() ? DRAW_DISTANCE : 0;
   const header = (
     <LargeTitle title={title}>
       <Txt variant="label" tone="inkSoft">
@@ -43,7 +40,7 @@ export function TaskCardsScreen({ title, subtitle, color, hasItems, empty, actio
         {hasItems && action}
       </NavBar>
       {hasItems ? (
-        children({ ListHeaderComponent: header, onScroll, drawDistance })
+        children({ ListHeaderComponent: header, onScroll })
       ) : (
         <>
           {header}
