@@ -31,6 +31,7 @@ const FIELDS = {
     'dueDate',
     'dueTime',
     'anchorDay',
+    'movedFrom',
     'reminderAt',
     'repeatId',
     'createdAt',
@@ -112,6 +113,7 @@ function badTaskField(task: Unchecked): keyof Task | null {
   if (dueDate !== null && !isRealDay(dueDate)) return 'dueDate';
   if (dueTime !== null && (typeof dueTime !== 'string' || !isTime(dueTime))) return 'dueTime';
   if (task.anchorDay !== undefined && !isWithin(task.anchorDay, 1, 31)) return 'anchorDay';
+  if (task.movedFrom !== undefined && !isRealDay(task.movedFrom)) return 'movedFrom';
   if (reminderAt !== null && !isMoment(reminderAt)) return 'reminderAt';
   if (repeatId !== null && !isId(repeatId)) return 'repeatId';
   if (!isMoment(task.createdAt)) return 'createdAt';

@@ -86,7 +86,7 @@ test('the optional keys are written only where they are in use, and come back', 
       {
         Quiz: { dueDate: '2026-03-27', repeat: { freq: 'monthly', weekOfMonth: -1 } },
         Bills: { dueDate: '2026-03-03', repeat: { freq: 'monthly', movedFrom: '2026-03-01' } },
-        Card: { dueDate: '2026-02-28', anchorDay: 30 },
+        Card: { dueDate: '2026-03-04', movedFrom: '2026-02-28', anchorDay: 30 },
         Rent: { dueDate: '2026-03-01', repeat: { freq: 'monthly' } },
       },
     ),
@@ -96,7 +96,7 @@ test('the optional keys are written only where they are in use, and come back', 
     file[section].map((record) =>
       Object.keys(record).filter((key) => !(key in JSON.parse(FROZEN)[section][0])),
     );
-  expect(extraKeys('tasks')).toEqual([[], [], ['anchorDay'], []]);
+  expect(extraKeys('tasks')).toEqual([[], [], ['anchorDay', 'movedFrom'], []]);
   expect(extraKeys('repeats')).toEqual([['weekOfMonth'], ['movedFrom'], []]);
   expect(meaningOf(read(exported(contents)))).toStrictEqual(meaningOf(contents));
 });

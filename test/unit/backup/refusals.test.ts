@@ -111,6 +111,7 @@ const BAD_VALUES = {
     dueDate: ['2026-02-29', '2026-13-01', '31/01/2026', ''],
     dueTime: ['24:00', '9:00', '09:60'],
     doneAt: [true],
+    movedFrom: ['2026-02-30'],
     anchorDay: [0, 32],
     reminderAt: BAD_MOMENTS,
     createdAt: [...BAD_MOMENTS, '9999-12-31T23:59:00-05:00'],

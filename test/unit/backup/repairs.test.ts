@@ -72,6 +72,11 @@ test('a task’s anchorDay goes when its date has been edited to another day', (
   ).not.toHaveProperty('anchorDay');
 });
 
+test('a task’s movedFrom goes when it has a rule of its own, or no date', () => {
+  const { task } = repaired(({ A, B }) => (A.movedFrom = B.movedFrom = '2026-01-30'));
+  expect([task('A').movedFrom, task('B').movedFrom]).toEqual([undefined, undefined]);
+});
+
 test('notification ids and unused rules are dropped', () => {
   const { tree, task } = repaired(({ A }) => Object.assign(A, { repeatId: null, notificationId: 'n1' }));
   expect(tree.repeats.size).toBe(0);

@@ -52,8 +52,8 @@ const READERS: Partial<Record<Field, Reader>> = {
 };
 
 /** A step's `anchorDay` counts only on the last day of a month that is too short for it. */
-function usesAnchorDay({ anchorDay, dueDate, reminderAt }: Dates): boolean {
-  const day = dueDate ?? (reminderAt && readReminder(reminderAt).day);
+function usesAnchorDay({ anchorDay, movedFrom, dueDate, reminderAt }: Dates): boolean {
+  const day = movedFrom ?? dueDate ?? (reminderAt && readReminder(reminderAt).day);
   return Boolean(anchorDay && day && partsOf(day).date < anchorDay && partsOf(addDays(day, 1)).date === 1);
 }
 
@@ -65,6 +65,7 @@ export function readRecord(section: Section, given: Unchecked): Unchecked | Back
   });
   const badField = badFieldIn[section](record);
   if (badField || section !== 'tasks') return badField ?? record;
+  if (record.movedFrom && (record.dueDate === null || record.repeatId !== null)) delete record.movedFrom;
   if (record.anchorDay && !usesAnchorDay(record as Unchecked & Dates)) delete record.anchorDay;
   return typeof (given.collapsed ?? false) === 'boolean' ? record : 'collapsed';
 }

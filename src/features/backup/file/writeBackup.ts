@@ -27,6 +27,7 @@ const withFileFields = (task: Task, collapsed: boolean) => ({
   dueDate: task.dueDate,
   dueTime: task.dueTime,
   anchorDay: task.anchorDay,
+  movedFrom: task.movedFrom,
   reminderAt: task.reminderAt,
   notificationId: null,
   repeatId: task.repeatId,
