@@ -109,7 +109,6 @@ function badTaskField(task: Unchecked): keyof Task | null {
   if (typeof title !== 'string' || (!isUsualTitle(title) && titleProblem(title))) return 'title';
   if (notes !== '' && (typeof notes !== 'string' || notesProblem(notes))) return 'notes';
   if (typeof task.done !== 'boolean') return 'done';
-  if (doneAt !== null && !isMoment(doneAt)) return 'doneAt';
   if (dueDate !== null && !isRealDay(dueDate)) return 'dueDate';
   if (dueTime !== null && (typeof dueTime !== 'string' || !isTime(dueTime))) return 'dueTime';
   if (task.anchorDay !== undefined && !isWithin(task.anchorDay, 1, 31)) return 'anchorDay';
@@ -117,7 +116,8 @@ function badTaskField(task: Unchecked): keyof Task | null {
   if (reminderAt !== null && !isMoment(reminderAt)) return 'reminderAt';
   if (repeatId !== null && !isId(repeatId)) return 'repeatId';
   if (!isMoment(task.createdAt)) return 'createdAt';
-  return updatedAt === task.createdAt || isMoment(updatedAt) ? null : 'updatedAt';
+  if (updatedAt !== task.createdAt && !isMoment(updatedAt)) return 'updatedAt';
+  return doneAt === null || doneAt === updatedAt || isMoment(doneAt) ? null : 'doneAt';
 }
 
 function badRuleField(rule: Unchecked): keyof RepeatRule | null {
