@@ -88,6 +88,11 @@ const WHOLE_APPS = [
   ['Google Docs’ Markdown', '# **1\\. Fair \\- May**\n\n* Tea \\+ cake\\!', '1. Fair - May{Tea + cake!}', 'levels formatting'],
   ['a heading that says its list is finished', '## ✅ Done\n- Bins\n## Next\n- Mop', '✓Done{✓Bins}, Next{Mop}', 'levels done'],
   ['HTML in an OPML note', opml('<outline text="A" _note="&lt;i&gt;Salt&lt;/i&gt; &amp;amp; &lt;a href=&quot;a.b&quot;&gt;oil&lt;/a&gt;"/>'), 'A«Salt & oil\na.b»', 'notes formatting'],
+  ['Apple’s bullets under plain lines', 'Loft\n\t•\tBoxes\n\t◦\tLabels\nShed\n\t◦\tSweep', 'Loft{Boxes{Labels}}, Shed{Sweep}', 'levels'],
+  ['a bold line with no list among others', '**Mon**\n- Run\n**Tue**\n**Wed**\n- Swim', 'Mon{Run}, Tue, Wed{Swim}', 'levels formatting'],
+  ['one Org entry with its progress', '* Roof [1/2]\nBefore winter\n- [X] Tiles\n- [ ] Ask next door whether the ladder can stand in their yard for the\n  gutter', 'Roof [1/2]«Before winter»{✓Tiles, Ask next door whether the ladder can stand in their yard for the gutter}', 'levels notes'],
+  ['a done tag over untagged sub-tasks', '- Car @done\n\t- Tax', '✓Car{✓Tax}', 'done'],
+  ['done tags on some sub-tasks', '- Car @done\n\t- Tax @done\n\t- Tyres', 'Car{✓Tax, Tyres}', 'done'],
   ['a page of tables', '## Bag\n| # | Item | Where |\n|---|:--|---|\n| 1 | Torch | Loft |\n| 2 | [x] Map | |', 'Bag{Torch«#: 1\nWhere: Loft», ✓Map«#: 2»}', 'levels formatting'],
 ];
 
@@ -103,6 +108,7 @@ const PLAIN = [
   ['Books\n  "Dune"', 'Books{"Dune"}'],
   ['- Books\n  "Dune" again\n  Then "Emma"', 'Books{"Dune" again, Then "Emma"}'],
   ['* Milk\n* Tea\nBread\n- Jam', 'Milk, Tea, Bread, Jam'],
+  ['Shop\n  • Milk\n  ◦ Eggs', 'Shop{Milk, Eggs}'],
   ['Party\n  > 5 guests', 'Party{> 5 guests}'],
   ['TODO LIST\nDONE DEAL\nNEXT week\nDONE', 'TODO LIST, DONE DEAL, NEXT week, DONE'],
   ['x marks the spot\nMail sam@done.example', 'x marks the spot, Mail sam@done.example'],

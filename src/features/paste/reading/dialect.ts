@@ -7,6 +7,7 @@ import { PROPERTY } from './readers/notes';
 import { endsSentence } from './readers/wraps';
 
 const ORG_HEADER = /^#\+\w+(?::|\s|$)/;
+const ORG_PROGRESS = / \[\d+(?:\/\d+|%)\]$/;
 const KEYWORD = /^(?:TODO|DOING|DONE|LATER|NEXT|WAITING|CANCELL?ED)$/;
 const LOGSEQ_SIGN = /^(?::LOGBOOK:$|- ##+ |(?:id|collapsed|title|alias|tags|type|public|logseq\.[\w-]+):: )/;
 const TABLE_RULE = /\| ?:?--/;
@@ -17,6 +18,7 @@ const hasKeyword = (title: string): boolean => KEYWORD.test(firstWord(title)?.[1
 
 /** Stars at one level alone may be someone's way to stress a line, so what follows them is no Org body. */
 function starredDialect(lines: readonly Line[]): Dialect | null {
+  const hasBoxes = lines.some(({ box }) => box !== null);
   const levels = new Set<string>();
   const showsOrg = lines.some(({ body }, index) => {
     // "** Note **" is emphasis.
@@ -27,6 +29,7 @@ function starredDialect(lines: readonly Line[]): Dialect | null {
     return (
       levels.size > 1 ||
       hasKeyword(body.slice(stars[0].length)) ||
+      (ORG_PROGRESS.test(body) && hasBoxes) ||
       PLANNING.test(under) ||
       under === ':PROPERTIES:'
     );

@@ -21,7 +21,11 @@ export const readBodies: Reader = (lines, dialect) => {
 function readOrgBody(body: readonly Line[]): boolean {
   const margin = body[0]!.indent.length;
   const hasProse = body.some((line) => !isMarked(line) && line.indent.length <= margin);
+  let item: Line | undefined;
   return reviseTasks(body, (line) => {
+    // What hangs under a checkbox may be the rest of its title, which later readers decide.
+    if (item?.box && !isMarked(line) && line.indent.length > item.indent.length) return false;
+    item = line;
     const isNote = hasProse ? line.box === null : ORG_LOG.test(line.body);
     return isNote && makeNote(line, line.indent.slice(margin) + line.body);
   });

@@ -1,4 +1,4 @@
-import { isHeading, reviseTasks, takeMark, type Reader } from '../line';
+import { isHeading, reviseTasks, takeMark, type Line, type Reader } from '../line';
 
 const DAY = String.raw`\d{4}-\d\d-\d\d`;
 
@@ -31,11 +31,21 @@ export const readTodoTxtTicks: Reader = (lines, dialect) =>
     );
   });
 
+const tagsOwnSubTask = (line: Line, index: number, lines: readonly Line[]): boolean => {
+  const next = lines[index + 1];
+  return next?.box === 'ticked' && next.indent.length > line.indent.length && DONE_TAG.test(line.body);
+};
+
 /** TaskPaper's "@done", and the day that Obsidian adds to a ticked task. */
-export const readDoneTags: Reader = (lines) =>
-  reviseTasks(lines, (line) =>
+export const readDoneTags: Reader = (lines) => {
+  const found = reviseTasks(lines, (line) =>
     takeMark(line, DONE_TAG.exec(line.text) ?? (line.box === 'ticked' ? FINISHED_ON.exec(line.text) : null)),
   );
+  // Whoever tags the sub-tasks of a done task has left the untagged ones open.
+  if (found && lines.some(tagsOwnSubTask))
+    for (const line of lines) if (line.marker === '-') line.box ??= 'empty';
+  return found;
+};
 
 /** A title that is struck through from end to end. */
 export const readStrikes: Reader = (lines) =>

@@ -11,6 +11,7 @@ import {
   type Reader,
 } from '../line';
 import { setMarker } from '../markers';
+import { endsSentence } from './wraps';
 
 // "# of chairs" is a number.
 export const HASHES = /^(?!# of )(#{1,6})\s+/;
@@ -54,11 +55,18 @@ const standsOverList = (line: Line, next: Line | undefined): boolean =>
 
 /** Chat assistants head lists with lines in bold, which rank below every real heading. One alone may be stress. */
 export const readBoldLines: Reader = (lines) => {
-  const heads = lines.filter(
-    (line, index) => standsOverList(line, lines[index + 1]) && BOLD_LINE.test(line.text),
+  const isBold = (line: Line) => isBare(line) && BOLD_LINE.test(line.text);
+  const heads = new Set(
+    lines.filter((line, index) => standsOverList(line, lines[index + 1]) && isBold(line)),
   );
-  if (heads.length < (lines.some(isHeading) ? 1 : 2)) return false;
-  return heads.every((line) => makeHeading(line, '#######', line.text));
+  if (heads.size < (lines.some(isHeading) ? 1 : 2)) return false;
+  // Once they have begun, one with no list is of their rank too.
+  let begun = false;
+  return reviseTasks(lines, (line) => {
+    if (!heads.has(line) && !(begun && isBold(line) && !endsSentence(line))) return false;
+    begun = true;
+    return makeHeading(line, '#######', line.text);
+  });
 };
 
 /** TaskPaper's "Errands:", which tags may follow. */

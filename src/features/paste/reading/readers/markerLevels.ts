@@ -21,22 +21,27 @@ function styleOf(marker: string, lastLetter: string): string {
 const isTypeset = ({ marker, body }: Line): boolean =>
   body[marker.length] === '\t' || TYPESET_GLYPH.test(marker);
 
-/** A bullet that no keyboard has, or one with a tab. */
-const showsWordProcessor = (line: Line): boolean =>
-  isTypeset(line) && line.marker !== '' && !line.body.startsWith('• ');
+// Phone keyboards have "•".
+const showsWordProcessor = ({ body }: Line): boolean => !body.startsWith('• ');
 
 /** A word processor's list, which loses its indent on the clipboard but keeps one kind of marker a level. */
 export const readMarkerLevels: Reader = (lines) => {
-  const margin = lines.find(isTask)?.indent;
-  if (lines.some((line) => isTask(line) && line.indent !== margin) || !lines.some(isTypeset)) return false;
+  const typeset = lines.filter((line) => isTask(line) && isListItem(line) && isTypeset(line));
+  const margin = typeset[0]?.indent;
+  // Apple's apps put every bullet between two tabs, whatever its level, and indent no other line.
+  const isApple = typeset.every(
+    ({ indent, body, marker }) => indent === '\t' && body[marker.length] === '\t',
+  );
+  if (margin === undefined || (!isApple && lines.some((line) => isTask(line) && line.indent !== margin)))
+    return false;
   // Dotted numbers have their levels already.
-  const numbersAreLevels = lines.some(showsWordProcessor) && !lines.some(({ rank }) => rank > PLAIN_RANK);
+  const numbersAreLevels = typeset.some(showsWordProcessor) && !lines.some(({ rank }) => rank > PLAIN_RANK);
   const isLevel = (line: Line) => (/^\d/.test(line.marker) ? numbersAreLevels : isTypeset(line));
   const open: string[] = [];
   let lastLetter = '';
 
   return reviseTasks(lines, (line) => {
-    if (!isListItem(line) || !isLevel(line)) {
+    if (!isListItem(line) || line.indent !== margin || !isLevel(line)) {
       if (open.length > 0) open.length = 0;
       return false;
     }

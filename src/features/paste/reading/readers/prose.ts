@@ -22,7 +22,7 @@ const FIGURE = /^(?:\|.*\|$|\[?!\[[^\]]*\][([\]]|\[[^\]]+\]: <?(?:https?:|[./#])
 const ONLY_TAGS = /^(?:<\/?(?:details|div|p|br|hr|center)\b[^<>]*>\s*)+$/i;
 const ONLY_LINK = /^\[[^\]]+\]\(\S+\)$/;
 const PAGE_FIELD =
-  /^\**(?:created|(?:last )?(?:updated|edited)|date|tags|status|priority|author|owner|version)[ a-z]{0,5}\**:\** \S/i;
+  /^(?:\*\*(?:start |end |due |target )?)?(?:created|(?:last )?(?:updated|edited)|date|tags|status|priority|author|owner|version)[ a-z]{0,5}\**:\** \S/i;
 
 const ERRAND =
   /^(?:(?:also|and|then|please|i|we) )?(?:ask|book|bring|buy|call|cancel|check|clean|collect|drop|e-?mail|find|finish|fix|get|go|order|pack|pay|phone|pick|post|print|put|remember|remind|renew|return|ring|send|sort|take|tell|text|wash|write|must|need to|have to|can you|don.?t forget) /i;
