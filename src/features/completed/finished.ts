@@ -34,14 +34,15 @@ export function countFinished(tree: Tree, withSteps: boolean): { finished: numbe
   return counts;
 }
 
-/** How many tasks Completed lists. While no repeat is paused, the lists' own counters have the answer. */
+/** How many tasks Completed lists. It reads counters and the scheduled tasks, and walks nothing. */
 export function totalFinished(tree: Tree): number {
   let openRepeats = 0;
   tree.scheduled.forEach(({ task }) => {
     if (task.repeatId !== null) openRepeats++;
   });
-  if (openRepeats !== tree.repeats.size) return countFinished(tree, true).finished;
-  return Array.from(tree.lists.values()).reduce((sum, { doneCount }) => sum + doneCount, 0);
+  // Every rule belongs to exactly one task, which is either open or paused.
+  const paused = tree.repeats.size - openRepeats;
+  return Array.from(tree.lists.values()).reduce((sum, { doneCount }) => sum + doneCount, 0) - paused;
 }
 
 export const clearFinished =

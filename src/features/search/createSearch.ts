@@ -16,23 +16,30 @@ export interface Matches {
 
 const NO_MATCHES: Matches = { words: [], open: [], done: [] };
 
-// Records never change, so the entry of one cannot go stale.
-const entries = new WeakMap<Task, Entry>();
+// By document. Entries kept weakly one by one would be scattered in memory, and slower to look through.
+const lastPrepared = new WeakMap<Tree['tasks'], Matches>();
 
 function everyTask(tree: Tree): Matches {
+  // Records never change, so the entry of one cannot go stale.
+  const known = new Map<Task, Entry>();
+  const last = lastPrepared.get(tree.tasks);
+  last?.open.concat(last.done).forEach((entry) => known.set(entry.task, entry));
+
   const open: Entry[] = [];
   const done: Entry[] = [];
   for (const list of listsInOrder(tree)) {
     walk(list.children, ({ task }) => {
-      let entry = entries.get(task);
-      if (!entry) {
-        const text = plainText(task.notes ? `${task.title}\n${task.notes}` : task.title);
-        entries.set(task, (entry = { task, text }));
-      }
+      const { title, notes } = task;
+      const entry = (last && known.get(task)) ?? {
+        task,
+        text: plainText(notes ? `${title}\n${notes}` : title),
+      };
       (task.done ? done : open).push(entry);
     });
   }
-  return { words: [], open, done };
+  const all = { words: [], open, done };
+  lastPrepared.set(tree.tasks, all);
+  return all;
 }
 
 /** Whatever has "paint" also has "pain", so it is among the matches of "pain". */
