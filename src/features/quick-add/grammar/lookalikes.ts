@@ -1,46 +1,48 @@
 // Ordinary text that is spelt like a date. Each test is true when the words are that, and no date.
 
-import { DETERMINERS, isCapitalised, NUMBERED, VERBS, wordSet, type Neighbours } from './neighbours';
+import { DETERMINERS, isCapitalised, NUMBERED, VERBS, type Neighbours } from './neighbours';
+import { wordSet } from './vocabulary';
 
-const MEASURES =
-  wordSet(`inch inches cup cups tsp tbsp teaspoon tablespoon lb lbs oz kg g ml l litre litres liter
-  liters gallon pint mm cm m km mile miles ft mph percent degrees dollars euros pound pounds quid bucks cents
-  each per hour hours minutes mins days weeks months years people of off price scale size ratio time`);
-const STREETS =
-  wordSet(`street st road rd avenue ave lane ln drive way close court place square terrace crescent
-  boulevard blvd gardens`);
-const RANKED = wordSet('floor draft birthday anniversary class edition grade year day round row page try');
+export type Lookalike = (around: Neighbours) => boolean;
 
-/** What these do is done at, by or to an amount: "sell at 12", "cut it by 1/3", "rate it 8/10". */
-const TAKES_AMOUNT = wordSet(`look looking sell price priced valued capped aim bid refinance rate rated score
-  scored thermostat volume oven bake keep cut reduce increase shrink scale multiply divide lower raise extend
-  fill mix dilute split`);
+const MEASURES = wordSet(`inch inches cup cups tsp tbsp teaspoon tablespoon lb lbs oz kg g ml l litre litres
+  liter liters gallon pint mm cm m km mile miles ft mph percent degrees dollars euros pound pounds quid
+  bucks cents each per hour hours minutes mins days weeks months years people of off price scale size ratio
+  time`);
+const STREETS = wordSet(`street st road rd avenue ave lane ln drive way close court place square terrace
+  crescent boulevard blvd gardens`);
+const RANKED = wordSet('of floor draft birthday anniversary class edition grade year day round row');
+
+/** These are done at, by or to an amount: "sell at 12", "cut it by 1/3", "rate it 8/10". */
+const TAKES_AMOUNT = wordSet(`look looking sell price priced valued capped aim bid refinance rate rated
+  score scored thermostat volume oven bake keep cut reduce increase shrink scale multiply divide lower raise
+  extend fill mix dilute split`);
 
 /** Before "sat", "sun", "2nd" or "daily", these make it part of the sentence. */
-const CONTINUES = wordSet(`and or vs than was were we i they he she who mr mrs ms dr came come finish finished
-  placed ranked into to of full direct more get got newly high morning afternoon evening winter summer`);
+const CONTINUES = wordSet(`and or vs than was were we i they he she who mr mrs ms dr came come finish
+  finished placed ranked into to of full direct more get got newly high morning afternoon evening winter
+  summer`);
+const TAKES_PERSON = wordSet('with w w/ to for from and & up message msg chase ping thank');
+const SHOPS = wordSet('buy get order need find');
+const SIZED = /^(?:bit|bolt|nut|screw|washer|socket|spanner|wrench|pipe|hose|ply|plywood)s?$/;
 const SCRIPTURE = wordSet(`genesis exodus psalm psalms proverbs isaiah jeremiah romans corinthians ephesians
   philippians hebrews revelation acts verse surah`);
-
-export const COMMON_FRACTION = /^(?:1\/[234]|2\/3|3\/4|[1357]\/8|[13579]\/16)$/;
-const AFTER_SAT_OR_SUN =
-  /^(?:and|on|in|with|nav|prep|cream|screen|lotion|block|hat|glasses|visor|lounger|shade|dried)s?$/;
-const OWNS_ORDINAL = /'s$|^(?:her|this|that|it|dads|mums|moms|henry|edward|george|richard|louis)$/;
 const GOSPEL = /^(?:read|study|memori[sz]e|on|\d) (?:matthew|mark|luke|john|james|peter)$/;
+const AFTER_SAT_OR_SUN = wordSet(`and on in with nav prep cream screen lotion block hat hats glasses visor
+  lounger loungers shade dried`);
+
+const COMMON_FRACTION = /^(?:1\/[234]|2\/3|3\/4|[1357]\/8|[13579]\/16)$/;
 
 const isOwned = ({ lead, before }: Neighbours) => !lead && (DETERMINERS.has(before) || CONTINUES.has(before));
 const isNumbering = ({ lead, before, earlier }: Neighbours) =>
   !lead && NUMBERED.has(before) && !DETERMINERS.has(earlier);
-const isSpelt = ({ word }: Neighbours) => !/^\d/.test(word.lower);
 
 /** "Parents evening", "I am": these tell the time only after other date words. */
-function noun({ followsDate, lead, runsOn, opens, word }: Neighbours): boolean {
-  if (word.term.kind === 'PART') return !followsDate;
-  return !followsDate || lead !== '' || (runsOn && !(opens && word.term.kind === 'HALF'));
-}
+export const noun = ({ followsDate, lead, runsOn, opens, word }: Neighbours) =>
+  !followsDate || (word.kind !== 'PART' && (lead !== '' || (runsOn && !(opens && word.kind === 'HALF'))));
 
 /** "Weekly review", "midnight blue", "the Guardian Weekly". */
-function adjective(around: Neighbours): boolean {
+export function adjective(around: Neighbours): boolean {
   const { runsOn, opens, followsDate, followsName, word, lead, next, second } = around;
   if (lead || followsDate) return runsOn && !opens && !(lead && followsDate);
   const describes = runsOn || VERBS.has(next) || /(?:dai|week|month|year)ly$/.test(second);
@@ -48,115 +50,95 @@ function adjective(around: Neighbours): boolean {
 }
 
 /** "Sun cream", "sat nav", "newly wed", "write to Li Sun", the SAT. */
-function homonym(around: Neighbours): boolean {
+export function homonym(around: Neighbours): boolean {
   const { word, lead, before, next, runsOn, opens, precedesDate, followsDate } = around;
-  const { lower, typed } = word;
-  if (!/^(?:sat|sun|wed)$/.test(lower)) return lead === 'at' && !precedesDate;
-  if (isOwned(around) || lead === 'at' || `${before} ${lower}` === 'in sun') return true;
+  if (!/^(?:sat|sun|wed)$/.test(word.lower)) return lead === 'at' && runsOn;
+  if (isOwned(around) || lead === 'at' || (before === 'in' && word.lower === 'sun')) return true;
   if (precedesDate || (opens && (lead || followsDate))) return false;
-  if (typed === 'SAT' && (runsOn || lead === 'for' || VERBS.has(before))) return true;
-  if (opens) return AFTER_SAT_OR_SUN.test(next);
-  return runsOn || (typed === 'Sun' && !lead && around.followsName && around.earlier === 'to');
+  if (word.typed === 'SAT' && (runsOn || lead === 'for' || VERBS.has(before))) return true;
+  if (opens) return AFTER_SAT_OR_SUN.has(next);
+  return runsOn || (word.typed === 'Sun' && !lead && around.followsName && around.earlier === 'to');
 }
 
 /** "Give April 5 dollars", "chapter 3 may help", "12 March Lane". */
-const person = (around: Neighbours): boolean =>
-  (!isSpelt(around) && isNumbering(around)) ||
+export const person = (around: Neighbours) =>
+  (around.word.kind === 'NUMBER' && isNumbering(around)) ||
   MEASURES.has(around.next) ||
   (STREETS.has(around.next) && !around.opens);
 
-/** "2nd floor", "Ali's 21st", "came 2nd", "Henry the 8th", "call Mum first". */
-function rank(around: Neighbours): boolean {
+/** "Call tom 5pm", but "swim tom 5pm". */
+export const nickname = ({ word, lead, before, followsDate, precedesDate }: Neighbours) =>
+  !(followsDate || precedesDate) ||
+  isCapitalised(word) ||
+  VERBS.has(before) ||
+  TAKES_PERSON.has(lead || before);
+
+/** "2nd floor", "Ali's 21st", "came 2nd", "call Mum first". */
+export function rank(around: Neighbours): boolean {
   const { word, lead, before, next, second, opens, runsOn } = around;
-  if (lead === 'at' || next === 'of' || RANKED.has(next) || STREETS.has(next)) return true;
-  if (word.term.kind === 'ORDINAL' && isSpelt(around)) return true;
+  if (lead === 'at' || RANKED.has(next) || STREETS.has(next) || (word.kind === 'ORDINAL' && word.name))
+    return true;
   if (around.followsDate) return false;
   if (lead) return runsOn && !opens;
   if (opens) return next !== '' && !(VERBS.has(next) && DETERMINERS.has(second));
-  return (
-    runsOn ||
-    VERBS.has(next) ||
-    /^(?:and|or|in|to|on)$/.test(next) ||
-    isOwned(around) ||
-    OWNS_ORDINAL.test(before)
-  );
+  const isContinued = runsOn || VERBS.has(next) || /^(?:and|or|in|to|on)$/.test(next);
+  return isContinued || isOwned(around) || /'s$|^(?:her|this|that|it|dads|mums|moms|henry)$/.test(before);
 }
 
-/** "1/2 cup", "chapter 3/4", "open 24/7", "rate it 8/10", "Python 3.12". */
-function fraction(around: Neighbours): boolean {
+/** "1/2 cup", "get bolts 5/16", "chapter 3/4", "open 24/7", "rate it 8/10", "Python 3.12". */
+export function fraction(around: Neighbours): boolean {
   const { word, lead, next, opens, runsOn } = around;
-  const { lower } = word;
-  const { n = 0, month = 0, year } = word.term.facts ?? {};
+  const isCommon = COMMON_FRACTION.test(word.lower);
+  if (Math.min(word.facts!.n!, word.facts!.month!) > 12) return true;
   if (MEASURES.has(next) || isNumbering(around) || isOwned(around)) return true;
-  if (around.followsDate) return runsOn && COMMON_FRACTION.test(lower);
+  if (around.followsDate) return runsOn && isCommon;
   if (lead === 'on' || lead === 'due') return runsOn && !opens;
-  if (
-    Math.min(month, n) > 12 ||
-    lower === '24/7' ||
-    (!lead && /^(?:9\/11|7\/11)$/.test(lower) && !around.precedesDate)
-  )
-    return true;
-  const isDecimal = lower.includes('.') && !year && word.end - word.start === lower.length;
-  if (isDecimal && (around.followsName || lower.length < 5)) return true;
-  if (TAKES_AMOUNT.has(around.verb) && /^\d\/(?:[2-58]|10)$/.test(lower)) return true;
-  const isCommon = COMMON_FRACTION.test(lower);
+  const isDecimal = /^\d+\.\d+$/.test(word.lower) && word.end - word.start === word.lower.length;
+  const isAlone = !lead && !around.precedesDate;
+  if (word.lower === '24/7' || (isAlone && /^[79]\/11$/.test(word.lower))) return true;
+  if (isDecimal && (around.followsName || word.lower.length < 5)) return true;
+  if (isAlone && isCommon && (SHOPS.has(around.verb) || SIZED.test(around.before))) return true;
+  if (TAKES_AMOUNT.has(around.verb) && /^\d\/(?:[2-58]|10)$/.test(word.lower)) return true;
   return opens ? runsOn && isCommon : runsOn || (isCommon && lead !== 'by' && (next !== '' || lead === 'at'));
 }
 
 /** "John 3:16", "scale 1:50", "5k in 22:30", but "check in 14:00". */
-function ratio(around: Neighbours): boolean {
+export function ratio(around: Neighbours): boolean {
   const { lead, before, earlier } = around;
   const isDuration =
-    /^(?:in|under|sub|pace|beat)$/.test(before) && !/^(?:check|log|sign|clock|dial)$/.test(earlier);
-  return (
-    !lead &&
-    (isNumbering(around) || isDuration || SCRIPTURE.has(before) || GOSPEL.test(`${earlier} ${before}`))
-  );
+    /^(?:in|under|sub|pace|beat)$/.test(before) && !/check|log|sign|clock|dial/.test(earlier);
+  const isVerse = SCRIPTURE.has(before) || GOSPEL.test(`${earlier} ${before}`);
+  return !lead && (isNumbering(around) || isDuration || isVerse);
 }
 
 /** "Buy 2", "look at 3", "at 5 Elm Street", "at 2 for 1", "pay Tom 12.30". */
-function amount(around: Neighbours): boolean {
+export function amount(around: Neighbours): boolean {
   const { word, lead, before, next, second, third, verb, opens, runsOn } = around;
-  const { kind, facts: { n = 0, minute = n < 100 ? 0 : n % 100, exact = false } = {} } = word.term;
+  const { n = 0, exact } = word.facts!;
+  const minute = n < 100 ? (word.facts!.minute ?? 0) : n % 100;
   const isRound = minute % 15 === 0;
+  // "2.30" and "0930" need neither a lead nor a date before them.
+  const isClockShaped = word.kind === 'FIGURE';
+  if (lead ? lead === 'for' || lead === 'on' : !isClockShaped && !around.followsDate) return true;
   if (MEASURES.has(next) || next === 'a' || (runsOn && (STREETS.has(second) || STREETS.has(third))))
     return true;
-  if (lead === 'for' || lead === 'on' || (n >= 100 && minute % 5 !== 0)) return true;
-  if (!lead && n >= 100 && word.lower.length === 3 && !(isRound && minute > 0)) return true;
-  if (around.followsDate) return !lead && !(kind === 'FIGURE' && opens) && (runsOn || isSpelt(around));
-  if ((runsOn && !(opens && lead)) || (next === 'for' && n <= 3 && second === `${n - 1}`)) return true;
+  if (n >= 100 && !exact && (!isRound || (n < 1000 && !minute) || TAKES_AMOUNT.has(verb))) return true;
+  if (around.followsDate) return !lead && !(isClockShaped && opens) && (runsOn || word.name !== '');
+  if ((runsOn && !(opens && lead)) || (next === 'for' && second === `${n - 1}` && n <= 3)) return true;
   if (TAKES_AMOUNT.has(before) || (TAKES_AMOUNT.has(verb) && (lead !== 'at' || !isRound))) return true;
   if (lead === 'by' && /^\d+$/.test(before)) return true;
-  // Above 12, only "at 1700", "at 930" and "at 17.20" are hours.
-  if (lead)
-    return n > 12 && !exact && kind !== 'FIGURE' && !(lead === 'at' && isRound && (n >= 1000 || minute > 0));
-  // With no lead, only "2.30" and "0930" are.
-  const isClockShaped = kind === 'FIGURE' ? word.lower.includes('.') : exact && n >= 100;
+  if (lead) return n > 12 && !isClockShaped && (lead !== 'at' || n < 100);
   const hasClockMinutes = around.precedesDate ? minute % 5 === 0 : isRound && minute > 0;
-  return !isClockShaped || !hasClockMinutes || verb === 'pay' || isNumbering(around) || isOwned(around);
+  return !hasClockMinutes || verb === 'pay' || isNumbering(around) || isOwned(around);
 }
 
 /** "Pages 10-12 tomorrow", but "work 9-5 tomorrow". */
-function amounts(around: Neighbours): boolean {
+export function amounts(around: Neighbours): boolean {
   const { word, lead, before, precedesDate } = around;
-  if (word.term.kind === 'CLOCK') return ratio(around);
-  return !lead && precedesDate && word.lower.length < 3
-    ? NUMBERED.has(before) || before.endsWith('s')
-    : amount(around);
+  if (word.kind === 'CLOCK') return ratio(around);
+  const mayBeHours = !lead && precedesDate && word.lower.length < 3;
+  return mayBeHours ? NUMBERED.has(before) || before.endsWith('s') : amount(around);
 }
 
-/** A `label` is never text by itself, but is in doubt before a noun: "in 2 weeks notice". */
-export const LOOKALIKES = {
-  label: () => false,
-  noun,
-  adjective,
-  homonym,
-  person,
-  rank,
-  fraction,
-  ratio,
-  amount,
-  amounts,
-};
-
-export type Lookalike = keyof typeof LOOKALIKES;
+/** Never text by itself, but in doubt before a noun: "in 2 weeks notice". */
+export const label = () => false;

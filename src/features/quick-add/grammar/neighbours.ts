@@ -1,91 +1,74 @@
 // The words around a stretch of text, which tell whether it says when the task is due.
 
+import { wordSet } from './vocabulary';
 import type { Word } from './words';
-
-export const wordSet = (words: string): ReadonlySet<string> =>
-  new Set(words.split(/\s+/).map((word) => word.replace('_', ' ')));
 
 export const DETERMINERS = wordSet('the my our your his their a an some any no');
 
 /** These begin a new part of the sentence, so what stands before them describes no noun. */
 const LINKS = wordSet(`about abt re regarding with w w/ without at @ for before after outside near via then
-  if so because when unless please pls plz sharp latest asap instead during while until till inside over downtown
-  upstairs downstairs online early first again too behind beside opposite across around through onto into under
-  using but once whether that what how where why the my our i we you he she they and & + or to in on from by a an
-  maybe urgent ok thanks not no just only is as also anyway sometime ideally probably definitely hopefully
-  tbc dont don't need needs must`);
+  if so because when unless please pls plz sharp latest asap instead during while until till inside over
+  downtown upstairs downstairs online early first again too behind beside opposite across around through
+  onto into under using but once whether that what how where why the my our i we you he she they and & + or
+  to in on from by a an maybe urgent ok thanks not no just only is as also anyway sometime ideally probably
+  definitely hopefully tbc dont don't need needs must`);
 
 /** What a task, or an afterthought to one, starts with. */
-export const VERBS = wordSet(`add ask bake book bring buy call cancel change check clean collect confirm cook
-  do drop email feed fetch file find finish fix get give go grab leave mail make meet move mow order organise
-  organize pack pay phone pick plan post prep prepare print put read remember remind renew reply return review
-  ring run see send sign start submit take tell text update visit walk wash watch water wear write`);
+export const VERBS = wordSet(`add ask bake book bring buy call cancel change check clean collect confirm
+  cook do drop email feed fetch file find finish fix get give go grab leave mail make meet move mow order
+  organise organize pack pay phone pick plan post prep prepare print put read remember remind renew reply
+  return review ring run see send sign start submit take tell text update visit walk wash watch water wear
+  write`);
 
-/** Before a number, these say what it counts: "chapter 3/4", though not "the chapter 3/4". */
-export const NUMBERED =
-  wordSet(`page pages chapter chapters ch section part step item question exercise episode
-  ep season level grade size room rm flat apt unit gate platform version build score ratio scale odds pg pp vol
-  volume module round lesson number`);
+/** Before a number, these say what it counts: "chapter 3/4". */
+export const NUMBERED = wordSet(`page pages chapter chapters ch section part step item question exercise
+  episode ep season level grade size room rm flat apt unit gate platform version build score ratio scale
+  odds pg pp vol volume module round lesson number`);
 
-/** A stretch of `words`, from `first` to just before `end`. The words from `leadStart` lead up to it. */
+/** The words from `first` to just before `end`. Those from `leadStart` lead up to them. */
 export interface Stretch {
   leadStart: number;
   first: number;
   end: number;
-  /** The name of the last leading word: "on" in "due on Friday". Empty if there is none. */
+  /** The last leading word, if any: "on" in "due on Friday". */
   lead: string;
   /** Nothing but date words stands before it. */
   opens: boolean;
 }
 
-/** Neighbours are in lower case, and empty beyond punctuation or where other date words stand. */
-export interface Neighbours {
-  lead: string;
-  word: Word;
-  before: string;
-  earlier: string;
-  next: string;
-  second: string;
-  third: string;
-  /** The first word of the text, which is mostly the task's verb. */
-  verb: string;
-  opens: boolean;
-  followsDate: boolean;
-  precedesDate: boolean;
-  /** The word before is capitalised in mid-sentence. */
-  followsName: boolean;
-  /** The next word may be a noun that it describes: "Sunday roast", "2nd floor". */
-  runsOn: boolean;
-}
+export const isCapitalised = (word?: Word) => word !== undefined && /^[A-Z][a-z]/.test(word.typed);
 
-export const isCapitalised = (word?: Word): boolean => word !== undefined && /^[A-Z][a-z]/.test(word.typed);
-
-/** The word at `index`, unless a dash is there or punctuation comes before the word at `gap`. */
-function across(words: readonly Word[], index: number, gap: number): string {
+/** The word at `index`, unless it is a dash or punctuation comes before the word at `gap`. */
+export function across(words: Word[], index: number, gap: number): string {
   if (index < 0 || index >= words.length || words[gap]!.afterPause) return '';
-  return words[index]!.term.name === '-' ? '' : words[index]!.lower;
+  return words[index]!.name === '-' ? '' : words[index]!.lower;
 }
 
-/** People leave out the comma before an afterthought: "Costco Saturday get towels", "Pay Jo Sunday £15". */
-function isAfterthought(before: string, next: string, second: string): boolean {
-  if (VERBS.has(next)) return second !== '' && second !== 'with' && !VERBS.has(before);
-  return second === '' ? /^[$£€]/.test(next) : NUMBERED.has(next) && /^\d/.test(second);
+/** Whether `next` may be a noun that the date words describe: "Sunday roast", "2nd floor". */
+function runsOn(opens: boolean, before: string, next: string, second: string): boolean {
+  if (!next || LINKS.has(next) || /^(?:[#@]|w\/|http)/.test(next)) return false;
+  if (opens) return !VERBS.has(next) && !DETERMINERS.has(second);
+  // People leave out the comma before an afterthought: "Costco Saturday get towels", "pay Jo Sunday £15".
+  if (VERBS.has(next)) return !second || second === 'with' || VERBS.has(before);
+  return second ? !(NUMBERED.has(next) && /^\d/.test(second)) : !/^[$£€]/.test(next);
 }
 
+/** Neighbours are in lower case, and empty beyond punctuation or where other date words stand. */
 export function neighboursOf(
-  words: readonly Word[],
-  { leadStart, first, lead, opens }: Stretch,
-  end: number,
+  words: Word[],
+  stretch: Stretch,
   followsDate: boolean,
   precedesDate: boolean,
-): Neighbours {
+  end = stretch.end,
+) {
+  const { leadStart, first, lead, opens } = stretch;
   const before = followsDate ? '' : across(words, leadStart - 1, leadStart);
   const next = precedesDate ? '' : across(words, end, end);
   const second = next && across(words, end + 1, end + 1);
-  const isLinked = next === '' || LINKS.has(next) || /^(?:[#@]|w\/|http)/.test(next);
   return {
     lead,
     word: words[first]!,
+    last: words[end - 1]!,
     before,
     earlier: before && across(words, leadStart - 2, leadStart - 1),
     next,
@@ -95,9 +78,9 @@ export function neighboursOf(
     opens,
     followsDate,
     precedesDate,
-    followsName: before !== '' && leadStart > 1 && words[leadStart - 1]!.typed[0] !== before[0],
-    runsOn:
-      !isLinked &&
-      !(opens ? VERBS.has(next) || DETERMINERS.has(second) : isAfterthought(before, next, second)),
+    followsName: before !== '' && leadStart > 1 && words[leadStart - 1]!.typed !== before,
+    runsOn: runsOn(opens, before, next, second),
   };
 }
+
+export type Neighbours = ReturnType<typeof neighboursOf>;

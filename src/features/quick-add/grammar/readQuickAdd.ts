@@ -1,12 +1,11 @@
 import { NO_SCHEDULE, wallClockOf, type Schedule, type WallClock } from '@/calendar';
 import { fits, LIMITS } from '@/tree';
 import type { DateStyle } from './dateStyle';
-import { decide, markClauses, type Verdict } from './decide';
-import { chipsFor, together, type ChipKind, type Meaning } from './meaning';
+import { decide, type Verdict } from './decide';
+import { chipsFor, EVENING, MORNING, together, type ChipKind, type Meaning } from './meaning';
 import { findParts, type Part } from './parts';
 import { groupPhrases } from './phrases';
 import { readSchedule, type Understood } from './schedule';
-
 import { titleWithout } from './title';
 import { classifyWords, type Span, type Word } from './words';
 
@@ -36,120 +35,107 @@ export interface Options {
 
 interface Phrase {
   meaning: Meaning;
-  kinds: readonly ChipKind[];
+  kinds: ChipKind[];
   understood: Understood | null;
   verdict: Verdict;
   isAccepted: boolean;
-  /** "For tomorrow" gives way to any other date. */
-  yields: boolean;
   matches: Match[];
+  /** The words that leave the title. */
+  cut: Span[];
 }
+
+const NO_MATCHES: readonly Match[] = [];
 
 /** No phrases are long enough to bring a longer text within a title's limit. */
 const LONGEST_READ = 2 * LIMITS.title;
 
 /** "Dinner at 7" is not in the morning, nor "breakfast at 6" in the evening. */
-function withImpliedPart(meaning: Meaning, words: readonly Word[], head: Part): Meaning {
+function withImpliedPart(meaning: Meaning, words: Word[], head: Part): Meaning {
   const { clock, part } = meaning;
   if (!clock || part || clock.exact || clock.hour < 4 || clock.hour > 9) return meaning;
   const event = `${words[0]!.lower} ${words[head.leadStart - 1]?.lower}`;
   if (/\b(?:dinner|supper|drinks|pub|party|evening|night)\b/.test(event))
-    return { ...meaning, part: 'evening' };
-  return /\b(?:breakfast|morning|wake)\b/.test(event) ? { ...meaning, part: 'morning' } : meaning;
+    return { ...meaning, part: EVENING };
+  return /\b(?:breakfast|morning|wake)\b/.test(event) ? { ...meaning, part: MORNING } : meaning;
 }
 
-function readPhrases(
-  words: readonly Word[],
-  parts: readonly Part[],
-  clock: WallClock,
-  { kept = [], accepted = [] }: Options,
-): Phrase[] {
-  const inClause = markClauses(words);
-  const isIn = (spans: readonly Span[], { first, end }: Part) =>
-    spans.some((span) => span.start < words[end - 1]!.end && words[first]!.start < span.end);
+const tellsDay = ({ meaning, kinds }: Phrase) =>
+  meaning.unread || kinds.includes('date') || kinds.includes('repeat');
+const isApplied = ({ verdict, isAccepted }: Phrase) => verdict === 'applied' || isAccepted;
 
+const touches = (spans: readonly Span[], words: Word[], { first, end }: Part) =>
+  spans.some((span) => span.start < words[end - 1]!.end && words[first]!.start < span.end);
+
+function readPhrases(words: Word[], parts: Part[], clock: WallClock, { kept, accepted }: Options): Phrase[] {
   const phrases: Phrase[] = [];
   groupPhrases(words, parts, clock.day).forEach((group, index, groups) => {
-    const live = kept.length > 0 ? group.filter((part) => !isIn(kept, part)) : group;
-    const head = group[0]!;
-    if (live.length === 0) return;
-    const meaning = withImpliedPart(together(live), words, head);
+    const live = kept?.length ? group.filter((part) => !touches(kept, words, part)) : group;
+    // "For tomorrow" gives way to any other date.
+    if (live.length === 0 || (group[0]!.lead === 'for' && phrases.filter(isApplied).some(tellsDay))) return;
+    const meaning = withImpliedPart(together(live), words, group[0]!);
     const kinds = chipsFor(meaning);
     const understood = readSchedule(meaning, clock);
-    phrases.push({
-      meaning,
-      kinds,
-      understood,
-      verdict: understood
-        ? decide(words, group, groups[index + 1]?.[0], understood, inClause[head.leadStart]!)
-        : 'left',
-      isAccepted: understood !== null && accepted.length > 0 && group.some((part) => isIn(accepted, part)),
-      yields: head.lead === 'for',
-      matches: live.map((part) => {
-        const own = chipsFor(part.meaning);
-        return {
-          start: words[part.leadStart]!.start,
-          end: words[part.end - 1]!.end,
-          kinds: own[0] ? own : kinds,
-        };
-      }),
+    const verdict = understood
+      ? decide(words, group, groups.at(index + 1)?.[0], understood.doubtful)
+      : 'left';
+    const matches = live.map((part) => {
+      const own = live.length > 1 ? chipsFor(part.meaning) : kinds;
+      return {
+        start: words[part.leadStart]!.start,
+        end: words[part.end - 1]!.end,
+        kinds: own[0] ? own : kinds,
+      };
     });
+    const isAccepted =
+      !!understood && !!accepted?.length && group.some((part) => touches(accepted, words, part));
+    const cut = verdict === 'applied' || verdict === 'offered' ? matches : [];
+    phrases.push({ meaning, kinds, understood, verdict, isAccepted, matches, cut });
   });
   return phrases;
 }
 
-/** The last date, the last time and the last repeat, in order. A phrase is taken whole or not at all. */
-function lastOfEachKind(phrases: readonly Phrase[]): Phrase[] {
-  if (phrases.length < 2) return [...phrases];
-  const taken = new Map<ChipKind, Phrase>();
-  for (const phrase of [...phrases].reverse().sort((a, b) => Number(a.yields) - Number(b.yields))) {
-    const { kinds } = phrase;
-    if (!kinds.some((kind) => taken.has(kind))) for (const kind of kinds) taken.set(kind, phrase);
-  }
-  const winners = [...taken.values()];
-  return phrases.filter((phrase) => winners.includes(phrase));
+/** The last date, the last time and the last repeat, as one phrase. Each is taken whole or not at all. */
+function merge(phrases: Phrase[], clock: WallClock): Phrase | undefined {
+  if (phrases.length < 2) return phrases.at(0);
+  return phrases.reduceRight((later, phrase) => {
+    if (phrase.kinds.some((kind) => later.kinds.includes(kind))) return later;
+    const meaning = together([phrase, later]);
+    return {
+      meaning,
+      kinds: chipsFor(meaning),
+      understood: readSchedule(meaning, clock),
+      verdict: later.verdict,
+      isAccepted: phrase.isAccepted || later.isAccepted,
+      matches: [...phrase.matches, ...later.matches],
+      cut: [...phrase.cut, ...later.cut],
+    };
+  });
 }
 
-const readTogether = (phrases: readonly Phrase[], clock: WallClock): Understood | null =>
-  phrases.length > 1 ? readSchedule(together(phrases), clock) : (phrases[0]?.understood ?? null);
-
-const matchesOf = (phrases: readonly Phrase[]): Match[] =>
-  phrases.length === 1 ? phrases[0]!.matches : phrases.flatMap(({ matches }) => matches);
-
-const tellsDay = ({ meaning, kinds }: Phrase): boolean =>
-  meaning.unread || kinds.some((kind) => kind !== 'time');
+/** A time gets no default day while the text names a day that was not taken. */
+const lacksDay = (taken: Phrase, all: Phrase[]) => !tellsDay(taken) && all.some(tellsDay);
 
 /** Takes a due date, a time and a repeat out of typed text. The steps are in docs/quick-add.md. */
 export function readQuickAdd(text: string, options: Options): Reading {
-  const plain = { title: text.trim(), schedule: NO_SCHEDULE, matches: [], offer: null };
+  const plain = { title: text.trim(), schedule: NO_SCHEDULE, matches: NO_MATCHES, offer: null };
   const words = fits(text, LONGEST_READ) ? classifyWords(text, options.dateStyle) : [];
-  const parts = findParts(words, options.now);
-  if (parts.length === 0) return plain;
+  if (words.length === 0) return plain;
   const clock = wallClockOf(options.now);
-  const phrases = readPhrases(words, parts, clock, options);
+  const parts = findParts(words, clock.day, options.now);
+  if (parts.length === 0) return plain;
+  const all = readPhrases(words, parts, clock, options);
 
-  const applied = lastOfEachKind(
-    phrases.filter(({ verdict, isAccepted }) => verdict === 'applied' || isAccepted),
-  );
-  const understood = readTogether(applied, clock);
-  // A time gets no default day while the text names a day that was not applied.
-  const isSure = !understood?.doubtful && (applied.some(tellsDay) || !phrases.some(tellsDay));
-  if (understood && (isSure || applied.some(({ isAccepted }) => isAccepted))) {
-    const cut = applied.filter(({ verdict }) => verdict === 'applied' || verdict === 'offered');
-    return {
-      title: titleWithout(text, matchesOf(cut)),
-      schedule: understood.schedule,
-      matches: matchesOf(applied),
-      offer: null,
-    };
+  const applied = merge(all.filter(isApplied), clock);
+  if (applied?.understood) {
+    const { understood, isAccepted, matches, cut } = applied;
+    if (isAccepted || !(understood.doubtful || lacksDay(applied, all)))
+      return { title: titleWithout(text, cut), schedule: understood.schedule, matches, offer: null };
   }
 
-  const offered = lastOfEachKind(
-    phrases.filter((one) => one.understood && (one.verdict !== 'left' || understood)),
-  );
-  const schedule =
-    (offered.some(tellsDay) || !phrases.some(tellsDay)) && readTogether(offered, clock)?.schedule;
-  return schedule ? { ...plain, offer: { schedule, spans: matchesOf(offered) } } : plain;
+  const offerable = all.filter((one) => one.understood && (one.verdict !== 'left' || applied?.understood));
+  const offered = merge(offerable, clock);
+  if (!offered?.understood || lacksDay(offered, all)) return plain;
+  return { ...plain, offer: { schedule: offered.understood.schedule, spans: offered.matches } };
 }
 
 /** `kept` once a chip is removed. An earlier phrase does not step into the chip's place. */
