@@ -1,13 +1,12 @@
 import type { Day } from '@/calendar';
 import { GUTTER, makeStyles, radius, space, textStyles, TOUCH_TARGET, useTheme } from '@/theme';
 import type { TaskList } from '@/tree';
-import type { ReactNode } from 'react';
 import { Pressable, View, type AccessibilityProps } from 'react-native';
 import { Highlights, type HighlightsProps } from '../Highlights';
 import { Icon } from '../Icon';
 import { Txt } from '../Txt';
 import { Checkbox } from './Checkbox';
-import { describeTask } from './describeTask';
+import { describeTask, isOverdue } from './describeTask';
 import { Path } from './Path';
 import { Progress, progressText } from './Progress';
 import type { RowLook } from './rowLook';
@@ -19,7 +18,7 @@ export interface TaskCardSlots {
   /** Part of the notes, between the title and the path. */
   snippet?: HighlightsProps | null;
   /** At the far end of the title's line. */
-  trailing?: ReactNode;
+  when?: string;
   /** Makes the path a link of its own. */
   pathLink?: { hint: string; onPress: () => void };
   /** What a screen reader offers in place of a gesture. */
@@ -64,7 +63,16 @@ export function TaskCard(props: Props) {
       )}
       {task.repeatId !== null && <Icon name="repeat" size={14} />}
       {task.reminderAt !== null && !task.done && <Icon name="notifications-outline" size={13} />}
-      {props.trailing}
+      {!!props.when && (
+        <Txt
+          testID="task-when"
+          variant="counter"
+          tone={isOverdue(task, today) ? 'danger' : 'inkSoft'}
+          style={styles.when}
+        >
+          {props.when}
+        </Txt>
+      )}
     </>
   );
 
@@ -82,6 +90,7 @@ export function TaskCard(props: Props) {
         role="button"
         aria-label={describeTask(props, today, [
           progressText(progress),
+          props.when,
           snippet?.text,
           pathLink ? '' : place,
         ])}
@@ -138,6 +147,7 @@ const useStyles = makeStyles((colors) => ({
   last: { ...CARD_CORNERS.last, paddingBottom: 0, borderBottomWidth: 1 },
   body: { flex: 1, paddingTop: PADDING, paddingBottom: PADDING, paddingRight: space.md },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  when: { flexShrink: 0, maxWidth: '42%', marginLeft: 'auto', paddingLeft: space.xs, textAlign: 'right' },
   link: {
     position: 'absolute',
     left: TEXT_LEFT,

@@ -30,7 +30,7 @@ export function SearchResults({ query, color }: { query: string; color: string }
   const listed = useRef(query);
   useLayoutEffect(() => {
     // This also runs on the way back from a result, when the list keeps its place.
-    if (listed.current !== query && list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop();
+    if (listed.current !== query) list.current?.scrollToTop();
     listed.current = query;
   }, [query]);
 

@@ -7,7 +7,7 @@ import type { Id, Task } from '@/tree';
 import { StyleSheet } from 'react-native';
 import { commitReplan } from '../commitReplan';
 import { agendaItems } from '../components/agendaItems';
-import { When } from '../components/When';
+import { describeWhen } from '../describeWhen';
 import { putOff } from '../replan';
 import { SwipeableCard } from '../swipe/SwipeableCard';
 import { SwipeArea } from '../swipe/SwipeArea';
@@ -34,7 +34,7 @@ export function TodayScreen() {
   const putOffTask = (id: Id) => commitReplan(store, putOff(id, today), today);
 
   const slotsFor = (task: Task): TaskCardSlots => ({
-    trailing: <When task={task} today={today} />,
+    when: describeWhen(task, today),
     pathLink: { hint, onPress: () => reveal(task) },
     actions: {
       accessibilityActions: [{ name: 'putOff', label: task.dueDate! > today ? byADay : untilTomorrow }],
