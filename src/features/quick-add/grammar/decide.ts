@@ -103,9 +103,10 @@ export function decide(
   const isRange = doubtful && phrase.some(({ meaning }) => meaning.doubt === 'range');
   if (inClause || isRange || describesNoun(phrase, around) || isName(around, words.at(end))) return 'woven';
 
-  // With no date before it, "at 1900" may be a price or an address.
-  if (doubtful || (head.lookalike === amount && /^[1-9]\d\d+$/.test(words[head.end - 1]!.lower)))
-    return 'offered';
+  // With no date before it, "at 1900" may be a price or an address, as may the 12 of "sell shares at 12".
+  const mayBePrice =
+    head.lookalike === amount && (around.verb === 'sell' || /^[1-9]\d\d+$/.test(words[head.end - 1]!.lower));
+  if (doubtful || mayBePrice) return 'offered';
   // What is "for tomorrow" is due by then, but a table "for Saturday" is booked before it.
   const isForSoon = lead === 'for' && /^to(?:day|night|morrow)$/.test(word.name);
   return DOUBTFUL_LEADS.has(lead) && !isForSoon ? 'offered' : 'applied';
