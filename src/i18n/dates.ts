@@ -3,9 +3,14 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { t } from './setup';
 
 export const deviceLocale = getLocales()[0].languageTag;
-export const uses24HourClock =
-  getCalendars()[0].uses24hourClock ??
-  !new Intl.DateTimeFormat(deviceLocale, { hour: 'numeric' }).resolvedOptions().hour12;
+
+let clockHas24Hours: boolean | undefined;
+
+/** Asked for when first needed, since finding out wakes Intl, which a launch can do without. */
+export const uses24HourClock = (): boolean =>
+  (clockHas24Hours ??=
+    getCalendars()[0].uses24hourClock ??
+    !new Intl.DateTimeFormat(deviceLocale, { hour: 'numeric' }).resolvedOptions().hour12);
 
 const A_SUNDAY: Day = '2023-01-01';
 
@@ -56,11 +61,8 @@ const MONTH_STYLES = {
   withYear: formatter({ month: 'long', year: 'numeric' }),
 };
 
-const clock = formatter(
-  uses24HourClock
-    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
-    : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
-);
+const clock24 = formatter({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
+const clock12 = formatter({ hour: 'numeric', minute: '2-digit', hourCycle: 'h12' });
 
 /** A day outside this year always shows its year. */
 export const formatDay = (day: Day, today: Day, style: keyof typeof DAY_STYLES = 'medium'): string =>
@@ -72,7 +74,8 @@ export const formatWeekday = (weekday: number, style: keyof typeof WEEKDAY_STYLE
 export const formatMonth = (day: Day, style: keyof typeof MONTH_STYLES = 'withYear'): string =>
   MONTH_STYLES[style](Date.parse(day));
 
-export const formatTime = (time: Time): string => clock(minutesOf(time) * 60_000);
+export const formatTime = (time: Time): string =>
+  (uses24HourClock() ? clock24 : clock12)(minutesOf(time) * 60_000);
 
 const NEAR_DAYS = ['common.yesterday', 'common.today', 'common.tomorrow'] as const;
 

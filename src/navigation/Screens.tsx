@@ -23,13 +23,14 @@ export function Screens() {
       screenLayout={({ children }) => <ScreenScope>{children}</ScreenScope>}
     >
       <Stack.Screen name="Home" component={HomeScreen} />
-      <Stack.Screen name="List" component={ListScreen} options={SWIPES_ROWS} />
-      <Stack.Screen name="Paste" component={PasteScreen} />
-      <Stack.Screen name="Today" component={TodayScreen} options={SWIPES_ROWS} />
-      <Stack.Screen name="Search" component={SearchScreen} />
-      <Stack.Screen name="Completed" component={CompletedScreen} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      {/* Each of these is loaded when it is first opened. */}
+      <Stack.Screen name="List" getComponent={() => ListScreen} options={SWIPES_ROWS} />
+      <Stack.Screen name="Paste" getComponent={() => PasteScreen} />
+      <Stack.Screen name="Today" getComponent={() => TodayScreen} options={SWIPES_ROWS} />
+      <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+      <Stack.Screen name="Completed" getComponent={() => CompletedScreen} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
     </Stack.Navigator>
   );
 }

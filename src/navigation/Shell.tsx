@@ -3,7 +3,7 @@ import { ReminderTaps } from '@/features/reminders';
 import { COLUMN_WIDTH, makeStyles, useTheme } from '@/theme';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Messages } from './Messages';
@@ -14,10 +14,8 @@ export function Shell({ children }: { children: ReactNode }) {
   const { scheme, colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [navigable, setNavigable] = useState(false);
-  const theme = useMemo(() => {
-    const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
-    return { ...base, colors: { ...base.colors, background: colors.canvas } };
-  }, [scheme, colors]);
+  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const theme = { ...base, colors: { ...base.colors, background: colors.canvas } };
 
   return (
     <NavigationContainer

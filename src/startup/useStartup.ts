@@ -13,6 +13,9 @@ import { AppState } from 'react-native';
 import { addNotices, NOTICES } from './notices';
 import type { Services } from './services';
 
+// Asked for before the rest of the app has loaded. One that fails must not keep the user from their tasks.
+const fontsSettled = Promise.allSettled([loadFonts()]);
+
 function createStoreOn({ files, keyValues }: Services): TaskStore {
   const now = () => new Date();
   const store: TaskStore = createTaskStore({
@@ -36,9 +39,8 @@ function createStoreOn({ files, keyValues }: Services): TaskStore {
 }
 
 async function start(store: TaskStore, { files }: Services, show: () => void): Promise<void> {
-  // A font that fails to load must not keep the user from their tasks.
   const look = Promise.allSettled([
-    loadFonts(),
+    fontsSettled,
     ...[SETTINGS, AD_STATE, HINTS_SHOWN, HIDE_DONE].map(store.openRecord),
   ]);
   await files.claim?.(() => void look.then(show));

@@ -1,4 +1,4 @@
-import { createContext, use, useLayoutEffect, useMemo, type ReactNode } from 'react';
+import { createContext, use, useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { HUES, SCHEME_COLORS, shadeOf, type Accent, type Colors, type Hue, type Scheme } from './colors';
@@ -37,16 +37,13 @@ export function ThemeProvider({ choice, system, children }: Props) {
   const reducedMotion = useReducedMotion();
   useLayoutEffect(() => system.follow(choice, scheme), [system, choice, scheme]);
 
-  const theme = useMemo<Theme>(
-    () => ({
-      scheme,
-      reducedMotion,
-      colors: { ...SCHEME_COLORS[scheme], ...system.accent(scheme) },
-      shade: (stored) => shadeOf(stored, scheme),
-      hue: (name) => HUES[name][scheme],
-    }),
-    [scheme, reducedMotion, system],
-  );
+  const theme: Theme = {
+    scheme,
+    reducedMotion,
+    colors: { ...SCHEME_COLORS[scheme], ...system.accent(scheme) },
+    shade: (stored) => shadeOf(stored, scheme),
+    hue: (name) => HUES[name][scheme],
+  };
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

@@ -1,7 +1,7 @@
 import { t } from '@/i18n';
 import { GUTTER, makeStyles, motion, space, TOUCH_TARGET } from '@/theme';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { GlyphButton } from '../controls/GlyphButton';
 import { Rise } from '../Rise';
@@ -16,15 +16,13 @@ export const isPastTitle = (offset: number): boolean => offset > LARGE_TITLE_GON
  * Change `listKey` when that list is replaced, since the new one starts at its top.
  */
 export function useScrolledPastTitle(listKey: unknown) {
-  // A key that comes back is still a new list.
-  const list = useMemo(() => ({ listKey }), [listKey]);
-  const [scrolledList, setScrolledList] = useState<object | null>(null);
-  const onScroll = useCallback(
-    (event: NativeSyntheticEvent<NativeScrollEvent>) =>
-      setScrolledList(isPastTitle(event.nativeEvent.contentOffset.y) ? list : null),
-    [list],
-  );
-  return [scrolledList === list, onScroll] as const;
+  const [scroll, setScroll] = useState({ listKey, past: false });
+  if (scroll.listKey !== listKey) setScroll({ listKey, past: false });
+  const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+    const past = isPastTitle(nativeEvent.contentOffset.y);
+    setScroll((old) => (old.past === past ? old : { ...old, past }));
+  };
+  return [scroll.past, onScroll] as const;
 }
 
 interface Props {

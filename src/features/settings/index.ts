@@ -1,3 +1,3 @@
-export * from './screens/PrivacyScreen';
-export * from './screens/SettingsScreen';
-export * from './settingsRecord';
+export { PrivacyScreen } from './screens/PrivacyScreen';
+export { SettingsScreen } from './screens/SettingsScreen';
+export { SETTINGS } from './settingsRecord';

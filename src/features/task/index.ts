@@ -1,6 +1,12 @@
 export { moveBranch, showRefusal, toggleTask } from './actions';
-export * from './components/TaskCards';
-export * from './components/TaskSheet';
-export * from './components/TaskCardsScreen';
+export {
+  type CardItem,
+  CountedHeading,
+  cardSection,
+  type CardFrameProps,
+  TaskCards,
+} from './components/TaskCards';
+export { TaskSheet } from './components/TaskSheet';
+export { type TitledList, TaskCardsScreen } from './components/TaskCardsScreen';
 export { useRevealTask } from './useRevealTask';
-export * from './useSheetText';
+export { useSheetText } from './useSheetText';

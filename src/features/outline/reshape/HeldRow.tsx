@@ -10,7 +10,6 @@ import {
 } from '@/components';
 import { makeStyles, radius, space, useTheme } from '@/theme';
 import { countDescendants } from '@/tree';
-import { useMemo } from 'react';
 import { View } from 'react-native';
 import type { HeldBranch } from './rowMover';
 
@@ -34,7 +33,7 @@ export function HeldRow({ held: { mode, row, box }, setting, refused, label }: P
   const { colors } = useTheme();
   const { task, doneChildren, children } = row.node;
   const dragged = mode === 'drag';
-  const carried = useMemo(() => (dragged ? countDescendants(row.node) : 0), [dragged, row]);
+  const carried = dragged ? countDescendants(row.node) : 0;
   const accent = refused ? colors.danger : setting.color;
 
   return (

@@ -1,6 +1,5 @@
 import { asksAboutMove, editSchedule, nextOccurrence, wallClockOf } from '@/calendar';
-import { ignoreSecondTap, Touchable, Txt } from '@/components';
-import { useAnnouncement } from '@/components/messages/useAnnouncement';
+import { ignoreSecondTap, Touchable, Txt, useAnnouncement } from '@/components';
 import { describeRepeat, formatDay, t } from '@/i18n';
 import { makeStyles, radius, space, TOUCH_TARGET } from '@/theme';
 import { useEffect } from 'react';

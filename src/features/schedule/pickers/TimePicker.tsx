@@ -48,7 +48,7 @@ export function TimePicker({ value, color, onPick }: Props) {
     <Choice
       key={hour}
       testID={`hour-${hour}`}
-      text={uses24HourClock ? twoDigits(hour) : String(hour % 12 || 12)}
+      text={uses24HourClock() ? twoDigits(hour) : String(hour % 12 || 12)}
       label={formatTime(makeTime(hour, minuteOf(time)))}
       chosen={value !== null && hour === hourOf(value)}
       color={color}
@@ -80,7 +80,7 @@ export function TimePicker({ value, color, onPick }: Props) {
           {value ? formatTime(value) : t('schedule.picker.anyTime')}
         </Txt>
       </PickerBar>
-      {uses24HourClock ? (
+      {uses24HourClock() ? (
         <Band title={t('schedule.picker.hour')} cells={24} cell={hourCell} />
       ) : (
         <>
