@@ -5,6 +5,7 @@ export * from './format';
 export * from './interfaces';
 export * from './mend';
 export * from './notices';
+export * from './openRecords';
 export * from './repair';
 export * from './salvage';
 export type { SetAsideFile } from './setAside';

@@ -5,18 +5,14 @@ import type { EditContext, Id, Records, RepeatRule, Task } from '@/tree';
 function findUnfinished(tasks: readonly Task[]): ReadonlySet<Task> {
   const done = new Map<Id | null, Task>();
   const unfinished = new Set<Task>();
-  for (let index = 0; index < tasks.length; index++) {
-    const task = tasks[index]!;
-    if (task.done) done.set(task.id, task);
-  }
-  for (let index = 0; index < tasks.length; index++) {
-    const task = tasks[index]!;
-    if (task.done) continue;
+  tasks.forEach((task) => task.done && done.set(task.id, task));
+  tasks.forEach((task) => {
+    if (task.done) return;
     for (let above = done.get(task.parentId); above; above = done.get(above.parentId)) {
       done.delete(above.id);
       unfinished.add(above);
     }
-  }
+  });
   return unfinished;
 }
 
@@ -39,7 +35,7 @@ export function repairRecords(records: Records, { now, newId }: EditContext): Re
     return rule;
   }
 
-  function repaired(task: Task): Task {
+  const tasks = records.tasks.map((task): Task => {
     const done = task.done && !unfinished.has(task);
     if (task.repeatId === null) {
       const doneAt = done ? (task.doneAt ?? task.updatedAt) : null;
@@ -52,13 +48,6 @@ export function repairRecords(records: Records, { now, newId }: EditContext): Re
     const obeys = done === task.done && task.doneAt === null && task.dueDate !== null;
     if (obeys && rule.id === given.id && isSameRepeat(rule, given)) return task;
     return { ...task, done, doneAt: null, dueDate: task.dueDate ?? today, repeatId: rule.id };
-  }
-
-  const tasks = records.tasks.slice();
-  for (let index = 0; index < tasks.length; index++) {
-    const task = tasks[index]!;
-    // Most tasks have none of these, and every launch comes this way.
-    if (task.done || task.doneAt || task.dueTime || task.repeatId) tasks[index] = repaired(task);
-  }
+  });
   return { lists: records.lists, tasks, repeats: Array.from(ownedRules.values()) };
 }

@@ -1,9 +1,10 @@
-import { buildTree, NO_RECORDS, type Id, type Records, type Tree } from '@/tree';
+import { NO_RECORDS, recordsOf, type Id, type Records, type Tree } from '@/tree';
 import { FILE_NAMES, openDocumentFile } from './documentFile';
 import { encodeDocument } from './format';
 import type { DataFiles } from './interfaces';
-import { mendRecords, type MendContext, type Substitutes } from './mend';
+import type { MendContext, Substitutes } from './mend';
 import type { Notice } from './notices';
+import { openRecords } from './openRecords';
 import { openSetAsideFiles } from './setAside';
 import { haltOf, surveyCopies, type Halt, type Survey } from './survey';
 import { findWaysOut, type WaysOut } from './waysOut';
@@ -12,6 +13,7 @@ import { findWaysOut, type WaysOut } from './waysOut';
 const TRIES_BEFORE_GIVING_UP = 3;
 
 export interface LoadedDocument {
+  readonly tree: Tree;
   readonly records: Records;
   /** These are exactly the records of the last good save: not an older copy, and not mended. */
   readonly intact: boolean;
@@ -56,12 +58,12 @@ export function openStoredDocument({ files, now, newId, substitutes, report }: O
       halted = halt && { ...found, tries: (halted?.tries ?? 0) + 1 };
       if (halt) return halt;
 
-      const { records, mends } = mendRecords(found.good?.records ?? NO_RECORDS, mendContext());
+      const { tree, mends } = openRecords(found.good?.records ?? NO_RECORDS, mendContext());
       const notices = (await whyNotLatest(found)).concat(mends);
       if (notices.length > 0) report(notices);
       await file.continueFrom(found.good?.name ?? null, found.bad).catch(leaveToNextSave);
-      if (mends.length > 0) await file.saveMended(encodeDocument(buildTree(records))).catch(leaveToNextSave);
-      return { records, intact: notices.length === 0 };
+      if (mends.length > 0) await file.saveMended(encodeDocument(tree)).catch(leaveToNextSave);
+      return { tree, records: recordsOf(tree), intact: notices.length === 0 };
     },
 
     /** Reads the tree before it first waits, since the tree changes in place. */

@@ -1,9 +1,8 @@
 import * as fc from 'fast-check';
-import { FILE_NAMES, mendRecords } from '../../../src/storage';
-import { buildTree } from '../../../src/tree';
+import { FILE_NAMES, mendRecords, openRecords } from '../../../src/storage';
 import { CONTEXT } from '../../support/backups';
 import { brokenInvariants } from '../../support/invariants';
-import { recordsFrom } from '../../support/plans';
+import { EARLIER, recordsFrom } from '../../support/plans';
 import { planIn } from '../../support/storeChecks';
 import { startStore, storageWith } from '../../support/testStore';
 
@@ -49,11 +48,23 @@ test('any tangle of links is mended in one pass', () => {
     listId: fc.constantFrom('Home', 'Home', 'Work', 'X'),
     repeatId: fc.constantFrom(null, 'X', 'D rule'),
     done: fc.boolean(),
+    doneAt: fc.constantFrom(null, EARLIER),
+    dueDate: fc.constantFrom(null, '2026-03-04'),
+    dueTime: fc.constantFrom(null, null, '09:00'),
   });
-  const isMended = fc.property(fc.array(links), (tangle) => {
-    const tasks = tangle.map((fields) => ({ ...sound.tasks[0], ...fields }));
-    const tree = buildTree(mendRecords({ ...sound, tasks }, CONTEXT).records);
+  function expectMended(tasks) {
+    const { tree, mends } = openRecords({ ...sound, tasks }, CONTEXT);
     expect([brokenInvariants(tree), tree.tasks.size]).toEqual([[], tasks.length]);
+    expect(mends.map(({ kind }) => kind)).toEqual(
+      mendRecords({ ...sound, tasks }, CONTEXT).mends.map(({ kind }) => kind),
+    );
+  }
+  const allAtOnce = fc.property(fc.array(links), (tangle) =>
+    expectMended(tangle.map((fields) => ({ ...sound.tasks[0], ...fields }))),
+  );
+  const oneAtATime = fc.property(links, fc.nat(7), fc.nat(3), (fields, field, index) => {
+    const [key, value] = Object.entries(fields)[field];
+    expectMended(sound.tasks.with(index, { ...sound.tasks[index], [key]: value }));
   });
-  fc.assert(isMended, { seed: 1, numRuns: 500 });
+  for (const property of [allAtOnce, oneAtATime]) fc.assert(property, { seed: 1, numRuns: 500 });
 });
