@@ -28,6 +28,7 @@ const endOfWeek = ({ today }: Found) => guess({ day: comingWeekday(today, FRIDAY
 const date = ({ n, month, year }: Found) => (n < 40 ? { date: n, month, year } : null);
 const nthWeekday = ({ n, days }: Found) => (n <= 4 ? { weekOfMonth: n, weekday: days[0] } : null);
 const monthlyOnWeekday = (found: Found) => ({ ...(nthWeekday(found) ?? unread()), every: MONTHLY });
+const inNextMonth = (found: Found) => ({ date: found.n, ...period(found, 1) });
 const monthlyOnDate = ({ n }: Found) => ({ every: MONTHLY, date: n });
 const yearly = (found: Found): Meaning => ({ ...date(found), every: { freq: 'yearly', interval: 1 } });
 const at = (hour: number, minute = 0, exact = true): Meaning => ({ clock: { hour, minute, exact } });
@@ -44,10 +45,11 @@ function fromNow(found: Found): Meaning {
   return found.freq === 'daily' ? { day } : { period: { freq: found.freq, day } };
 }
 
-/** "A week on Friday", but not "plan the week on Friday" or "away for a week from Friday". */
+/** "A week on Friday", but not "exam week on Monday" or "away for a week from Friday". */
 function weeksAfter(found: Found): Meaning | null {
   const { before, today, days, ahead } = found;
-  if (before === 'for' || before === 'plan' || DETERMINERS.has(before)) return null;
+  if (/^(?:for|plan|fashion|book|exam|reading|freshers)$/.test(before) || DETERMINERS.has(before))
+    return null;
   return { day: later(found, days.length > 0 ? comingWeekday(today, days[0]!, 1) : addDays(today, ahead)) };
 }
 
@@ -126,9 +128,9 @@ export const FORMS: Form[] = [
   ['in couple of? UNIT', (found) => guess(fromNow(found))],
   ['in? NUMBER|a UNIT from now|today', fromNow],
   ['in? NUMBER|a week|fortnight from? today|tomorrow', weeksAfter],
-  ['NUMBER week on|from WEEKDAY', weeksAfter],
+  ['NUMBER? week|fortnight on|from WEEKDAY', weeksAfter],
   ['a week|fortnight on|from? WEEKDAY', weeksAfter],
-  ['week|fortnight on|from WEEKDAY', (found) => guess(weeksAfter(found))],
+  ['week|fortnight WEEKDAY|today|tomorrow', (found) => guess(weeksAfter(found))],
   ['WEEKDAY week', weeksAfter, like.label],
   ['the? end of the|this? week', endOfWeek, like.adjective],
   ['eow', endOfWeek, like.adjective],
@@ -143,7 +145,8 @@ export const FORMS: Form[] = [
   ['in|of MONTH YEAR?', ({ month, year }) => ({ month, year }), like.adjective],
   ['the? ORDINAL', ({ n }) => ({ date: n }), like.rank],
   ['the? ORDINAL|EDGE of the|this? month', ({ n }) => ({ date: n }), like.adjective],
-  ['the? EDGE of next month', (found) => ({ date: found.n, ...period(found, 1) })],
+  ['the? EDGE of next month', inNextMonth],
+  ['the? end|first-day next month', (found) => guess(inNextMonth(found))],
   ['eom', () => ({ date: MONTH_END }), like.adjective],
   ['by|at month -? end', () => ({ date: MONTH_END }), like.adjective],
   ['the? ORDINAL|last WEEKDAY', nthWeekday],
@@ -192,6 +195,7 @@ export const FORMS: Form[] = [
   ['every ORDINAL', monthlyOnDate, like.adjective],
   ['every ORDINAL|EDGE of the? month', monthlyOnDate],
   ['the? ORDINAL|EDGE day? of every month', monthlyOnDate],
+  ['the? end|first-day every month', (found) => guess(monthlyOnDate(found))],
   ['every? month|monthly on the EDGE', monthlyOnDate],
   ['every ORDINAL|last WEEKDAY of|in the? month', monthlyOnWeekday],
   // "Every 2nd Tuesday" may also mean every other one.
@@ -216,7 +220,8 @@ export const FORMS: Form[] = [
   ['the? next|this|following|early -? day|PART|week|month|quarter|WEEKDAY|MONTH', unknownPeriod, like.adjective],
   ['in a? few|couple|NUMBER? of? UNIT|DURATION|HABIT', unknownPeriod, like.adjective],
   ['the? day|week|weekend|night before|after|of', unknownPeriod],
-  ['early -? next|this UNIT', unread],
+  ['early|end|first-day -? next|this UNIT', unread],
+  ['ORDINAL|last day|week|weekend|weekday next|this|every UNIT', unread],
   ['the? EDGE of next|this week|year', unread],
   ['the? WEEKDAY|weekend before|after next|last|HOLIDAY', unread],
   ['NUMBER|a UNIT|DURATION before|after|from|ago', unread],

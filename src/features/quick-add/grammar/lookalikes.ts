@@ -1,37 +1,25 @@
 // Ordinary text that is spelt like a date. Each test is true when the words are that, and no date.
 
-import { DETERMINERS, isCapitalised, NUMBERED, VERBS, type Neighbours } from './neighbours';
+import { DETERMINERS, isCapitalised, LINKS, NUMBERED, VERBS, type Neighbours } from './neighbours';
 import { wordSet } from './vocabulary';
 
 export type Lookalike = (around: Neighbours) => boolean;
 
-const MEASURES = wordSet(`inch inches cup cups tsp tbsp teaspoon tablespoon lb lbs oz kg g ml l litre litres
-  liter liters gallon pint mm cm m km mile miles ft mph percent degrees dollars euros pound pounds quid
-  bucks cents each per hour hours minutes mins days weeks months years people of off price scale size ratio
-  time`);
+const MEASURES = wordSet(`inch inches lb lbs oz kg g ml l mm cm m km mile miles ft percent degrees dollars
+  euros pounds quid bucks each per hour hours minutes mins days weeks months years people a of off time`);
 const STREETS = wordSet(`street st road rd avenue ave lane ln drive way close court place square terrace
   crescent boulevard blvd gardens`);
 const RANKED = wordSet('of floor draft birthday anniversary class edition grade year day round row');
 
-/** These are done at, by or to an amount: "sell at 12", "cut it by 1/3", "rate it 8/10". */
+/** These are done at or to an amount: "sell at 12", "rate it 8/10". */
 const TAKES_AMOUNT = wordSet(`look looking sell price priced valued capped aim bid refinance rate rated
-  score scored thermostat volume oven bake keep cut reduce increase shrink scale multiply divide lower raise
-  extend fill mix dilute split`);
+  score scored thermostat volume oven bake keep cut fill mix dilute split`);
 
 /** Before "sat", "sun", "2nd" or "daily", these make it part of the sentence. */
-const CONTINUES = wordSet(`and or vs than was were we i they he she who mr mrs ms dr came come finish
-  finished placed ranked into to of full direct more get got newly high morning afternoon evening winter
-  summer`);
-const TAKES_PERSON = wordSet('with w w/ to for from and & up message msg chase ping thank');
-const SHOPS = wordSet('buy get order need find');
-const SIZED = /^(?:bit|bolt|nut|screw|washer|socket|spanner|wrench|pipe|hose|ply|plywood)s?$/;
-const SCRIPTURE = wordSet(`genesis exodus psalm psalms proverbs isaiah jeremiah romans corinthians ephesians
-  philippians hebrews revelation acts verse surah`);
-const GOSPEL = /^(?:read|study|memori[sz]e|on|\d) (?:matthew|mark|luke|john|james|peter)$/;
-const AFTER_SAT_OR_SUN = wordSet(`and on in with nav prep cream screen lotion block hat hats glasses visor
-  lounger loungers shade dried`);
-
-const COMMON_FRACTION = /^(?:1\/[234]|2\/3|3\/4|[1357]\/8|[13579]\/16)$/;
+const CONTINUES = wordSet('and or vs was were we i they he she who came finished placed into to of full');
+const SIZED = /^(?:buy|get|order|need|find) | (?:bit|bolt|nut|screw|washer|socket|wrench|pipe|hose|ply)s?$/;
+const SCRIPTURE = wordSet('genesis psalm psalms proverbs isaiah romans corinthians ephesians hebrews acts');
+export const COMMON_FRACTION = /^(?:1\/[234]|2\/3|3\/4|[1357]\/8|[13579]\/16)$/;
 
 const isOwned = ({ lead, before }: Neighbours) => !lead && (DETERMINERS.has(before) || CONTINUES.has(before));
 const isNumbering = ({ lead, before, earlier }: Neighbours) =>
@@ -49,15 +37,14 @@ export function adjective(around: Neighbours): boolean {
   return describes || isOwned(around) || (followsName && isCapitalised(word));
 }
 
-/** "Sun cream", "sat nav", "newly wed", "write to Li Sun", the SAT. */
+/** "Sun cream", "sat nav", "newly wed", the SAT. */
 export function homonym(around: Neighbours): boolean {
-  const { word, lead, before, next, runsOn, opens, precedesDate, followsDate } = around;
+  const { word, lead, next, runsOn, mayDescribe, opens } = around;
   if (!/^(?:sat|sun|wed)$/.test(word.lower)) return lead === 'at' && runsOn;
-  if (isOwned(around) || lead === 'at' || (before === 'in' && word.lower === 'sun')) return true;
-  if (precedesDate || (opens && (lead || followsDate))) return false;
-  if (word.typed === 'SAT' && (runsOn || lead === 'for' || VERBS.has(before))) return true;
-  if (opens) return AFTER_SAT_OR_SUN.has(next);
-  return runsOn || (word.typed === 'Sun' && !lead && around.followsName && around.earlier === 'to');
+  if (isOwned(around) || lead === 'at' || next === 'nav' || next === 'cream') return true;
+  if (around.precedesDate || around.isTimed() || (opens && (lead || around.followsDate))) return false;
+  if (word.typed === 'SAT') return mayDescribe || lead === 'for';
+  return opens ? mayDescribe && word.lower === 'sun' : runsOn;
 }
 
 /** "Give April 5 dollars", "chapter 3 may help", "12 March Lane". */
@@ -68,20 +55,17 @@ export const person = (around: Neighbours) =>
 
 /** "Call tom 5pm", but "swim tom 5pm". */
 export const nickname = ({ word, lead, before, followsDate, precedesDate }: Neighbours) =>
-  !(followsDate || precedesDate) ||
-  isCapitalised(word) ||
-  VERBS.has(before) ||
-  TAKES_PERSON.has(lead || before);
+  !(followsDate || precedesDate) || isCapitalised(word) || VERBS.has(before) || LINKS.has(lead || before);
 
 /** "2nd floor", "Ali's 21st", "came 2nd", "call Mum first". */
 export function rank(around: Neighbours): boolean {
   const { word, lead, before, next, second, opens, runsOn } = around;
   if (lead === 'at' || RANKED.has(next) || STREETS.has(next) || (word.kind === 'ORDINAL' && word.name))
     return true;
-  if (around.followsDate) return false;
-  if (lead) return runsOn && !opens;
+  if (lead || around.followsDate) return runsOn && !opens && !around.followsDate;
   if (opens) return next !== '' && !(VERBS.has(next) && DETERMINERS.has(second));
-  const isContinued = runsOn || VERBS.has(next) || /^(?:and|or|in|to|on)$/.test(next);
+  if (runsOn && !(around.isTimed() && around.last.facts!.n! > 3)) return true;
+  const isContinued = VERBS.has(next) || /^(?:and|or|in|to|on)$/.test(next);
   return isContinued || isOwned(around) || /'s$|^(?:her|this|that|it|dads|mums|moms|henry)$/.test(before);
 }
 
@@ -97,17 +81,18 @@ export function fraction(around: Neighbours): boolean {
   const isAlone = !lead && !around.precedesDate;
   if (word.lower === '24/7' || (isAlone && /^[79]\/11$/.test(word.lower))) return true;
   if (isDecimal && (around.followsName || word.lower.length < 5)) return true;
-  if (isAlone && isCommon && (SHOPS.has(around.verb) || SIZED.test(around.before))) return true;
+  if (isAlone && isCommon && SIZED.test(`${around.verb} ${around.before}`)) return true;
   if (TAKES_AMOUNT.has(around.verb) && /^\d\/(?:[2-58]|10)$/.test(word.lower)) return true;
-  return opens ? runsOn && isCommon : runsOn || (isCommon && lead !== 'by' && (next !== '' || lead === 'at'));
+  if (opens) return isCommon && around.mayDescribe && !around.isTimed();
+  if (runsOn) return isCommon || !around.isTimed();
+  return isCommon && lead !== 'by' && (next !== '' || lead === 'at');
 }
 
-/** "John 3:16", "scale 1:50", "5k in 22:30", but "check in 14:00". */
+/** "Read John 3:16", "scale 1:50", "5k in 22:30", but "check in 14:00". */
 export function ratio(around: Neighbours): boolean {
   const { lead, before, earlier } = around;
-  const isDuration =
-    /^(?:in|under|sub|pace|beat)$/.test(before) && !/check|log|sign|clock|dial/.test(earlier);
-  const isVerse = SCRIPTURE.has(before) || GOSPEL.test(`${earlier} ${before}`);
+  const isDuration = before === 'in' && !/check|log|sign|clock|dial/.test(earlier);
+  const isVerse = SCRIPTURE.has(before) || /^read (?:matthew|mark|luke|john)$/.test(`${earlier} ${before}`);
   return !lead && (isNumbering(around) || isDuration || isVerse);
 }
 
@@ -120,13 +105,12 @@ export function amount(around: Neighbours): boolean {
   // "2.30" and "0930" need neither a lead nor a date before them.
   const isClockShaped = word.kind === 'FIGURE';
   if (lead ? lead === 'for' || lead === 'on' : !isClockShaped && !around.followsDate) return true;
-  if (MEASURES.has(next) || next === 'a' || (runsOn && (STREETS.has(second) || STREETS.has(third))))
-    return true;
+  if (MEASURES.has(next) || (runsOn && (STREETS.has(second) || STREETS.has(third)))) return true;
   if (n >= 100 && !exact && (!isRound || (n < 1000 && !minute) || TAKES_AMOUNT.has(verb))) return true;
   if (around.followsDate) return !lead && !(isClockShaped && opens) && (runsOn || word.name !== '');
   if ((runsOn && !(opens && lead)) || (next === 'for' && second === `${n - 1}` && n <= 3)) return true;
   if (TAKES_AMOUNT.has(before) || (TAKES_AMOUNT.has(verb) && (lead !== 'at' || !isRound))) return true;
-  if (lead === 'by' && /^\d+$/.test(before)) return true;
+  if (lead === 'by' && (word.name ? /^(?:off|one|two)$/ : /^\d+$/).test(before)) return true;
   if (lead) return n > 12 && !isClockShaped && (lead !== 'at' || n < 100);
   const hasClockMinutes = around.precedesDate ? minute % 5 === 0 : isRound && minute > 0;
   return !hasClockMinutes || verb === 'pay' || isNumbering(around) || isOwned(around);

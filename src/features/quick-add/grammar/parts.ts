@@ -31,10 +31,8 @@ function splitsPair(words: Word[], first: number, end: number): boolean {
   if (kind !== 'MONTH') return kind === 'NUMBER' && words[end]!.kind === 'HALF';
   const before = words[first - 1]?.lower ?? '';
   const isDay = /^\d\d?(?:st|nd|rd|th)?$/.test(words[end]!.lower) && words[end + 1]?.kind !== 'HALF';
-  return (
-    isDay &&
-    (words[first]!.kind === 'SMALL' ? end - first === 2 : NUMBERED.has(before) || /^at$|'s$/.test(before))
-  );
+  if (words[first]!.kind === 'SMALL') return isDay && end - first === 2;
+  return isDay && (NUMBERED.has(before) || /^at$|'s$/.test(before));
 }
 
 /** "Next months rent". */

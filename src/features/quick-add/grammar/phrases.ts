@@ -9,13 +9,8 @@ import type { Word } from './words';
 
 /** "For Saturday today" holds two dates, but "Friday 6 March" and "next week on Friday" one each. */
 function isSecondDate(said: Meaning, { meaning, lead }: Part): boolean {
-  if (
-    'day' in meaning ||
-    said.day === null ||
-    (said.day && said.doubt === 'guess') ||
-    DOUBTFUL_LEADS.has(lead)
-  )
-    return true;
+  const isUnsure = said.day === null || (said.day && said.doubt === 'guess');
+  if ('day' in meaning || isUnsure || DOUBTFUL_LEADS.has(lead)) return true;
   if (said.period === null || meaning.period === null)
     return !!lead || !('weekday' in said || 'weekday' in meaning);
   return namesDay(said) && (lead === 'on' ? 'weekday' in meaning && !said.day : lead !== '');

@@ -75,9 +75,7 @@ function readPhrases(words: Word[], parts: Part[], clock: WallClock, { kept, acc
     const meaning = withImpliedPart(together(live), words, group[0]!);
     const kinds = chipsFor(meaning);
     const understood = readSchedule(meaning, clock);
-    const verdict = understood
-      ? decide(words, group, groups.at(index + 1)?.[0], understood.doubtful)
-      : 'left';
+    const verdict = understood ? decide(words, groups, index, understood.doubtful) : 'left';
     const matches = live.map((part) => {
       const own = live.length > 1 ? chipsFor(part.meaning) : kinds;
       return {

@@ -89,7 +89,7 @@ define(
   fourteenth fifteenth`,
   count,
 );
-define('EDGE', 'start|first_day end|last_day', (index) => ({ n: index ? MONTH_END : 1 }));
+define('EDGE', 'end|last_day start first-day|first_day', (index) => ({ n: index ? 1 : MONTH_END }));
 define(
   'HOLIDAY',
   `christmas|xmas easter thanksgiving halloween nye|new_year|new_years|new_year's boxing_day
