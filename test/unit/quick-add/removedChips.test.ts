@@ -26,6 +26,7 @@ test.each([
   ['an earlier date in the title', 'date', ['Swap my shift on Sunday by Friday']],
   ['a time that the date implies', 'time', ['Bins tonight']],
   ['a date that the time implies', 'date', ['Call 3pm']],
+  ['a date that both a repeat and a time imply', 'date', ['Swim every Friday 4pm']],
   ['finishing the word', 'time', ['Call at 3', 'Call at 3p', 'Call at 3pm']],
 ])('no chip comes back through %s', (_, kind, texts) => {
   expect(afterRemoving(kind, texts)).toBe(texts.at(-1).trim());

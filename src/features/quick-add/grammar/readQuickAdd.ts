@@ -139,13 +139,11 @@ export function readQuickAdd(text: string, options: Options): Reading {
 /** `kept` once a chip is removed. An earlier phrase does not step into the chip's place. */
 export function keptWithout(kind: ChipKind, text: string, options: Options): Span[] {
   let { matches } = readQuickAdd(text, options);
-  // A date that was never typed goes when the words that imply it do.
-  const source = ([kind, 'repeat', 'time'] as const).find((one) =>
-    matches.some(({ kinds }) => kinds.includes(one)),
-  );
+  // A date that was never typed goes only when all the words that imply it do.
+  const isImplied = !matches.some(({ kinds }) => kinds.includes(kind));
   const kept = [...(options.kept ?? [])];
   for (;;) {
-    const spans = matches.filter(({ kinds }) => source && kinds.includes(source));
+    const spans = matches.filter(({ kinds }) => isImplied || kinds.includes(kind));
     if (spans.length === 0) return kept;
     for (const { start, end } of spans) kept.push({ start, end });
     ({ matches } = readQuickAdd(text, { ...options, kept }));
