@@ -1,4 +1,4 @@
-import { joinEdits, type Change } from '@/tree';
+import { isEmptyChange, joinEdits, type Change } from '@/tree';
 
 const MOST_CHANGES = 50;
 /** Beyond the latest change, the history holds no more old records than this. */
@@ -47,7 +47,7 @@ export function afterChange({ done, undone }: History, entry: HistoryEntry, prom
     change: joinEdits(latest.change, entry.change),
     growth: latest.growth + entry.growth,
   };
-  return { done: [...done.slice(0, -1), joined], undone };
+  return { done: done.slice(0, -1).concat(isEmptyChange(joined.change) ? [] : joined), undone };
 }
 
 export const afterUndo = ({ done, undone }: History): History => ({

@@ -106,9 +106,11 @@ function chained<T extends { id: Id }>(first: readonly Revision<T>[], second: re
   return Array.from(byId.values());
 }
 
-/** Two edits of text, one straight after the other, as a single change. */
+/** Two edits of text, one straight after the other, as a single change: an empty one if the second took back the first. */
 export const joinEdits = (first: Change, second: Change): Change =>
   makeChange('edit', second.subjectId, {
-    lists: chained(first.lists, second.lists),
-    tasks: chained(first.tasks, second.tasks),
+    lists: chained(first.lists, second.lists).filter(({ before, after }) => before?.name !== after?.name),
+    tasks: chained(first.tasks, second.tasks).filter(
+      ({ before, after }) => before?.title !== after?.title || before?.notes !== after?.notes,
+    ),
   });

@@ -68,14 +68,18 @@ test('two taps start a task between two others, and the slot follows each new on
   await app.expectPlan('A', '  A1', 'X', 'Y', '  Z', 'W', 'B', 'Last');
 });
 
-test('the slot refuses what a swipe would, and says why', async ({ app }) => {
+test('a move that the slot cannot make is a disabled button, and no near miss closes the keyboard', async ({
+  app,
+}) => {
   await app.startInList('A');
   await app.id('quick-add-input').tap();
-  await app.id('add-outdent').tap();
-  await expect(app.text('It is already at the top level.')).toBeVisible();
+  await expect(app.id('add-outdent')).toBeDisabled();
   await app.id('add-indent').tap();
-  await app.id('add-indent').tap();
-  await expect(app.text('There is nothing above it at this level.')).toBeVisible();
+  await expect(app.id('add-indent')).toBeDisabled();
+  for (const missed of ['add-indent', 'quick-add-submit', 'adding-under', 'add-slot']) {
+    await app.id(missed).tap({ force: true });
+    await expect(app.id('quick-add-input')).toBeFocused();
+  }
   await expectLevel(app, 2);
 });
 

@@ -1,7 +1,8 @@
-import { Gesture } from 'react-native-gesture-handler';
+import { Gesture, State } from 'react-native-gesture-handler';
 import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+const { FAILED } = State;
 const HOLD_MS = 300;
 const FLING_ECHO_MS = 120;
 /** A finger that never strays further than this has not moved. */
@@ -25,8 +26,6 @@ export interface DragListener {
   lift(x: number, y: number): void;
   move(dx: number, dy: number): void;
   end(ending: DragEnding): void;
-  /** After every touch, whether or not it lifted anything. */
-  afterTouch?: () => void;
 }
 
 interface Options {
@@ -48,7 +47,7 @@ function isFlinging(scrolledAt: number): boolean {
 
 /** One gesture for a whole list: a hold lifts what is under the finger. */
 export function useHoldAndDrag(
-  { lift, move, end, afterTouch }: DragListener,
+  { lift, move, end }: DragListener,
   { testId, scrollY, headerHeight }: Options,
 ) {
   const startX = useSharedValue(0);
@@ -105,16 +104,13 @@ export function useHoldAndDrag(
       dy.set(y - startY.get());
       if (Math.hypot(dx.get(), dy.get()) > TREMOR) moved.set(true);
     })
-    .onEnd((_event, released) => {
+    .onEnd(({ state }, released) => {
       'worklet';
       scheduleOnRN(move, inSteps(dx.get()), inSteps(dy.get() + scrollY.get() - scrollAtLift.get()));
       dragging.set(false);
-      if (!released) scheduleOnRN(end, 'cancelled');
+      // iOS can report the release of a finger that never moved as a failed pan.
+      if (!released && (moved.get() || state !== FAILED)) scheduleOnRN(end, 'cancelled');
       else scheduleOnRN(end, moved.get() ? 'dropped' : 'tapped');
-    })
-    .onFinalize(() => {
-      'worklet';
-      if (afterTouch) scheduleOnRN(afterTouch);
     });
 
   const finger: Finger = { startY, dx, dy, scrollAtLift };

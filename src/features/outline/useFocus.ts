@@ -1,4 +1,4 @@
-import type { Id } from '@/tree';
+import type { Id, Task } from '@/tree';
 import { useIsFocused, useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
@@ -8,13 +8,14 @@ export function useFocus(focusId: Id | null) {
   const navigation = useNavigation<NavigationProp<ReactNavigation.RootParamList, 'List'>>();
   const inFront = useIsFocused();
 
-  const focusOn = (id: Id | null) => navigation.setParams({ focusId: id ?? undefined });
+  const focusParentOf = ({ id, parentId }: Task) =>
+    navigation.setParams({ focusId: parentId ?? undefined, reveal: { id, briefly: true } });
 
   /** Steps back out, to the task that was focused. */
   const widenTo = (id: Id | null) =>
     navigation.setParams({
       focusId: id ?? undefined,
-      reveal: focusId === null ? undefined : { id: focusId },
+      reveal: focusId === null ? undefined : { id: focusId, briefly: true },
     });
 
   const leave = useEffectEvent(() => widenTo(null));
@@ -28,5 +29,5 @@ export function useFocus(focusId: Id | null) {
     return () => subscription.remove();
   }, [takesBack]);
 
-  return { focusOn, widenTo };
+  return { focusParentOf, widenTo };
 }

@@ -1,4 +1,5 @@
-import { DRAW_DISTANCE, LIST_END_SPACE } from '@/components';
+import { DRAW_DISTANCE, LIST_END_SPACE, useCurrentToast } from '@/components';
+import { useTaskStore, type TaskStore } from '@/state';
 import { useTheme } from '@/theme';
 import { ancestorsOf, type Id, type Row } from '@/tree';
 import type { FlashListRef } from '@shopify/flash-list';
@@ -22,18 +23,18 @@ function indexOfTask({ tree, rows }: ViewState, id: Id): number {
   return rows.findLastIndex(({ node }) => above.has(node));
 }
 
-/** The least scrolling that shows a row, clear of the snackbar where there is room for that. */
-function distanceTo(list: List, index: number): number {
+/** The least scrolling that shows a row, clear of the snackbar. A short list spares that room only while it is taken. */
+function distanceTo(list: List, index: number, messageShows: boolean): number {
   const box = boxOf(list, index);
   if (!box) return 0;
   const top = list.getAbsoluteLastScrollOffset();
   const { height } = list.getWindowSize();
-  const bottom = top + height - Math.min(LIST_END_SPACE, Math.max(height - 3 * LIST_END_SPACE, 0));
+  const bottom = top + height - (messageShows || height > 4 * LIST_END_SPACE ? LIST_END_SPACE : 0);
   return Math.min(box.top - top, Math.max(box.bottom - bottom, 0));
 }
 
 /** Scrolls to one task at a time. The latest that is asked for wins. */
-function createScroller(view: OutlineView) {
+function createScroller(view: OutlineView, store: TaskStore) {
   let wanted: Id = '';
   let jumping = false;
   return async (list: List, id: Id, animated: boolean): Promise<void> => {
@@ -41,7 +42,11 @@ function createScroller(view: OutlineView) {
     if (jumping) return;
     for (let jumps = 0; jumps <= MOST_JUMPS; jumps++) {
       const index = indexOfTask(view.state.getState(), wanted);
-      const distance = distanceTo(list, index);
+      const distance = distanceTo(
+        list,
+        index,
+        Boolean(store.getState().offer ?? useCurrentToast.getState().current),
+      );
       if (Math.abs(distance) < 1) return;
       if (Math.abs(distance) <= DRAW_DISTANCE) {
         const offset = list.getAbsoluteLastScrollOffset() + distance;
@@ -63,8 +68,9 @@ function createScroller(view: OutlineView) {
  * has its first rows. Call the result when the list or the slot changes size.
  */
 export function useKeepInView(list: RefObject<List | null>, view: OutlineView, loaded: boolean): () => void {
+  const store = useTaskStore();
   const { reducedMotion } = useTheme();
-  const [scroll] = useState(() => createScroller(view));
+  const [scroll] = useState(() => createScroller(view, store));
 
   // By the next frame the list has laid out the rows that the view has just given it.
   const scrollTo = (id: Id, animated: boolean) =>
@@ -95,8 +101,12 @@ export function useKeepInView(list: RefObject<List | null>, view: OutlineView, l
     };
     follow(view.state.getState());
     const stop = view.state.subscribe(follow);
+    const stopWatchingToasts = useCurrentToast.subscribe(({ current }) => {
+      if (current && view.state.getState().typing) bringIntoView(SLOT_NODE.task.id, false);
+    });
     return () => {
       stop();
+      stopWatchingToasts();
       clearTimeout(spotlight);
     };
   }, [view, loaded, reducedMotion]);

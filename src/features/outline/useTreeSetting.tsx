@@ -2,7 +2,7 @@ import { sheet, useTreeMetrics, type RowHandlers, type TreeSetting } from '@/com
 import { moveBranch, TaskSheet, toggleTask } from '@/features/task';
 import { t } from '@/i18n';
 import { useTaskStore, useToday } from '@/state';
-import { NUDGES, nudgeSlot, slotOf, type Id } from '@/tree';
+import { NUDGES, nudgeSlot, slotOf, type Task } from '@/tree';
 import type { RowMover } from './reshape/rowMover';
 import type { OutlineView } from './view/outlineView';
 
@@ -11,7 +11,7 @@ export function useTreeSetting(
   view: OutlineView,
   mover: RowMover,
   color: string,
-  onFocus: (id: Id | null) => void,
+  focusParent: (task: Task) => void,
 ): TreeSetting {
   const store = useTaskStore();
   const metrics = useTreeMetrics();
@@ -21,7 +21,7 @@ export function useTreeSetting(
     toggle: ({ id, done }) => toggleTask(store, id, { hidesLater: !done && view.state.getState().hidesDone }),
     open: ({ id }) => sheet.show(<TaskSheet id={id} />),
     toggleFold: ({ id }) => view.setCollapsed([id], !view.state.getState().isFolded(id)),
-    focusParent: ({ parentId }) => onFocus(parentId),
+    focusParent,
     touch: mover.touch,
     actions: NUDGES.map((name) => ({ name, label: t(`outline.nudge.${name}`) })),
     act: (task, action) => {

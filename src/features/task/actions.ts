@@ -4,6 +4,7 @@ import { excerpt, explain, formatDay, t } from '@/i18n';
 import type { TaskStore } from '@/state';
 import {
   completeTask,
+  countDescendants,
   deleteTask,
   isRefusal,
   moveTask,
@@ -55,7 +56,7 @@ export function toggleTask(
     // Tapping the box again is how people take back a slip, but it reopens only this task.
     store.commit(reopenTask(id), {
       joinsOffer: true,
-      announce: () => t('task.reopenedAlone', { title: excerpt(title, 24), count: offered.tasks.length - 1 }),
+      announce: () => t('task.reopenedAlone', { title: excerpt(title, 24), count: countDescendants(node) }),
     });
   } else {
     const evenAlone = offerUndo || hidesLater || (!done && node.children.length > 0);

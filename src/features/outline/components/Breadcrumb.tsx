@@ -36,7 +36,7 @@ export function Breadcrumb(props: Props) {
         >
           {listName}
         </Txt>
-        {separator}
+        {parent && separator}
       </Touchable>
       {parent && parent.parentId !== null && (
         <Touchable

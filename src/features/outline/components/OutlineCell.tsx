@@ -15,7 +15,7 @@ function shiftForDrop({ held, drop }: MoveState, index: number): number | null {
 }
 
 /** Places a row, and moves it aside to make room for a drop. */
-export function OutlineCell({ style, ...props }: GlidingViewProps) {
+export function OutlineCell({ style, ...props }: Omit<GlidingViewProps, 'top'> & { style: { top: number } }) {
   const { reducedMotion } = useTheme();
   const styles = useStyles();
   const { index } = props;
@@ -25,7 +25,7 @@ export function OutlineCell({ style, ...props }: GlidingViewProps) {
     !reducedMotion && animations.parting,
   ];
   // The first row lets the banner through, and never slides over another.
-  return <GlidingView style={[style, index > 0 && styles.opaque, parting]} {...props} />;
+  return <GlidingView top={style.top} style={[style, index > 0 && styles.opaque, parting]} {...props} />;
 }
 
 const useStyles = makeStyles((colors) => ({ opaque: { backgroundColor: colors.canvas } }));

@@ -7,8 +7,7 @@ import {
   VirtualList,
 } from '@/components';
 import { useTaskStore } from '@/state';
-import { useTheme } from '@/theme';
-import type { Id, Row } from '@/tree';
+import type { Id, Row, Task } from '@/tree';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -17,11 +16,11 @@ import { MoveOverlay } from '../reshape/MoveOverlay';
 import { boxNear } from '../reshape/rowBoxes';
 import { createRowMover } from '../reshape/rowMover';
 import { useKeepInView } from '../useKeepInView';
+import { useReflow } from '../useReflow';
 import { useTreeSetting } from '../useTreeSetting';
 import { SLOT_NODE } from '../view/layOutRows';
 import type { OutlineView } from '../view/outlineView';
 import { useViewState } from '../view/useOutlineView';
-import { prepareGlide } from './glide';
 import { ListFoot } from './ListFoot';
 import { OutlineCell } from './OutlineCell';
 import { OutlineContext } from './outlineContext';
@@ -32,7 +31,7 @@ interface Props {
   view: OutlineView;
   color: string;
   header: ReactElement | null;
-  onFocus: (id: Id | null) => void;
+  onFocusParent: (task: Task) => void;
   /** How far it has scrolled, and the parent of the top row, which is then out of sight. */
   onScroll: (offset: number, parentId: Id | null) => void;
 }
@@ -42,35 +41,30 @@ const renderRow = ({ item }: { item: Row }) =>
   item.node === SLOT_NODE ? <SlotRow row={item} /> : <OutlineRow row={item} />;
 
 /** The tree itself: virtualised rows, under one detector for swipes and drags. */
-export function OutlineList({ view, color, header, onFocus, onScroll }: Props) {
+export function OutlineList({ view, color, header, onFocusParent, onScroll }: Props) {
   const store = useTaskStore();
-  const { reducedMotion } = useTheme();
   const rows = useViewState(view, (state) => state.rows);
   const frame = useRef<View>(null);
   const list = useRef<FlashListRef<Row>>(null);
   const [mover] = useState(() => createRowMover(store, view));
   const [loaded, setLoaded] = useState(false);
-  const setting = useTreeSetting(view, mover, color, onFocus);
+  const setting = useTreeSetting(view, mover, color, onFocusParent);
 
   const { viewport, measureFrame, measureContent } = useViewport(list);
   useLayoutEffect(() => mover.attach(list.current), [mover]);
   const { gesture: drag, finger } = useHoldAndDrag(
-    { lift: mover.startDrag, move: mover.aim, end: mover.endDrag, afterTouch: mover.endTouch },
+    { lift: mover.startDrag, move: mover.aim, end: mover.endDrag },
     { testId: 'drag', scrollY: viewport.scrollY },
   );
   const swipe = useRowSwipe({ start: mover.startSwipe, end: mover.endSwipe }, finger.dx, 'swipe');
   useTouchLock(frame, mover.ownsTouch);
   const showSlot = useKeepInView(list, view, loaded);
 
+  useReflow(list, view, rows);
+  // Whatever is held was measured against the old rows.
   useEffect(
-    () =>
-      view.state.subscribe((state, previous) => {
-        if (state.rows === previous.rows) return;
-        // Whatever is held was measured against the old rows.
-        mover.putDown();
-        if (list.current && !reducedMotion) prepareGlide(list.current, previous.rows);
-      }),
-    [view, mover, reducedMotion],
+    () => view.state.subscribe((state, previous) => state.rows !== previous.rows && mover.putDown()),
+    [view, mover],
   );
 
   const subscribe = (listener: () => void) => {
@@ -80,6 +74,7 @@ export function OutlineList({ view, color, header, onFocus, onScroll }: Props) {
 
   const reportScroll = () => {
     if (!list.current || !loaded) return;
+    view.lingerOn();
     const offset = list.current.getAbsoluteLastScrollOffset();
     const topRow = rows[boxNear(list.current, offset + ROW_HEIGHT / 2)?.index ?? 0];
     onScroll(offset, topRow?.parent?.node.task.id ?? null);
@@ -90,6 +85,10 @@ export function OutlineList({ view, color, header, onFocus, onScroll }: Props) {
       <View
         ref={frame}
         collapsable={false}
+        onStartShouldSetResponderCapture={() => {
+          mover.startTouch();
+          return false;
+        }}
         onLayout={(event) => {
           measureFrame(event);
           showSlot();
@@ -106,6 +105,7 @@ export function OutlineList({ view, color, header, onFocus, onScroll }: Props) {
             CellRendererComponent={OutlineCell}
             ListHeaderComponent={header}
             ListFooterComponent={<ListFoot view={view} color={color} />}
+            ListFooterComponentStyle={styles.foot}
             onLoad={() => setLoaded(true)}
             onScroll={reportScroll}
             onContentSizeChange={(width, height) => {
@@ -121,4 +121,8 @@ export function OutlineList({ view, color, header, onFocus, onScroll }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1 } });
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  // Rows that part for a drop slide over it.
+  foot: { zIndex: -1 },
+});

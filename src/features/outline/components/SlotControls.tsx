@@ -1,6 +1,7 @@
 import { GlyphButton, Txt } from '@/components';
 import { t } from '@/i18n';
 import { space } from '@/theme';
+import { isRefusal, nudgeSlot } from '@/tree';
 import { StyleSheet, View } from 'react-native';
 import type { OutlineView } from '../view/outlineView';
 import type { Sideways } from '../view/slotChoice';
@@ -8,11 +9,16 @@ import { useViewState } from '../view/useOutlineView';
 
 /** Names the slot, and moves it. */
 export function SlotControls({ view, onNudge }: { view: OutlineView; onNudge: (nudge: Sideways) => void }) {
-  const { typing, where, title } = useViewState(view, ({ choice, tree, ...state }) => ({
-    typing: state.typing,
-    where: choice?.where,
-    title: choice && tree.tasks.get(choice.id)?.task.title,
-  }));
+  const { typing, where, title, canIndent, canOutdent } = useViewState(
+    view,
+    ({ choice, tree, ...state }) => ({
+      typing: state.typing,
+      canIndent: !isRefusal(nudgeSlot(tree, state.slot, 'indent', state.scope)),
+      canOutdent: !isRefusal(nudgeSlot(tree, state.slot, 'outdent', state.scope)),
+      where: choice?.where,
+      title: choice && tree.tasks.get(choice.id)?.task.title,
+    }),
+  );
   if (!typing && !where) return null;
   return (
     <View style={styles.row}>
@@ -22,6 +28,7 @@ export function SlotControls({ view, onNudge }: { view: OutlineView; onNudge: (n
         icon="arrow-back"
         tone="ink"
         label={t('outline.slot.outdent')}
+        disabled={!canOutdent}
         onPress={() => onNudge('outdent')}
       />
       <GlyphButton
@@ -30,6 +37,7 @@ export function SlotControls({ view, onNudge }: { view: OutlineView; onNudge: (n
         icon="arrow-forward"
         tone="ink"
         label={t('outline.slot.indent')}
+        disabled={!canIndent}
         onPress={() => onNudge('indent')}
       />
       <Txt

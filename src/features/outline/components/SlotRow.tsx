@@ -26,6 +26,9 @@ export function SlotRow({ row }: { row: Row }) {
       role="listitem"
       aria-level={depth + 1}
       aria-label={t('outline.slot.describe', { title, level: depth + 1 })}
+      // Takes its own taps, so that they leave the keyboard up.
+      tabIndex={-1}
+      onStartShouldSetResponder={() => true}
       onLayout={showSlot}
       style={styles.row}
     >

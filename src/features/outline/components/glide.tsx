@@ -1,43 +1,46 @@
+import { AnimatedView } from '@/components';
 import { motion } from '@/theme';
-import type { Row } from '@/tree';
+import type { Row, TaskNode } from '@/tree';
 import type { FlashListRef } from '@shopify/flash-list';
 import type { ComponentProps } from 'react';
-import Animated, { withTiming, type LayoutAnimationFunction } from 'react-native-reanimated';
+import { create } from 'zustand';
+import { useOutline } from './outlineContext';
 
-/** A cell that scrolling hands to another row goes further than this: a screen and the drawn margins. */
-const LONGEST_GLIDE = 480;
+const LONGEST_GLIDE = 800;
+/** Rows this far beyond the screen can glide onto it. */
+const MARGIN_ROWS = 8;
 
-// Decided here and not by switching the prop, which Android would apply one commit too late.
-export const glideUnlessRecycled: LayoutAnimationFunction = (values) => {
-  'worklet';
-  const {
-    currentOriginY,
-    targetOriginX: originX,
-    targetOriginY,
-    targetWidth: width,
-    targetHeight: height,
-  } = values;
-  const glides = Math.abs(targetOriginY - currentOriginY) <= LONGEST_GLIDE;
-  const atOnce = { duration: 0 };
-  return {
-    initialValues: { originX, originY: glides ? currentOriginY : targetOriginY, width, height },
-    animations: {
-      originX: withTiming(originX, atOnce),
-      originY: withTiming(targetOriginY, glides ? { duration: motion.reflow } : atOnce),
-      width: withTiming(width, atOnce),
-      height: withTiming(height, atOnce),
-    },
-  };
-};
+/** Where rows were, for as long as they are gliding. It goes by task, so a recycled cell has no start. */
+const useStarts = create<{ starts?: Map<TaskNode | undefined, number> }>(() => ({}));
+let arrival: ReturnType<typeof setTimeout> | undefined;
 
-export type GlidingViewProps = ComponentProps<typeof Animated.View> & { index: number };
+export type GlidingViewProps = ComponentProps<typeof AnimatedView> & { index: number; top: number };
 
-/** A cell that glides to its new place when the tree changes shape. */
-export const GlidingView = ({ index: _index, ...props }: GlidingViewProps) => (
-  <Animated.View layout={glideUnlessRecycled} {...props} />
-);
+/**
+ * A cell is laid out in its new place at once, and only drawn on its way there. A layout transition
+ * would hold back every move that recycling makes, and Reanimated never draws one that takes no time.
+ */
+export function GlidingView({ index, top, style, ...props }: GlidingViewProps) {
+  const { view } = useOutline();
+  const start = useStarts(({ starts }) => starts?.get(view.state.getState().rows[index]?.node));
+  const translateY = (start ?? top) - top;
+  const gliding = translateY !== 0 &&
+    Math.abs(translateY) < LONGEST_GLIDE && {
+      zIndex: 1,
+      animationName: { from: { transform: [{ translateY }] }, to: { transform: [{ translateY: 0 }] } },
+      animationDuration: motion.reflow,
+      animationTimingFunction: 'ease-out' as const,
+    };
+  return <AnimatedView style={[style, gliding]} {...props} />;
+}
 
-/** Call it before the list renders its new rows. It keeps cells from changing rows in that render. */
-export function prepareGlide(list: FlashListRef<Row>, _from: readonly Row[]): void {
-  list.prepareForLayoutAnimationRender();
+/** Call it before the list renders its new rows. */
+export function prepareGlide(list: FlashListRef<Row>, from: readonly Row[]): void {
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  const near = from.slice(Math.max(startIndex - MARGIN_ROWS, 0), endIndex + MARGIN_ROWS);
+  useStarts.setState({
+    starts: new Map(near.map(({ node, index }) => [node, list.getLayout(index)?.y ?? 0])),
+  });
+  clearTimeout(arrival);
+  arrival = setTimeout(() => useStarts.setState({ starts: undefined }), 2 * motion.reflow);
 }

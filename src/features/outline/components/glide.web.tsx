@@ -4,7 +4,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { View, type ViewProps } from 'react-native';
 
 // A row may only state its level inside a list. Phones are told the level in words.
-export const GlidingView = ({ index, ...props }: ViewProps & { index: number }) => (
+export const GlidingView = ({ index, top: _top, ...props }: ViewProps & { index: number; top: number }) => (
   <View role="list" {...{ dataSet: { index } }} {...props} />
 );
 

@@ -3,6 +3,7 @@ import {
   moveProblem,
   placeUnder,
   slotIn,
+  slotOf,
   type Place,
   type Refusal,
   type Row,
@@ -81,6 +82,8 @@ export function dropAt(
   let parent = above;
   while (parent && parent.depth >= depth) parent = parent.parent;
 
+  // Hidden tasks can lie between it and the row below.
+  if (home && depth === row.depth) return { gap, depth, parent, slot: slotOf(row.node) };
   const place = parent ? placeUnder(parent.node.task) : top;
   return { gap, depth, parent, slot: slotIn(place, below?.depth === depth ? below.node : undefined) };
 }

@@ -60,7 +60,9 @@ export function createRowMover(store: TaskStore, view: OutlineView) {
 
   function letGo(held: HeldBranch, slot: Slot | Refusal | null): void {
     const { last } = store.getState();
+    const aboveSlot = slot === view.state.getState().slot;
     const allowed = !slot || moveBranch(store, held.row.node.task, slot);
+    if (allowed && aboveSlot) view.choose({ where: 'after', id: held.row.node.task.id });
     if (store.getState().last !== last) putDown();
     else state.setState({ drop: null, returning: allowed ? 'quietly' : 'refused' });
   }
@@ -133,6 +135,9 @@ export function createRowMover(store: TaskStore, view: OutlineView) {
       else if (held) state.setState({ drop: null, returning: 'refused' });
     },
 
-    endTouch: (): void => void (tap = null),
+    startTouch(): void {
+      tap = null;
+      view.lingerOn();
+    },
   };
 }

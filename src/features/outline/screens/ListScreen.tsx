@@ -21,7 +21,7 @@ export interface ListParams {
   focusId?: Id;
   /** These two are requests, which the screen clears once it has met them. */
   addAt?: SlotChoice;
-  reveal?: { id: Id };
+  reveal?: { id: Id; briefly?: boolean };
 }
 
 function ListView({ list, params }: { list: TaskList; params: ListParams }) {
@@ -33,7 +33,7 @@ function ListView({ list, params }: { list: TaskList; params: ListParams }) {
     isEmpty: rows.length === 0,
     hidesSome: hiddenCount > 0,
   }));
-  const { focusOn, widenTo } = useFocus(focusId);
+  const { focusParentOf, widenTo } = useFocus(focusId);
 
   const { addAt, reveal } = params;
   useLayoutEffect(() => {
@@ -45,10 +45,16 @@ function ListView({ list, params }: { list: TaskList; params: ListParams }) {
         addAt: { ...addAt },
       });
     }
-    if (reveal) view.reveal(reveal.id);
+    if (reveal) view.reveal(reveal.id, reveal.briefly);
     if (addAt) view.choose(addAt);
     if (reveal || addAt) navigation.setParams({ reveal: undefined, addAt: undefined });
   }, [view, navigation, reveal, addAt]);
+
+  // A focus ends with its task, or a much later Undo would lead back into it.
+  useLayoutEffect(() => {
+    if (params.focusId && view.state.getState().top.parentId === null)
+      navigation.setParams({ focusId: undefined });
+  }, [view, navigation, params.focusId, focusId]);
 
   // Each focus has a list of its own, which starts at its top.
   const listKey = isEmpty ? 'empty' : `under/${focusId}`;
@@ -90,7 +96,7 @@ function ListView({ list, params }: { list: TaskList; params: ListParams }) {
           view={view}
           color={color}
           header={focusId === null ? header : null}
-          onFocus={focusOn}
+          onFocusParent={focusParentOf}
           onScroll={(offset, parentId) => scroll.setState({ pastTitle: isPastTitle(offset), parentId })}
         />
       ) : hidesSome ? (

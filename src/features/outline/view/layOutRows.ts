@@ -46,19 +46,18 @@ export interface RowLayout {
 interface Options {
   /** The list's top level, or the focused task, which then heads the rows. */
   readonly top: Place;
-  /** Null unless it is to be drawn. */
-  readonly slot: Slot | null;
+  readonly slot: Slot;
+  readonly drawsSlot: boolean;
   /** Null shows every done task. */
   readonly doneShown: ReadonlySet<Id> | null;
 }
 
-export function layOutRows(tree: Tree, { top, slot, doneShown }: Options): RowLayout {
+export function layOutRows(tree: Tree, { top, slot, drawsSlot, doneShown }: Options): RowLayout {
   const focus = parentAt(tree, top);
-  const slotContainer = slot && containerAt(tree, slot);
-  // The way down to the slot is open for as long as it shows, and no stored fold changes for that.
+  const slotContainer = drawsSlot && containerAt(tree, slot);
+  // The way down to the slot is open for as long as it is there, and no stored fold changes for that.
   const open = new Set([top.parentId]);
-  for (let node = slot && parentAt(tree, slot); node && node !== focus; node = node.parent)
-    open.add(node.task.id);
+  for (let node = parentAt(tree, slot); node && node !== focus; node = node.parent) open.add(node.task.id);
 
   const isFolded = (id: Id) => tree.collapsed.has(id) && !open.has(id);
   const isShown = ({ task }: TaskNode) =>
@@ -66,7 +65,7 @@ export function layOutRows(tree: Tree, { top, slot, doneShown }: Options): RowLa
 
   function childrenOf(container: Container): readonly TaskNode[] {
     let { children } = container;
-    if (slot && container === slotContainer) {
+    if (container === slotContainer) {
       const index = indexOfSlot(tree, children, slot);
       children = children.slice(0, index).concat(SLOT_NODE, children.slice(index));
     }
@@ -77,6 +76,6 @@ export function layOutRows(tree: Tree, { top, slot, doneShown }: Options): RowLa
   const roots = focus ? [focus] : container ? childrenOf(container) : [];
   let hiddenCount = 0;
   if (doneShown && container) walk(container.children, (node) => void (isShown(node) || hiddenCount++));
-  const rows = visibleRows(roots, { has: isFolded }, slot || doneShown ? { childrenOf } : {});
+  const rows = visibleRows(roots, { has: isFolded }, drawsSlot || doneShown ? { childrenOf } : {});
   return { rows, scope: { focusId: top.parentId, isShown }, hiddenCount, isFolded };
 }

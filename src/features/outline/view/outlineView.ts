@@ -57,6 +57,7 @@ export function createOutlineView(store: TaskStore, listId: Id, initialSettings:
   let choice: SlotChoice | null = null;
   let typing = false;
   let doneRevealed = false;
+  let rowHeld = false;
   let lastSeen = store.getState().last;
   let overdue: { tree: Tree; today: Day; counts: Map<TaskNode, number> } | null = null;
   let lingerTimer: ReturnType<typeof setTimeout> | undefined;
@@ -66,6 +67,7 @@ export function createOutlineView(store: TaskStore, listId: Id, initialSettings:
     const { tree } = store.getState();
     const focused = tree.tasks.get(settings.focusId ?? '')?.task.listId === listId;
     const top = { listId, parentId: focused ? settings.focusId : null };
+    while (choice && !slotChosen(tree, top, choice)) choice = choice.earlier ?? null;
     const chosen = choice && slotChosen(tree, top, choice);
     if (!chosen || (chosen.parentId === top.parentId && chosen.beforeId === null)) choice = null;
     const slot = chosen ?? slotIn(top);
@@ -73,7 +75,8 @@ export function createOutlineView(store: TaskStore, listId: Id, initialSettings:
     overdue = null;
     const layout = layOutRows(tree, {
       top,
-      slot: typing ? slot : null,
+      slot,
+      drawsSlot: typing,
       doneShown: hidesDone ? lingering : null,
     });
     return { ...layout, tree, top, hidesDone, slot, choice, typing };
@@ -82,9 +85,10 @@ export function createOutlineView(store: TaskStore, listId: Id, initialSettings:
   const state = createStore<ViewState>(() => ({ ...layOut(), typedTitle: '', reveal: null }));
   const refresh = () => state.setState(layOut());
 
+  /** Starts the wait again, after a tick, a touch or a scroll. */
   function lingerOn(): void {
     clearTimeout(lingerTimer);
-    if (lingering.size === 0) return;
+    if (lingering.size === 0 || rowHeld) return;
     lingerTimer = setTimeout(() => {
       lingering.clear();
       refresh();
@@ -113,13 +117,15 @@ export function createOutlineView(store: TaskStore, listId: Id, initialSettings:
     return above.slice(focus ? above.indexOf(focus) + 1 : 0).map(({ task }) => task.id);
   }
 
-  /** Opens the way to a task, and shows done tasks for this visit if it is hidden among them. */
-  function reveal(id: Id): void {
+  /** Opens the way to a task, and if it is hidden shows done tasks for this visit, or just that one `briefly`. */
+  function reveal(id: Id, briefly = false): void {
     const path = pathTo(id);
     if (!path) return;
     const { tree, scope } = state.getState();
     const hidden = path.concat(id).some((step) => scope.isShown?.(tree.tasks.get(step)!) === false);
-    doneRevealed ||= hidden;
+    if (hidden && briefly) for (const step of path.concat(id)) lingering.add(step);
+    else doneRevealed ||= hidden;
+    lingerOn();
     store.setCollapsed(path, false);
     if (hidden) refresh();
     state.setState({ reveal: { id } });
@@ -131,7 +137,7 @@ export function createOutlineView(store: TaskStore, listId: Id, initialSettings:
     if (id === null || !path) return;
     // While typing, the slot is what stays in view, and the new task is just above it.
     if (typing && kind === 'add' && by === 'commit') store.setCollapsed(path, false);
-    else if (kind === 'add' || kind === 'move' || kind === 'delete') reveal(id);
+    else if (kind === 'add' || kind === 'move' || kind === 'delete') reveal(id, true);
     else if (by !== 'commit') state.setState({ reveal: { id, quietly: true } });
   }
 
@@ -147,7 +153,11 @@ export function createOutlineView(store: TaskStore, listId: Id, initialSettings:
     const reopensHidden = applied !== null && shown.hidesDone && followTicks(applied);
     const reshaped = tree.shapeVersion !== shown.tree.shapeVersion || tree.tasks !== shown.tree.tasks;
     state.setState(reshaped || reopensHidden ? layOut() : { tree });
-    if (applied) showWhatChanged(applied);
+    if (!applied) return;
+    const lostFocus = shown.top.parentId !== state.getState().top.parentId;
+    const formerParentId = lostFocus ? applied.change.tasks[0]?.before?.parentId : null;
+    if (formerParentId) reveal(formerParentId, true);
+    else showWhatChanged(applied);
   }
 
   function setCollapsed(ids: readonly Id[], collapsed: boolean): void {
@@ -169,6 +179,7 @@ export function createOutlineView(store: TaskStore, listId: Id, initialSettings:
     state,
     reveal,
     choose,
+    lingerOn,
     setCollapsed,
 
     /** Follows the store until the returned function is called. */
@@ -197,7 +208,10 @@ export function createOutlineView(store: TaskStore, listId: Id, initialSettings:
     },
 
     /** No row goes while one is under the finger. */
-    holdRows: (held: boolean): void => (held ? clearTimeout(lingerTimer) : lingerOn()),
+    holdRows(held: boolean): void {
+      rowHeld = held;
+      lingerOn();
+    },
 
     setAllCollapsed(collapsed: boolean): void {
       const { tree, top } = state.getState();

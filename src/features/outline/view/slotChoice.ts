@@ -19,6 +19,8 @@ import {
 export interface SlotChoice {
   readonly where: 'under' | 'after';
   readonly id: Id;
+  /** Where it was before it followed this task, and goes back to if the task is undone or lost. */
+  readonly earlier?: SlotChoice;
 }
 
 export type Sideways = 'indent' | 'outdent';
@@ -43,5 +45,5 @@ export function nudgeChoice(tree: Tree, slot: Slot, nudge: Sideways, scope: Scop
 export function choiceAfterAdd(choice: SlotChoice | null, slot: Slot, { tasks }: Change): SlotChoice | null {
   if (choice?.where !== 'after') return choice;
   const added = tasks.findLast(({ before, after }) => !before && after?.parentId === slot.parentId)?.after;
-  return added?.listId === slot.listId ? { where: 'after', id: added.id } : choice;
+  return added?.listId === slot.listId ? { where: 'after', id: added.id, earlier: choice } : choice;
 }

@@ -8,6 +8,8 @@ import { useQuickAdd } from '../useQuickAdd';
 import { ReadingChips } from './ReadingChips';
 
 const LINE_BREAKS = /[\n\r\u2028\u2029]+/g;
+/** The sheet's keyboard can still be reporting its end after the bar has asked for one. */
+const HANDOVER_MS = 500;
 
 interface Props {
   slot: Slot;
@@ -41,14 +43,19 @@ export function QuickAddBar({
   const entry = useQuickAdd(slot);
   useLayoutEffect(() => onTitle(entry.title), [onTitle, entry.title]);
 
+  const summonedAt = useRef(0);
   useEffect(() => {
-    if (summons) input.current?.focus();
+    if (!summons) return;
+    summonedAt.current = Date.now();
+    input.current?.focus();
   }, [summons]);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     // The back button puts the keyboard away, but leaves the field focused.
-    const hiding = Keyboard.addListener('keyboardDidHide', () => input.current?.blur());
+    const hiding = Keyboard.addListener('keyboardDidHide', () => {
+      if (Date.now() - summonedAt.current > HANDOVER_MS) input.current?.blur();
+    });
     return () => hiding.remove();
   }, []);
 
@@ -61,7 +68,8 @@ export function QuickAddBar({
   };
 
   return (
-    <View style={styles.bar}>
+    // The tab index makes a near miss count as a control, which leaves the keyboard up.
+    <View tabIndex={-1} style={styles.bar}>
       {children}
       <ReadingChips entry={entry} color={color} onUsed={typeOn} />
       {entry.hint !== null && <Hint quiet={entry.unfinished}>{entry.hint}</Hint>}
@@ -82,7 +90,7 @@ export function QuickAddBar({
           onSubmit={entry.submit}
           enterKeyHint="send"
           color={color}
-          maxHeight={112}
+          maxHeight={90}
           frameStyle={styles.fill}
         />
         <GlyphButton

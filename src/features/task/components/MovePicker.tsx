@@ -19,7 +19,7 @@ import { ListDestination, TaskDestination } from './DestinationRows';
 const kindOf = (item: Destination) => ('list' in item ? 'list' : 'task');
 const keyOf = (item: Destination) => `${kindOf(item)}/${idOf(item)}`;
 
-const ROWS_ABOVE_PARENT = 3;
+const ROWS_ABOVE_PARENT = 1.5;
 const BELOW_SOME_ROWS = { viewOffset: -ROWS_ABOVE_PARENT * ROW_HEIGHT };
 
 function Destinations({ task, filter }: { task: Task; filter: string }) {
