@@ -133,10 +133,16 @@ function timingAfter(before: Schedule, patch: SchedulePatch, now: WallClock, vis
 /**
  * The day that a reminder moves on from. One that was set on a later occurrence waits for the task
  * to reach it: kept that far ahead, it would be out of reach of anyone who ticks on time.
+ * So does one that is still to ring for a late task, when that task is `replanned`.
  */
-function departureOf({ dueDate, repeat }: Schedule, reminderDay: Day, to: Day): Day | null {
-  if (!dueDate || !repeat || to <= dueDate) return dueDate;
-  const own = lastOccurrenceBy(repeat, dueDate, reminderDay);
+function departureOf(
+  { dueDate, repeat }: Schedule,
+  reminderDay: Day,
+  to: Day,
+  replanned: boolean,
+): Day | null {
+  if (!dueDate || to <= dueDate) return dueDate;
+  const own = replanned ? reminderDay : repeat ? lastOccurrenceBy(repeat, dueDate, reminderDay) : dueDate;
   return own < to ? own : to;
 }
 
@@ -145,6 +151,7 @@ function reminderAfter(
   { dueDate, dueTime, repeat }: Omit<Schedule, 'reminderAt'>,
   patch: SchedulePatch,
   visit: ScheduleVisit,
+  today: Day,
 ): string | null {
   if (patch.reminderAt !== undefined) return patch.reminderAt;
   const { reminderAt } = before;
@@ -154,8 +161,13 @@ function reminderAfter(
   if (offset !== null && measured) return writeReminder(addMinutes(dueClock(dueDate, dueTime), -offset));
   if (!reminderAt || (visit.reminderCameFirst && !repeat)) return reminderAt;
   const { day } = readReminder(reminderAt);
+  const replanned = !patch.fromNowOn && before.dueDate !== null && before.dueDate < today && day >= today;
   // A rule that brings the first date takes the reminder to that date.
-  return carryReminder(reminderAt, departureOf(before, day, dueDate) ?? patch.dueDate ?? day, dueDate);
+  return carryReminder(
+    reminderAt,
+    departureOf(before, day, dueDate, replanned) ?? patch.dueDate ?? day,
+    dueDate,
+  );
 }
 
 /** The one place that decides what happens to a date, time, reminder and rule when any of them changes. */
@@ -168,7 +180,7 @@ export function editSchedule(
   const before = visit.beforeRuleEdits && editsOnlyRule(patch) ? visit.beforeRuleEdits : schedule;
   const { dueDate, repeat } = timingAfter(before, patch, now, visit);
   const dueTime = dueDate && (patch.dueTime === undefined ? before.dueTime : patch.dueTime);
-  const reminderAt = reminderAfter(before, { dueDate, dueTime, repeat }, patch, visit);
+  const reminderAt = reminderAfter(before, { dueDate, dueTime, repeat }, patch, visit, now.day);
   const keepsDay = (dueDate ?? reminderAt) === (before.dueDate ?? before.reminderAt);
   const after = { dueDate, dueTime, reminderAt, repeat };
   return keepsDay ? { ...before, ...after } : after;

@@ -40,11 +40,11 @@ export function anchorRepeat(repeat: LooseRepeat, day: Day): Repeat {
   const { month, date } = partsOf(movedFrom ?? day);
   const onWeekday = freq === 'monthly' && weekOfMonth !== undefined;
   const hasWeekdays = freq === 'weekly' || onWeekday;
-  const days = weekdays?.length ? weekdays : [weekdayOf(movedFrom ?? day)];
+  const days = !hasWeekdays ? null : weekdays?.length ? weekdays : [weekdayOf(movedFrom ?? day)];
   return {
     freq,
     interval,
-    weekdays: onWeekday ? days.slice(0, 1) : hasWeekdays ? days : null,
+    weekdays: days && onWeekday ? days.slice(0, 1) : days,
     anchorDay: hasWeekdays || countsDays(repeat) ? null : (anchorDay ?? date),
     anchorMonth: freq === 'yearly' ? (anchorMonth ?? month) : null,
     ...(onWeekday && { weekOfMonth }),

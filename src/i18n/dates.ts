@@ -33,10 +33,13 @@ let dateLocale: string | undefined;
 const findDateLocale = (): string =>
   [deviceLocale, `${deviceLocale.split('-u-')[0]}-u-ca-gregory`].find(countsGregorian) ?? FALLBACK_LOCALE;
 
+/** Keeps a right-to-left date in its own order inside an English phrase. */
+const isolated = (text: string): string => (/[\u05d0-\u064a]/.test(text) ? `\u2067${text}\u2069` : text);
+
 /** A formatter is slow to make, and made on first use. */
 function formatter(options: Intl.DateTimeFormatOptions): (utcMs: number) => string {
   let format: Intl.DateTimeFormat | undefined;
-  return (utcMs) => (format ??= formatIn((dateLocale ??= findDateLocale()), options)).format(utcMs);
+  return (utcMs) => isolated((format ??= formatIn((dateLocale ??= findDateLocale()), options)).format(utcMs));
 }
 
 const DAY_STYLES = {

@@ -116,7 +116,8 @@ export function createTaskStore({
     unsaved = { tree: false, folds: false };
     if (typeof loaded === 'string' || !loaded.intact) savedHistory = NO_HISTORY;
     if (typeof loaded === 'string') return setState({ status: loaded, history: NO_HISTORY, offer: null });
-    tree = buildTree(loaded.records, collapsed);
+    tree = loaded.tree;
+    for (const id of collapsed) if (tree.tasks.has(id)) tree.collapsed.add(id);
     size = null;
     // An Undo that could not be saved is offered again.
     const latest = savedHistory.done.at(-1);

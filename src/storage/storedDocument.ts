@@ -1,4 +1,4 @@
-import { NO_RECORDS, recordsOf, type Id, type Records, type Tree } from '@/tree';
+import { NO_RECORDS, type Id, type Tree } from '@/tree';
 import { FILE_NAMES, openDocumentFile } from './documentFile';
 import { encodeDocument } from './format';
 import type { DataFiles } from './interfaces';
@@ -14,7 +14,6 @@ const TRIES_BEFORE_GIVING_UP = 3;
 
 export interface LoadedDocument {
   readonly tree: Tree;
-  readonly records: Records;
   /** These are exactly the records of the last good save: not an older copy, and not mended. */
   readonly intact: boolean;
 }
@@ -63,7 +62,7 @@ export function openStoredDocument({ files, now, newId, substitutes, report }: O
       if (notices.length > 0) report(notices);
       await file.continueFrom(found.good?.name ?? null, found.bad).catch(leaveToNextSave);
       if (mends.length > 0) await file.saveMended(encodeDocument(tree)).catch(leaveToNextSave);
-      return { tree, records: recordsOf(tree), intact: notices.length === 0 };
+      return { tree, intact: notices.length === 0 };
     },
 
     /** Reads the tree before it first waits, since the tree changes in place. */

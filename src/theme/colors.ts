@@ -100,6 +100,8 @@ export const SETTLED_OPACITY = { dark: 0.55, light: 0.8 };
 interface Tints {
   /** Fills and strokes. They need less contrast than text, so amber can be amber on a light page, and not brown. */
   readonly vivid: string;
+  /** Text on `vivid`. */
+  readonly onVivid: 'ink' | 'onColor';
   /** A done branch, which must not outshine what is still to do. */
   readonly settled: string;
   /** Light cast on the page. A dark shade would stain it. */
@@ -107,8 +109,8 @@ interface Tints {
 }
 
 const VIVID_ON_LIGHT: Record<string, string> = {
-  [HUES.amber.light]: '#cc8400',
-  [HUES.orange.light]: '#dd5a0c',
+  [HUES.amber.light]: '#d68c00',
+  [HUES.orange.light]: '#e5640f',
 };
 
 const tints = { light: new Map<string, Tints>(), dark: new Map<string, Tints>() };
@@ -118,7 +120,15 @@ export function tintsOf(shade: string, scheme: Scheme): Tints {
   if (!found) {
     const vivid = VIVID_ON_LIGHT[shade] ?? shade;
     const settled = colord(SCHEME_COLORS[scheme].canvas).mix(vivid, SETTLED_OPACITY[scheme]).toHex();
-    tints[scheme].set(shade, (found = { vivid, settled, glow: shadeOf(shade, 'dark') }));
+    tints[scheme].set(
+      shade,
+      (found = {
+        vivid,
+        onVivid: vivid === shade ? 'onColor' : 'ink',
+        settled,
+        glow: shadeOf(shade, 'dark'),
+      }),
+    );
   }
   return found;
 }

@@ -216,7 +216,7 @@ test('a failed export, read or save is shown, and leaves the data whole', async 
   await failOnce('IDBObjectStore', 'put');
   await app.id('import-replace').tap();
   await app.id('confirm').tap();
-  await expect(app.text('Couldn’t save your last change.')).toBeVisible();
+  await expect(app.text('Couldn’t save a change')).toBeVisible();
   await expect(app.id('undo')).toHaveCount(0);
   expect(await savedIn(app)).toEqual(original);
 });

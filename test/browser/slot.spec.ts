@@ -131,3 +131,15 @@ test('Add below on the focused task widens the focus to show the slot', async ({
   await app.add('New');
   await app.expectPlan('P', '  X', 'New', 'Q');
 });
+
+test('an outline that was being typed outlasts another one pasted into the bar', async ({ app }) => {
+  await app.startInList('A');
+  await app.id('paste-open').tap();
+  await app.id('paste-input').fill('Half\n  written');
+  await app.id('back').tap();
+  await app.id('quick-add-input').fill('P\nQ');
+  await app.id('paste-confirm').tap();
+  await app.expectPlan('A', 'P', 'Q');
+  await app.id('paste-open').tap();
+  await expect(app.id('paste-input')).toHaveValue('Half\n  written');
+});

@@ -19,7 +19,7 @@ test('a failed write shows the error and goes back to what was saved', async ({ 
     };
   });
   await app.check('A').tap();
-  await expect(app.text(/Couldn’t save your last change.*out of storage space/)).toBeVisible();
+  await expect(app.text(/Couldn’t save a change.*out of storage space/)).toBeVisible();
   await app.expectPlan('A', '  B');
   await expect(app.id('undo')).toHaveCount(0);
   await app.add('C');

@@ -47,3 +47,13 @@ test('notes that a failed save loses are back in the sheet, and are saved once t
   await closeSheet();
   expect(screen.getByText('Gate code 4711')).toBeOnTheScreen();
 });
+
+test('a title that is emptied keeps the one it had, whatever a pause on the way saved', async () => {
+  const phone = await startInList('Water');
+  await press(rowButton('Water'));
+  type('sheet-title', 'W');
+  await wait(700);
+  type('sheet-title', '');
+  await closeSheet();
+  expect(phone.savedPlan()).toEqual(['Water']);
+});

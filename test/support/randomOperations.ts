@@ -89,7 +89,7 @@ function overdueToToday(run) {
       overdue.map(({ id }) => id),
       reference.today,
     ),
-    () => overdue.forEach((task) => reference.postpone(task, reference.today)),
+    () => overdue.forEach((task) => reference.schedule(task, { dueDate: reference.today }, true)),
   );
 }
 

@@ -163,7 +163,7 @@ export class Reference {
       task.repeat = movedFrom === day ? unmoved(repeat) : { ...repeat, movedFrom };
   }
 
-  schedule(task, patch) {
+  schedule(task, patch, putsOff = (task.repeat?.movedFrom ?? task.dueDate) <= this.today) {
     const old = { ...task };
     const dueAt = ({ dueDate, dueTime }) => `${dueDate}T${dueTime ?? '09:00'}`;
     if ('dueTime' in patch) task.dueTime = patch.dueTime;
@@ -181,24 +181,40 @@ export class Reference {
       const gap = (Date.parse(`${dueAt(old)}Z`) - Date.parse(`${old.reminder}Z`)) / 60_000;
       const relative = [0, 10, 30, 60, 1440, 10_080].includes(gap);
       const to = relative && task.dueTime ? task : { ...old, dueDate: task.dueDate };
-      const from = { ...old, dueDate: reminderMovesFrom(old, task.dueDate) };
+      const day = old.reminder.slice(0, 10);
+      const waits = old.dueDate < this.today && day >= this.today && task.dueDate > old.dueDate;
+      const from = {
+        ...old,
+        dueDate: waits ? [day, task.dueDate].sort()[0] : reminderMovesFrom(old, task.dueDate),
+      };
       if (task.dueDate) task.reminder = carried(old.reminder, dueAt(from), dueAt(to));
       else if (relative) task.reminder = null;
     }
     if ((task.dueDate ?? task.reminder) !== (old.dueDate ?? old.reminder)) task.ownDay = task.ownDate = null;
     if (task.repeat) task.ownDate = null;
+    if (old.dueDate && patch.dueDate && !('repeat' in patch)) this.keepStepsInPlace(task, old, putsOff);
 
     if (task.repeat && !old.repeat) this.reopen(task);
     if (task.done && !task.repeat) task.doneAt ??= this.stamp;
   }
 
-  postpone(task, dueDate) {
-    const rule = !task.repeat && this.lineage(task).find(({ repeat }) => repeat)?.repeat;
-    const { ownDay } = task;
-    const ownDate = task.ownDate ?? task.dueDate;
-    this.schedule(task, { dueDate });
-    if (rule?.weekdays || rule?.anchorDay)
-      Object.assign(task, { ownDay, ownDate: ownDate === dueDate ? null : ownDate });
+  keepStepsInPlace(task, old, putsOff) {
+    const standFor = (step, date, ownDay) =>
+      Object.assign(step, { ownDay, ownDate: date === step.dueDate ? null : date });
+    const ruleAbove = (step) => this.lineage(step).find(({ repeat }) => repeat);
+    if (!task.repeat)
+      return void (
+        ruleAbove(task) &&
+        (putsOff || old.ownDate) &&
+        standFor(task, old.ownDate ?? old.dueDate, old.ownDay)
+      );
+    const { anchorDay, weekdays } = old.repeat;
+    const span = [old, task].map(({ repeat, dueDate }) => repeat.movedFrom ?? dueDate);
+    if (anchorDay || weekdays || span[0] === span[1]) return;
+    for (const step of this.branch(task).slice(1)) {
+      if (ruleAbove(step) !== task || !step.dueDate || !(putsOff || step.ownDate)) continue;
+      standFor(step, plusDays(step.ownDate ?? step.dueDate, daysFrom(...span)), null);
+    }
   }
 
   complete(task) {

@@ -1,4 +1,4 @@
-import { makeStyles, radius, space, TOUCH_TARGET } from '@/theme';
+import { makeStyles, radius, space, tintsOf, TOUCH_TARGET, useTheme } from '@/theme';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../Icon';
 import { Txt } from '../Txt';
@@ -15,14 +15,15 @@ interface Props extends TouchableProps {
 
 export function Button({ kind = 'primary', icon, color, style, ...props }: Props) {
   const styles = useStyles();
-  const tinted = color !== undefined && kind === 'primary' && !props.disabled;
-  const tone = props.disabled ? 'inkQuiet' : tinted ? 'onColor' : INK[kind];
+  const { scheme } = useTheme();
+  const tinted = color !== undefined && kind === 'primary' && !props.disabled && tintsOf(color, scheme);
+  const tone = props.disabled ? 'inkQuiet' : tinted ? tinted.onVivid : INK[kind];
   return (
     <Touchable
       style={[
         styles.button,
         styles[props.disabled ? 'secondary' : kind],
-        tinted && { backgroundColor: color },
+        tinted && { backgroundColor: tinted.vivid },
         style,
       ]}
       {...props}

@@ -56,10 +56,18 @@ export function usePaste(slot: Slot, handed: string | undefined) {
   const [refusal, setRefusal] = useState(() => refusalOf(handed ?? ''));
   const preview = previewOf(useDeferredValue(draft));
 
-  const takeOver = useEffectEvent((text: string) => refusalOf(text) ?? setDraft({ text, flipped: [] }));
-  useLayoutEffect(() => {
-    if (handed !== undefined) takeOver(handed);
-  }, [handed]);
+  // What was already in the box makes way for the handed text, and comes back when the screen is left.
+  const takeOver = useEffectEvent((text: string) => {
+    if (refusalOf(text) !== null) return;
+    const earlier = draftNow();
+    setDraft({ text, flipped: [] });
+    return () => {
+      const left = draftNow().text;
+      if (earlier.text === '' || earlier.text === text) return;
+      setDraft(left === '' ? earlier : { ...earlier, text: `${earlier.text}\n${left}` });
+    };
+  });
+  useLayoutEffect(() => (handed === undefined ? undefined : takeOver(handed)), [handed]);
 
   function type(text: string): void {
     const refused = refusalOf(text);

@@ -26,7 +26,7 @@ export function useSheetText({ key, saved, problemOf, edit }: SheetText) {
   const store = useTaskStore();
   const [typed, setTyped, readTyped] = useDraft<string | null>(key, null);
   const [refusal, setRefusal] = useState<Refusal | null>(null);
-  const [visit] = useState({});
+  const [visit] = useState({ original: saved });
   const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
   const text = typed ?? saved;
   const problem = problemOf(text) ?? refusal;
@@ -58,7 +58,11 @@ export function useSheetText({ key, saved, problemOf, edit }: SheetText) {
     if (latest === null || store.getState().status !== 'ready') return;
     const refused = save();
     if (refused && !isBlank(latest)) return toast.fail(t('task.textUnsaved', { reason: explain(refused) }));
-    if (refused) toast.say(hintFor(latest, refused));
+    if (refused) {
+      // A pause on the way to empty may have saved a stump of it.
+      store.commit(edit(visit.original), { typingIn: visit });
+      toast.say(hintFor(latest, refused));
+    }
     setTyped(null);
   });
 

@@ -1,28 +1,43 @@
 import {
   caughtUp,
-  countsDays,
   dayOf,
   editSchedule,
   wallClockOf,
   type Day,
   type Repeat,
+  type Schedule,
   type SchedulePatch,
   type ScheduleVisit,
 } from '@/calendar';
 import { makeChange, refuse } from '../change';
-import { repeatOf, type Edit } from '../nodes';
+import type { Edit, TaskNode, Tree } from '../nodes';
 import type { Id } from '../records';
-import { inherited } from '../walk';
 import { reopenUpwards } from './complete';
 import { onTask } from './onTask';
 import { isSameSchedule, reschedule, scheduleOf, type Revisions } from './reschedule';
 import { shiftBranch } from './shiftBranch';
+import { withStepsInPlace } from './stepsInPlace';
+
+function moveDates(tree: Tree, moved: Map<TaskNode, Schedule>, putsOff: boolean, now: Date): Revisions {
+  const revisions: Revisions = { tasks: [], repeats: [] };
+  const stamped = { updatedAt: now.toISOString() };
+  withStepsInPlace(tree, moved, putsOff).forEach((after, { task }) =>
+    reschedule(revisions, tree, task, after, stamped),
+  );
+  return revisions;
+}
 
 export const scheduleTask = (id: Id, patch: SchedulePatch, visit?: ScheduleVisit): Edit =>
-  onTask(id, ({ task, parent }, tree, { now, newId }) => {
+  onTask(id, (node, tree, { now, newId }) => {
+    const { task, parent } = node;
     const before = scheduleOf(tree, task);
     const after = editSchedule(before, patch, wallClockOf(now), visit);
     if (isSameSchedule(before, after)) return makeChange('schedule', id);
+
+    if (before.dueDate && patch.repeat === undefined && (patch.dueDate || patch.fromNowOn)) {
+      const putsOff = (before.repeat?.movedFrom ?? before.dueDate) <= dayOf(now);
+      return makeChange('schedule', id, moveDates(tree, new Map([[node, after]]), putsOff, now));
+    }
 
     const updatedAt = now.toISOString();
     const repeatId = after.repeat && (task.repeatId ?? newId());
@@ -44,29 +59,15 @@ export const scheduleTask = (id: Id, patch: SchedulePatch, visit?: ScheduleVisit
 export const postponeTasks =
   (ids: readonly Id[], dueDate: Day): Edit =>
   (tree, { now }) => {
-    const revisions: Revisions = { tasks: [], repeats: [] };
-    const stamped = { updatedAt: now.toISOString() };
     const clock = wallClockOf(now);
-    const ruleAt = inherited<Repeat | null>(null, (above, { task }) => repeatOf(tree, task) ?? above);
-    for (const id of new Set(ids)) {
+    const moved = new Map<TaskNode, Schedule>();
+    for (const id of ids) {
       const node = tree.tasks.get(id);
       if (!node) return refuse('gone');
-      const { task, parent } = node;
-      if (task.dueDate === dueDate) continue;
-      const moved = editSchedule(scheduleOf(tree, task), { dueDate }, clock);
-      // A step returns to its own day with the rule above it, unless that rule just counts on.
-      const rule = task.repeatId === null ? ruleAt(parent) : null;
-      const ownDate = task.movedFrom ?? task.dueDate ?? dueDate;
-      const remembered = { anchorDay: task.anchorDay, movedFrom: ownDate === dueDate ? undefined : ownDate };
-      reschedule(
-        revisions,
-        tree,
-        task,
-        rule && !countsDays(rule) ? { ...moved, ...remembered } : moved,
-        stamped,
-      );
+      if (node.task.dueDate !== dueDate)
+        moved.set(node, editSchedule(scheduleOf(tree, node.task), { dueDate }, clock));
     }
-    return makeChange('postpone', ids.length === 1 ? ids[0]! : null, revisions);
+    return makeChange('postpone', ids.length === 1 ? ids[0]! : null, moveDates(tree, moved, true, now));
   };
 
 /** Skips an overdue repeat, and the dates of its steps, to its first occurrence from today. */

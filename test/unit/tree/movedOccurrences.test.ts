@@ -81,6 +81,57 @@ test.each([
   expect(task('S')).not.toHaveProperty('movedFrom');
 });
 
+const swipe = (id, day) => postponeTasks([id], in2026(day));
+const pick = (id, day) => scheduleTask(id, { dueDate: in2026(day) });
+
+test.each([
+  ['a daily’s step is swiped', every('daily', '03-03'), '03-03', [swipe('S', '03-04')], '03-04'],
+  [
+    'the step and then the daily are',
+    every('daily', '03-03'),
+    '03-03',
+    [swipe('S', '03-04'), swipe('P', '03-04')],
+    '03-05',
+  ],
+  ['only the late daily is moved', every('daily', '03-01'), '03-01', [pick('P', '03-03')], '03-04'],
+  ['a late step is moved in its sheet', every('monthly', '03-31'), '03-01', [pick('S', '03-03')], '04-01'],
+  [
+    'a step is swiped, then picked',
+    every('weekly', '03-05'),
+    '03-04',
+    [swipe('S', '03-05'), pick('S', '03-06')],
+    '03-11',
+  ],
+  [
+    'a late weekly is moved for good',
+    every('weekly', '02-17'),
+    '02-17',
+    [pick('P', '03-04'), scheduleTask('P', { fromNowOn: true })],
+    '03-10',
+  ],
+  [
+    'a coming step is planned for another day',
+    every('weekly', '03-07'),
+    '03-04',
+    [pick('S', '03-06')],
+    '03-13',
+  ],
+])('after %s, a tick puts the step in its place', (_case, P, due, moves, next) => {
+  const { edit, task } = given('P\n  S', { P, S: { dueDate: in2026(due) } });
+  [...moves, completeTask('P')].forEach(edit);
+  expect(task('S').dueDate).toBe(in2026(next));
+});
+
+test.each([
+  ['03-03', '03-03'],
+  ['03-04', '03-04'],
+])('a late task’s reminder for this evening, when the task is put off to %s, rings on %s', (to, rings) => {
+  const at = (day) => writeReminder({ day: in2026(day), time: '18:00' });
+  const { edit, task } = given('A', { A: { dueDate: in2026('02-24'), reminderAt: at('03-03') } });
+  edit(swipe('A', to));
+  expect(task('A').reminderAt).toBe(at(rings));
+});
+
 test('catching up a moved occurrence returns to the rule’s dates', () => {
   const { edit, task, rule } = given('A', { A: every('monthly', '01-10') });
   edit(scheduleTask('A', { dueDate: in2026('01-12') }));

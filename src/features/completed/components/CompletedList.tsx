@@ -22,7 +22,7 @@ import type { Completed, CompletedItem } from '../listCompleted';
 
 const Caption = ({ day, today, trail }: { day: Day; today: Day; trail: string }) => (
   <View testID="completed-caption" accessible style={styles.caption}>
-    <Txt variant="captionStrong" tone="inkSoft">
+    <Txt variant="captionStrong" tone="inkSoft" style={styles.day}>
       {formatDue(day, null, today) + (trail && ' · ')}
     </Txt>
     {trail !== '' && <Path trail={trail} />}
@@ -105,6 +105,7 @@ const ICON_SIZE = 15;
 
 const styles = StyleSheet.create({
   caption: { flexDirection: 'row', paddingHorizontal: GUTTER, paddingTop: space.sm },
+  day: { flexShrink: 0 },
   besideIcon: { paddingRight: GUTTER + space.xs },
   icon: { position: 'absolute', right: GUTTER, height: ROW_HEIGHT, justifyContent: 'center' },
 });

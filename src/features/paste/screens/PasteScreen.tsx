@@ -20,7 +20,10 @@ export function PasteScreen({ route: { params } }: { route: { params: PasteParam
   const { shade } = useTheme();
   const list = useList(params.listId);
   const parent = useTask(params.parentId);
-  const paste = usePaste(params, params.text);
+  // An Undo made here can take away the task that the slot was above.
+  const next = useTask(params.beforeId);
+  const holds = next?.parentId === params.parentId && next.listId === params.listId;
+  const paste = usePaste(holds ? params : { ...params, beforeId: null }, params.text);
   if (!list) return null;
 
   const { outline, text } = paste;

@@ -38,7 +38,7 @@ export function QuickAddBar({
   children,
 }: Props) {
   const styles = useStyles();
-  const { vivid } = tintsOf(color, useTheme().scheme);
+  const { vivid, onVivid } = tintsOf(color, useTheme().scheme);
   const input = useRef<TextInput>(null);
   const entry = useQuickAdd(slot);
   useLayoutEffect(() => onTitle(entry.title), [onTitle, entry.title]);
@@ -96,7 +96,7 @@ export function QuickAddBar({
         <GlyphButton
           testID="quick-add-submit"
           icon="arrow-up"
-          tone="onColor"
+          tone={onVivid}
           label={t('quickAdd.submit')}
           disabled={!entry.ready}
           onPress={() => {

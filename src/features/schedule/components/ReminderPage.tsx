@@ -33,7 +33,11 @@ export function ReminderPage({ id }: { id: Id }) {
       <RadioRow
         key={offset}
         title={describeOffset(offset, task.dueTime)}
-        detail={hasPassed(clock, now) ? t('schedule.passed') : formatDue(clock.day, clock.time, today)}
+        detail={
+          hasPassed(clock, now)
+            ? t(task.repeatId ? 'schedule.fromNextTime' : 'schedule.passed')
+            : formatDue(clock.day, clock.time, today)
+        }
         chosen={offset === current}
         color={color}
         onPress={() => choose({ remindBefore: offset })}
