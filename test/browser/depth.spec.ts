@@ -62,7 +62,8 @@ for (const [shape, records] of [
     await reveal(app, last);
     await app.openTask(last);
     await app.id('task-move').tap();
-    await app.button('Level 2, level 2').tap();
+    await app.id('move-filter').fill('level 2');
+    await app.id('move-title').getByText('Level 2', { exact: true }).tap();
     await expect(app.text('Moved under “Level 2”')).toBeVisible();
     await app.id('back').tap();
     await app.id('back').tap();

@@ -28,7 +28,13 @@ test('of a thousand lists, only the cards near the screen are mounted', async ({
 test('Home is where it was left', async ({ app }) => {
   await app.start({ records: manyLists(60) });
   await app.id('list-grid').evaluate((grid) => (grid.scrollTop = 2000));
-  await app.openList('List 22');
+  await app.button('List 22, 0 open').evaluate(async (card) => {
+    // Opened before the scroll has ended.
+    card.closest('[data-testid=list-grid]').scrollTop += 2;
+    await new Promise((resolve) => setTimeout(resolve, 40));
+    card.click();
+  });
+  await app.page.waitForTimeout(300);
   await app.id('back').tap();
   await expect(app.button('List 22, 0 open')).toBeInViewport({ ratio: 1 });
 });

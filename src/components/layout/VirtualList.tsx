@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { Ref } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef, type Ref } from 'react';
+import { Platform } from 'react-native';
 import { useOpened } from '../useOpened';
 
 /** Lets the last row scroll clear of a snackbar. */
@@ -14,13 +15,32 @@ const FREE = { disabled: true };
 // By default the first screen is drawn two rows at a time, and measured after each pair.
 const WHOLE_SCREEN = { initialDrawBatchSize: 20 };
 
-export const VirtualList = <Item,>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) => (
-  <FlashList
-    keyboardShouldPersistTaps="handled"
-    drawDistance={useOpened() ? DRAW_DISTANCE : 0}
-    maintainVisibleContentPosition={FREE}
-    contentContainerStyle={CONTENT}
-    overrideProps={WHOLE_SCREEN}
-    {...props}
-  />
-);
+export function VirtualList<Item>({
+  ref,
+  ...props
+}: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
+  const list = useRef<FlashListRef<Item>>(null);
+  useImperativeHandle(ref, () => list.current!);
+
+  // A scroll that ends just as a browser covers the screen is reported as one to the top. This runs
+  // again when the screen comes back, and has the list look where it really is.
+  const shownBefore = useRef(false);
+  useLayoutEffect(() => {
+    if (shownBefore.current && Platform.OS === 'web') {
+      (list.current?.getScrollableNode() as HTMLElement | undefined)?.dispatchEvent(new Event('scroll'));
+    }
+    shownBefore.current = true;
+  }, []);
+
+  return (
+    <FlashList
+      ref={list}
+      keyboardShouldPersistTaps="handled"
+      drawDistance={useOpened() ? DRAW_DISTANCE : 0}
+      maintainVisibleContentPosition={FREE}
+      contentContainerStyle={CONTENT}
+      overrideProps={WHOLE_SCREEN}
+      {...props}
+    />
+  );
+}

@@ -1,6 +1,7 @@
 import { matcherFor } from '@/text';
 import {
   ancestorsOf,
+  countDescendants,
   listsInOrder,
   placeUnder,
   visibleRows,
@@ -22,11 +23,14 @@ export const placeOf = (item: Destination): Place =>
 export const isSamePlace = (a: Place, b: Place): boolean =>
   a.listId === b.listId && a.parentId === b.parentId;
 
-/** The lists' own folds, but open down to the task, whose branch it cannot go into. */
+const MOST_GREYED_ROWS = 5;
+
+/** The lists' own folds, but open down to the task. Its branch, which it cannot go into, must not fill the picker. */
 export function startingFolds(tree: Tree, id: Id): Set<Id> {
-  const folded = new Set(tree.collapsed).add(id);
+  const folded = new Set(tree.collapsed);
   const node = tree.tasks.get(id);
   if (node) for (const { task } of ancestorsOf(node)) folded.delete(task.id);
+  if (node && countDescendants(node) > MOST_GREYED_ROWS) folded.add(id);
   return folded;
 }
 

@@ -36,5 +36,8 @@ test.each([
   ['ar-EG', 'ignores the locale’s extension too', '٣ مارس', 'مارس ٢٠٢٦'],
 ])('under %s, an engine that %s shows Gregorian dates', (locale, engine, day, month) => {
   const { formatDay, formatMonth } = datesOn(locale, engine);
-  expect([formatDay('2026-03-03', '2026-03-03', 'short'), formatMonth('2026-03-01')]).toEqual([day, month]);
+  const isolated = (text) => (text.includes('مارس') ? `\u2067${text}\u2069` : text);
+  expect([formatDay('2026-03-03', '2026-03-03', 'short'), formatMonth('2026-03-01')]).toEqual(
+    [day, month].map(isolated),
+  );
 });

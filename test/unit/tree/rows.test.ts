@@ -23,7 +23,7 @@ test('a collapsed task hides its descendants', () => {
 });
 
 test('a limit gives the first rows', () => {
-  expect(ids(rowsOf(PLAN, undefined, 3))).toBe('ABC');
+  expect(ids(rowsOf(PLAN, undefined, { limit: 3 }))).toBe('ABC');
 });
 
 test('rows past the deepest column share its line', () => {

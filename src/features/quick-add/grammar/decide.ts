@@ -18,6 +18,9 @@ const NAMES = wordSet(`black_friday good_friday cyber_monday blue_monday easter_
   holiday_monday night_live night_lights night_fever night_football usa_today psychology_today
   manic_monday gloomy_sunday`);
 
+/** Fasting hours and cable sizes. */
+const NAMED_RATIO = /^(?:16\/8|18\/6|1[024]\/[23])$/;
+
 /** Whole phrases with an everyday other meaning. The weakest have it even as a title's last word. */
 const WEAK = /^(?:sat|wed|\d+(?:\/\d+|st|nd|rd|th| ma\w+)|ma\w+ \d\d?|(?:jan|aug|sep|dec) \d)$/;
 const WEAKEST = /^(?:sun|0\d+|\d+\.\d+|0:\d+|1:[^03]\d|(?:\d|1[012]):\d[^05])$/;
@@ -89,7 +92,8 @@ function lacksSupport(words: Word[], around: Neighbours): boolean {
   const isExam = word.typed === 'SAT' && /[a-z]/.test(words[0]!.typed);
   const isWeakest = isExam || (word.kind !== 'SHORT_DATE' && WEAKEST.test(text));
   if (!isWeakest && !WEAK.test(text)) return false;
-  if (opens) return COMMON_FRACTION.test(text) ? !!next : mayDescribe && (isWeakest || !around.isTimed());
+  if (opens && text.includes('/')) return !!next && (COMMON_FRACTION.test(text) || NAMED_RATIO.test(text));
+  if (opens) return mayDescribe && (isWeakest || !around.isTimed());
   return isWeakest || mayDescribe || (/^i[ns]$/.test(before) && !VERBS.has(earlier));
 }
 
