@@ -1,9 +1,10 @@
+import { wallClockOf } from '@/calendar';
 import { toast } from '@/components';
 import { AD_STATE } from '@/features/ads';
 import { explainFailure } from '@/features/backup';
 import { HIDE_DONE, HINTS_SHOWN } from '@/features/outline';
 import { SETTINGS } from '@/features/settings';
-import { t } from '@/i18n';
+import { formatDay, formatTime, t } from '@/i18n';
 import { createTaskStore, type TaskStore } from '@/state';
 import { encodeAhead, openStoredDocument } from '@/storage';
 import { HUES, loadFonts } from '@/theme';
@@ -38,6 +39,17 @@ function createStoreOn({ files, keyValues }: Services): TaskStore {
   return store;
 }
 
+const AFTER_FIRST_SCREEN_MS = 400;
+
+/** Does, while Lists home is being read, what the first list, add and save would wait for. */
+function workAhead(store: TaskStore): void {
+  const { day, time } = wallClockOf(new Date());
+  formatDay(day, day);
+  formatTime(time);
+  store.measureAhead();
+  encodeAhead(store.getState().tree);
+}
+
 async function start(store: TaskStore, { files }: Services, show: () => void): Promise<void> {
   const look = Promise.allSettled([
     fontsSettled,
@@ -46,7 +58,7 @@ async function start(store: TaskStore, { files }: Services, show: () => void): P
   await files.claim?.(() => void look.then(show));
   await Promise.all([look, store.openRecord(NOTICES).then(store.load)]);
   show();
-  encodeAhead(store.getState().tree);
+  setTimeout(() => workAhead(store), AFTER_FIRST_SCREEN_MS);
 }
 
 /** The store, once there is something to show: it has loaded, or is waiting for another tab to close. */

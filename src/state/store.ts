@@ -92,7 +92,7 @@ export function createTaskStore({
   const saves = createWorkQueue(saveUnsaved);
   const changeListeners = new Set<(applied: Applied | null) => void>();
   let tree = buildTree(NO_RECORDS);
-  /** No less than the document's size. Found when something first grows, which keeps it out of the launch. */
+  /** No less than the document's size. Found after the launch, or when something first grows. */
   let size: number | null = null;
   let offersMade = 0;
   let unsaved = { tree: false, folds: false };
@@ -188,6 +188,7 @@ export function createTaskStore({
     document,
     drafts: createDrafts(),
     flush: saves.flush,
+    measureAhead: (): void => void (size ??= sizeAtMost(tree)),
     openRecord: smallRecords.open,
     record: smallRecords.get,
 

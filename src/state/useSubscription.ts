@@ -9,7 +9,10 @@ const isPlain = (value: unknown): value is Fields => value?.constructor === Obje
 
 // Every mounted row comes through here after every change, and zustand's own builds two Maps each time.
 function isSame(a: unknown, b: unknown): boolean {
-  if (a === b || !isPlain(a) || !isPlain(b)) return shallow(a, b);
+  if (a === b) return true;
+  if (Array.isArray(a) && Array.isArray(b))
+    return a.length === b.length && a.every((item, at) => item === b[at]);
+  if (!isPlain(a) || !isPlain(b)) return shallow(a, b);
   for (const key in a) if (a[key] !== b[key]) return false;
   for (const key in b) if (!(key in a)) return false;
   return true;
