@@ -1,10 +1,11 @@
 import { t } from '@/i18n';
 import { space, TOUCH_TARGET } from '@/theme';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../Icon';
 import { ROW_HEIGHT } from './geometry';
 import type { RowControlProps } from './rowControlProps';
+import { RowButton } from './RowButton';
 
 interface Props extends RowControlProps {
   title: string;
@@ -24,18 +25,17 @@ export function FoldButton({
 }: Props) {
   if (!onPress) return <View style={styles.target}>{children}</View>;
   return (
-    <Pressable
+    <RowButton
       testID={testID}
-      role="button"
       aria-expanded={expanded}
       aria-label={t(expanded ? 'common.row.collapse' : 'common.row.expand', { title })}
       onPress={onPress}
       onPressIn={onPressIn}
-      style={({ pressed }) => [styles.target, pressed && styles.pressed, style]}
+      style={[styles.target, style]}
     >
       {children}
       <Icon name={expanded ? 'chevron-down' : 'chevron-forward'} size={16} />
-    </Pressable>
+    </RowButton>
   );
 }
 
@@ -49,5 +49,4 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingRight: space.sm,
   },
-  pressed: { opacity: 0.6 },
 });

@@ -1,9 +1,10 @@
 import { t } from '@/i18n';
 import { radius, space, TOUCH_TARGET, withAlpha } from '@/theme';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../Icon';
 import { Txt } from '../Txt';
 import type { RowControlProps } from './rowControlProps';
+import { RowButton } from './RowButton';
 
 /** A short count or level in a list's colour. */
 export const Tag = ({ text, color, icon }: { text: string; color: string; icon?: IconName }) => (
@@ -22,17 +23,15 @@ interface Props extends RowControlProps {
 
 /** Says how deep a row is once the indent no longer does. A tap focuses the task's parent. */
 export const LevelTag = ({ level, color, onPress, onPressIn, style }: Props) => (
-  <Pressable
+  <RowButton
     testID="task-level"
-    role="button"
     aria-label={t('common.row.focusParent', { level })}
-    disabled={!onPress}
     onPress={onPress}
     onPressIn={onPressIn}
-    style={({ pressed }) => [styles.target, pressed && styles.pressed, style]}
+    style={[styles.target, style]}
   >
     <Tag text={t('common.row.levelTag', { level })} color={color} icon={onPress && 'scan-outline'} />
-  </Pressable>
+  </RowButton>
 );
 
 const styles = StyleSheet.create({
@@ -43,7 +42,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     justifyContent: 'center',
   },
-  pressed: { opacity: 0.6 },
   tag: {
     flexDirection: 'row',
     alignItems: 'center',

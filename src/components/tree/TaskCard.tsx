@@ -1,7 +1,7 @@
 import type { Day } from '@/calendar';
 import { GUTTER, makeStyles, radius, space, textStyles, TOUCH_TARGET, useTheme } from '@/theme';
 import type { TaskList } from '@/tree';
-import { Pressable, View, type AccessibilityProps } from 'react-native';
+import { View, type AccessibilityProps } from 'react-native';
 import { Highlights, type HighlightsProps } from '../Highlights';
 import { Icon } from '../Icon';
 import { Txt } from '../Txt';
@@ -11,6 +11,7 @@ import { Path } from './Path';
 import { Progress, progressText } from './Progress';
 import type { RowLook } from './rowLook';
 import { TaskTitle } from './TaskTitle';
+import { RowButton } from './RowButton';
 
 export interface TaskCardSlots {
   /** In place of the plain title. */
@@ -86,8 +87,7 @@ export function TaskCard(props: Props) {
         outline={doneChildren === 0 ? progress.color : undefined}
         {...progress}
       />
-      <Pressable
-        role="button"
+      <RowButton
         aria-label={describeTask(props, today, [
           progressText(progress),
           props.when,
@@ -95,11 +95,7 @@ export function TaskCard(props: Props) {
           pathLink ? '' : place,
         ])}
         onPress={props.onOpen}
-        style={({ pressed }) => [
-          styles.body,
-          pathLink && [styles.titleLine, { paddingBottom: pathHeight }],
-          pressed && styles.pressed,
-        ]}
+        style={[styles.body, pathLink && [styles.titleLine, { paddingBottom: pathHeight }]]}
         {...props.actions}
       >
         {pathLink ? titleLine : <View style={styles.titleLine}>{titleLine}</View>}
@@ -109,17 +105,17 @@ export function TaskCard(props: Props) {
           </Txt>
         )}
         {!pathLink && path}
-      </Pressable>
+      </RowButton>
       {/* A button cannot hold a link, so the link lies over the room that the button leaves for it. */}
       {pathLink && (
-        <Pressable
+        <RowButton
           role="link"
           aria-label={`${place}, ${pathLink.hint}`}
           onPress={pathLink.onPress}
-          style={({ pressed }) => [styles.link, pressed && styles.pressed]}
+          style={styles.link}
         >
           {path}
-        </Pressable>
+        </RowButton>
       )}
     </View>
   );
@@ -156,5 +152,4 @@ const useStyles = makeStyles((colors) => ({
     maxWidth: '81%',
     paddingBottom: PADDING,
   },
-  pressed: { opacity: 0.6 },
 }));

@@ -4,17 +4,15 @@ import { Txt } from '../Txt';
 
 interface Props {
   done: boolean;
-  strong?: boolean;
   variant?: 'body' | 'strong' | 'heading';
   numberOfLines?: number;
   testID?: string;
   children: ReactNode;
 }
 
-export const TaskTitle = ({ done, strong, testID = 'task-title', ...props }: Props) => (
+export const TaskTitle = ({ done, testID = 'task-title', ...props }: Props) => (
   <Txt
     testID={testID}
-    variant={strong ? 'strong' : 'body'}
     tone={done ? 'inkQuiet' : 'ink'}
     style={[styles.title, done && styles.struck]}
     {...props}

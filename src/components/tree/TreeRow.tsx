@@ -2,7 +2,7 @@ import type { Day } from '@/calendar';
 import { space, TOUCH_TARGET } from '@/theme';
 import type { Task } from '@/tree';
 import { memo } from 'react';
-import { Pressable, StyleSheet, View, type AccessibilityActionInfo } from 'react-native';
+import { StyleSheet, View, type AccessibilityActionInfo } from 'react-native';
 import { Checkbox } from './Checkbox';
 import { describeTask } from './describeTask';
 import { FoldButton } from './FoldButton';
@@ -14,6 +14,7 @@ import type { RowLook } from './rowLook';
 import { hasBadges, notesShown, overdueText, TaskBadges } from './TaskBadges';
 import { TaskTitle } from './TaskTitle';
 import { TreeLine } from './TreeLine';
+import { RowButton } from './RowButton';
 
 /** A control whose handler is left out only shows its state. */
 export interface RowHandlers {
@@ -64,17 +65,15 @@ export const TreeRow = memo(function TreeRow({ look, setting, wave }: Props) {
   );
 
   const text = (
-    <Pressable
-      role="button"
+    <RowButton
       aria-label={describeTask(look, today, [overdueText(hiddenOverdue), notesShown(task)])}
       accessibilityActions={heading ? undefined : on?.actions}
       onAccessibilityAction={({ nativeEvent }) => on?.act?.(task, nativeEvent.actionName)}
-      disabled={!on}
-      style={({ pressed }) => [
+      style={[
         styles.text,
         tagBelow ? styles.aboveTag : styles.fill,
         { paddingTop: heading ? titleTop - HEADING_RISE : titleTop },
-        pressed && styles.pressed,
+
         faded,
       ]}
       {...pressing(task, on, on?.open)}
@@ -85,7 +84,7 @@ export const TreeRow = memo(function TreeRow({ look, setting, wave }: Props) {
       {(hasBadges(task) || hiddenOverdue > 0) && (
         <TaskBadges task={task} today={today} color={color} hiddenOverdue={hiddenOverdue} />
       )}
-    </Pressable>
+    </RowButton>
   );
 
   return (
@@ -137,7 +136,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   text: { minHeight: ROW_HEIGHT, paddingBottom: space.sm, paddingRight: space.xs },
   aboveTag: { minHeight: TOUCH_TARGET, paddingBottom: 6 },
-  pressed: { opacity: 0.6 },
   tagBelow: { justifyContent: 'flex-start' },
   tagBeside: { marginTop: 2, marginRight: 6 },
 });

@@ -1,4 +1,5 @@
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { ReactNode } from 'react';
+import type { AccessibilityProps, StyleProp, ViewStyle } from 'react-native';
 
 export interface RowControlProps {
   /** Without it, the control only shows its state. */
@@ -7,3 +8,7 @@ export interface RowControlProps {
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
+
+export type RowButtonProps = RowControlProps & AccessibilityProps & { children: ReactNode };
+
+export const PRESSED = { opacity: 0.6 };

@@ -58,7 +58,7 @@ export function HeldRow({ held: { mode, row, box }, setting, refused, label }: P
         <TaskTitle
           testID="held-title"
           done={task.done}
-          strong={children.length > 0}
+          variant={children.length > 0 ? 'strong' : 'body'}
           numberOfLines={dragged ? 1 : undefined}
         >
           {task.title}

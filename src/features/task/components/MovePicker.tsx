@@ -3,7 +3,8 @@ import { excerpt, t } from '@/i18n';
 import { useList, useTask, useTaskStore, useTree } from '@/state';
 import { GUTTER, space, useTheme } from '@/theme';
 import { slotIn, type Id, type Task } from '@/tree';
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { moveBranch } from '../actions';
 import {
@@ -29,6 +30,10 @@ function Destinations({ task, filter }: { task: Task; filter: string }) {
   const [folded, setFolded] = useState<ReadonlySet<Id>>(() => startingFolds(tree, task.id));
   const items = listDestinations(tree, task.listId, folded, filter);
   const here = filter === '' ? items.findIndex((item) => isSamePlace(placeOf(item), task)) : 0;
+  const list = useRef<FlashListRef<Destination>>(null);
+  useLayoutEffect(() => {
+    if (filter !== '') list.current?.scrollToTop({ animated: false });
+  }, [filter]);
 
   const renderItem = ({ item, index }: { item: Destination; index: number }) => {
     const current = isSamePlace(placeOf(item), task);
@@ -67,7 +72,9 @@ function Destinations({ task, filter }: { task: Task; filter: string }) {
     );
   return (
     <VirtualList
-      key={filter}
+      ref={list}
+      // With the filter cleared, it opens at the present parent again.
+      key={filter === '' ? 'tree' : 'matches'}
       data={items}
       keyExtractor={keyOf}
       getItemType={kindOf}
