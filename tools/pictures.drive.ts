@@ -12,7 +12,7 @@ const SCENES = {
   home: ['dark', (app) => app.id('new-list').waitFor()],
   tree: ['dark', (app) => openList(app, 'Move house').then(() => app.check('Kitchen').tap())],
   drag: [
-    'dark',
+    'light',
     async (app) => {
       await openList(app, 'Lisbon trip');
       const { x, y } = await app.pointOn('Insurance card');
@@ -20,10 +20,14 @@ const SCENES = {
       await app.finger.moveTo({ x: x + 44, y: y + 20 });
     },
   ],
-  'quick-add': [
-    'light',
-    (app) =>
-      openList(app, 'Home').then(() => app.id('quick-add-input').fill('Pay rent 1st every month at 9')),
+  slot: [
+    'dark',
+    async (app) => {
+      await openList(app, 'Home');
+      await app.openTask('Bills');
+      await app.id('task-add-under').tap();
+      await app.id('quick-add-input').fill('Pay rent 1st every month');
+    },
   ],
   sheet: ['light', (app) => openList(app, 'Home').then(() => app.openTask('Weekly clean'))],
   today: ['light', (app) => app.id('open-today').tap()],

@@ -11,7 +11,7 @@ import { strokeElement } from './strokeElement';
 const [OPEN_WIDTH, INKED_WIDTH] = Platform.OS === 'web' ? [2, 3] : [1.5, 2.5];
 const MIDDLE = ROW_HEIGHT / 2;
 const RIM = CHECK_SIZE / 2 - 0.5;
-// Reaches into the next row, so that rounding leaves no gap between the two.
+// Reaches into the rows on both sides, so that rounding leaves no gap whichever is painted last.
 const OVERLAP = -1;
 
 /** `column` is one past the last for a row that is deeper than the indent goes. */
@@ -27,19 +27,19 @@ function strokeStyle(
   const upright = (at: number) =>
     ({
       position: 'absolute',
-      top: 0,
+      top: OVERLAP,
       left: columnX(at) - width / 2,
       borderLeftWidth: width,
       borderColor: color,
     }) as const;
   if (stroke === STEM) return { ...upright(own), top: MIDDLE + RIM, bottom: OVERLAP };
   if (stroke !== LEAD_IN) return { ...upright(31 - Math.clz32(stroke)), bottom: OVERLAP };
-  if (column > lastColumn) return { ...upright(own), height: MIDDLE - RIM };
+  if (column > lastColumn) return { ...upright(own), height: MIDDLE - RIM - OVERLAP };
   const drop = upright(own - 1);
   return {
     ...drop,
     width: columnX(own) - RIM - drop.left,
-    height: MIDDLE + width / 2,
+    height: MIDDLE + width / 2 - OVERLAP,
     borderBottomWidth: width,
     borderBottomLeftRadius: CORNER_RADIUS,
   };

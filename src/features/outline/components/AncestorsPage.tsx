@@ -2,8 +2,10 @@ import { sheet, SheetPage, Tag, Touchable, Txt, VirtualList } from '@/components
 import { t } from '@/i18n';
 import { useTaskState } from '@/state';
 import { GUTTER, space } from '@/theme';
-import { ancestorsOf, type Id } from '@/tree';
+import { ancestorsOf, type Id, type Task } from '@/tree';
 import { StyleSheet } from 'react-native';
+
+const MOST_WITHOUT_A_LIST = 12;
 
 interface Props {
   focusId: Id;
@@ -17,25 +19,29 @@ export function AncestorsPage({ focusId, color, onFocus }: Props) {
     const node = tree.tasks.get(focusId);
     return (node ? ancestorsOf(node) : []).map(({ task }) => task).reverse();
   });
+  const renderItem = ({ item, index }: { item: Task; index: number }) => (
+    <Touchable
+      key={index}
+      testID="ancestor"
+      label={`${t('common.row.levelTag', { level: ancestors.length - index })} ${item.title}`}
+      onPress={() => {
+        sheet.close();
+        onFocus(item.id);
+      }}
+      style={styles.row}
+    >
+      <Tag text={t('common.row.levelTag', { level: ancestors.length - index })} color={color} />
+      <Txt style={styles.title}>{item.title}</Txt>
+    </Touchable>
+  );
+  const tall = ancestors.length > MOST_WITHOUT_A_LIST;
   return (
-    <SheetPage title={t('outline.ancestors.title')} tall>
-      <VirtualList
-        data={ancestors}
-        renderItem={({ item, index }) => (
-          <Touchable
-            testID="ancestor"
-            label={`${t('common.row.levelTag', { level: ancestors.length - index })} ${item.title}`}
-            onPress={() => {
-              sheet.close();
-              onFocus(item.id);
-            }}
-            style={styles.row}
-          >
-            <Tag text={t('common.row.levelTag', { level: ancestors.length - index })} color={color} />
-            <Txt style={styles.title}>{item.title}</Txt>
-          </Touchable>
-        )}
-      />
+    <SheetPage title={t('outline.ancestors.title')} tall={tall}>
+      {tall ? (
+        <VirtualList data={ancestors} renderItem={renderItem} style={styles.list} />
+      ) : (
+        ancestors.map((item, index) => renderItem({ item, index }))
+      )}
     </SheetPage>
   );
 }
@@ -46,8 +52,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    paddingHorizontal: GUTTER,
     paddingVertical: space.sm,
   },
+  list: { marginHorizontal: GUTTER },
   title: { flex: 1, textAlign: 'left' },
 });

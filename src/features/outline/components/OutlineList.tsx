@@ -1,4 +1,5 @@
 import {
+  isPastTitle,
   ROW_HEIGHT,
   useHoldAndDrag,
   useRowSwipe,
@@ -7,7 +8,7 @@ import {
   VirtualList,
 } from '@/components';
 import { useTaskStore } from '@/state';
-import type { Id, Row, Task } from '@/tree';
+import type { Row, Task } from '@/tree';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -22,6 +23,7 @@ import { SLOT_NODE } from '../view/layOutRows';
 import type { OutlineView } from '../view/outlineView';
 import { useViewState } from '../view/useOutlineView';
 import { ListFoot } from './ListFoot';
+import type { ScrollPlace } from './ListTop';
 import { OutlineCell } from './OutlineCell';
 import { OutlineContext } from './outlineContext';
 import { OutlineRow } from './OutlineRow';
@@ -32,9 +34,11 @@ interface Props {
   color: string;
   header: ReactElement | null;
   onFocusParent: (task: Task) => void;
-  /** How far it has scrolled, and the parent of the top row, which is then out of sight. */
-  onScroll: (offset: number, parentId: Id | null) => void;
+  onScroll: (place: Partial<ScrollPlace>) => void;
 }
+
+/** The top bar names another parent no more often than it could be read. */
+const READABLE_MS = 300;
 
 const keyOf = (row: Row) => `row/${row.node.task.id}`;
 const renderRow = ({ item }: { item: Row }) =>
@@ -72,12 +76,18 @@ export function OutlineList({ view, color, header, onFocusParent, onScroll }: Pr
     return () => stops.forEach((stop) => stop());
   };
 
+  const naming = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const reportParent = () => {
+    naming.current = undefined;
+    if (!list.current) return;
+    const box = boxNear(list.current, list.current.getAbsoluteLastScrollOffset() + ROW_HEIGHT / 2);
+    onScroll({ parentId: view.state.getState().rows[box?.index ?? 0]?.parent?.node.task.id ?? null });
+  };
   const reportScroll = () => {
     if (!list.current || !loaded) return;
     view.lingerOn();
-    const offset = list.current.getAbsoluteLastScrollOffset();
-    const topRow = rows[boxNear(list.current, offset + ROW_HEIGHT / 2)?.index ?? 0];
-    onScroll(offset, topRow?.parent?.node.task.id ?? null);
+    onScroll({ pastTitle: isPastTitle(list.current.getAbsoluteLastScrollOffset()) });
+    if (naming.current === undefined) naming.current = setTimeout(reportParent, READABLE_MS);
   };
 
   return (

@@ -8,7 +8,7 @@ import {
   Txt,
   type TreeSetting,
 } from '@/components';
-import { makeStyles, radius, space, useTheme } from '@/theme';
+import { makeStyles, radius, space, tintsOf, useTheme } from '@/theme';
 import { countDescendants } from '@/tree';
 import { View } from 'react-native';
 import type { HeldBranch } from './rowMover';
@@ -30,11 +30,12 @@ interface Props {
 /** The card that follows the finger. */
 export function HeldRow({ held: { mode, row, box }, setting, refused, label }: Props) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const { task, doneChildren, children } = row.node;
   const dragged = mode === 'drag';
   const carried = dragged ? countDescendants(row.node) : 0;
   const accent = refused ? colors.danger : setting.color;
+  const { vivid, onVivid } = tintsOf(accent, scheme);
 
   return (
     <View
@@ -43,7 +44,7 @@ export function HeldRow({ held: { mode, row, box }, setting, refused, label }: P
         styles.card,
         { marginLeft: cardLeft(row.depth, setting) },
         dragged ? styles.lifted : { height: box.bottom - box.top },
-        (dragged || refused) && { borderColor: accent },
+        (dragged || refused) && { borderColor: vivid },
       ]}
     >
       <View style={styles.firstLine}>
@@ -70,8 +71,8 @@ export function HeldRow({ held: { mode, row, box }, setting, refused, label }: P
         </View>
       )}
       {label !== null && (
-        <View testID="drop-label" style={[styles.label, { backgroundColor: accent }]}>
-          <Txt variant="captionStrong" tone="onColor" numberOfLines={1}>
+        <View testID="drop-label" style={[styles.label, { backgroundColor: vivid }]}>
+          <Txt variant="captionStrong" tone={onVivid} numberOfLines={1}>
             {label}
           </Txt>
         </View>

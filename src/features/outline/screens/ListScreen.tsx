@@ -1,4 +1,4 @@
-import { Button, EmptyState, isPastTitle, LargeTitle, Screen, SKETCHES } from '@/components';
+import { Button, EmptyState, LargeTitle, Screen, SKETCHES } from '@/components';
 import { t } from '@/i18n';
 import { useList } from '@/state';
 import { useTheme } from '@/theme';
@@ -97,7 +97,7 @@ function ListView({ list, params }: { list: TaskList; params: ListParams }) {
           color={color}
           header={focusId === null ? header : null}
           onFocusParent={focusParentOf}
-          onScroll={(offset, parentId) => scroll.setState({ pastTitle: isPastTitle(offset), parentId })}
+          onScroll={scroll.setState}
         />
       ) : hidesSome ? (
         <EmptyState
