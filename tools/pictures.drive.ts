@@ -1,5 +1,7 @@
 // Takes the README's pictures from the web build.
-import { sampleRecords, test } from '../test/browser/support/app';
+import { laterPlans, sampleDetails, samplePlans } from '../dev/samplePlans';
+import { test } from '../test/browser/support/app';
+import { recordsFrom } from '../test/support/plans';
 
 test.use({ deviceScaleFactor: 1.5 });
 
@@ -36,7 +38,7 @@ const SCENES = {
 for (const [name, [colorScheme, stage]] of Object.entries(SCENES)) {
   test(name, async ({ app, page }) => {
     await page.emulateMedia({ colorScheme });
-    await app.start({ records: sampleRecords() });
+    await app.start({ records: recordsFrom({ ...samplePlans, ...laterPlans }, sampleDetails) });
     await stage(app);
     await page.waitForTimeout(1200);
     await page.screenshot({ path: `docs/pictures/${name}.png` });

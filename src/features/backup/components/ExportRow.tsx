@@ -1,5 +1,5 @@
 import { wallClockOf } from '@/calendar';
-import { toast } from '@/components';
+import { ignoreSecondTap, toast } from '@/components';
 import { t } from '@/i18n';
 import { useTaskStore } from '@/state';
 import { LIMITS, MAX_BYTES } from '@/tree';
@@ -7,11 +7,7 @@ import { writeBackup } from '../file/writeBackup';
 import { useFileExchange } from '../fileExchange';
 import { runJob, withProgress } from '../job';
 import { explainFailure } from '../phrases';
-import { wait } from '../steps';
 import { JobRow } from './JobRow';
-
-/** A small export is over before the second half of a double tap lands. */
-const DOUBLE_TAP_MS = 400;
 
 function fileNameAt(now: Date): string {
   const { day, time } = wallClockOf(now);
@@ -24,11 +20,9 @@ export function ExportRow() {
 
   async function exportAll() {
     const now = new Date();
-    const tapsOver = wait(DOUBLE_TAP_MS);
     const backup = await withProgress(writeBackup(store.getState().tree, now));
     await exchange.share(fileNameAt(now), backup);
     if (backup.length > MAX_BYTES) toast.fail(t('backup.oversized', LIMITS));
-    await tapsOver;
   }
 
   return (
@@ -38,11 +32,13 @@ export function ExportRow() {
       title={t('backup.export')}
       caption={t('backup.exportCaption')}
       jobs={['exporting']}
-      onPress={() =>
+      onPress={() => {
+        // A small export is over before the second half of a double tap lands.
+        ignoreSecondTap();
         runJob('exporting', exportAll).catch((error) =>
           toast.fail(t('backup.exportFailed', { cause: explainFailure(error) })),
-        )
-      }
+        );
+      }}
     />
   );
 }

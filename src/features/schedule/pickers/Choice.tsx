@@ -1,5 +1,5 @@
 import { haptics, Touchable, Txt, type TouchableProps } from '@/components';
-import { makeStyles, radius, TOUCH_TARGET } from '@/theme';
+import { makeStyles, radius, TOUCH_TARGET, tintsOf, useTheme } from '@/theme';
 import { View, type ViewProps } from 'react-native';
 
 /** Seven to a row leaves room for no larger text. */
@@ -19,6 +19,7 @@ interface Props extends Omit<TouchableProps, 'onPress' | 'style'> {
 
 /** One cell of a picker's grid, filled with the list's colour once chosen. */
 export function Choice({ text, chosen, color, look = 'plain', onPress, ...props }: Props) {
+  const { vivid, onVivid } = tintsOf(color, useTheme().scheme);
   const styles = useStyles();
   const lit = chosen || look === 'ringed';
   const shown = text ?? props.label;
@@ -37,13 +38,13 @@ export function Choice({ text, chosen, color, look = 'plain', onPress, ...props 
         style={[
           styles.face,
           look === 'plate' && styles.plate,
-          lit && { borderColor: color },
-          chosen && { backgroundColor: color },
+          lit && { borderColor: vivid },
+          chosen && { backgroundColor: vivid },
         ]}
       >
         <Txt
           variant={look === 'plate' ? 'captionStrong' : lit ? 'strong' : 'body'}
-          tone={chosen ? 'onColor' : look === 'quiet' ? 'inkQuiet' : 'ink'}
+          tone={chosen ? onVivid : look === 'quiet' ? 'inkQuiet' : 'ink'}
           color={lit && !chosen ? color : undefined}
           maxFontSizeMultiplier={LARGEST_TEXT}
           style={styles.text}
