@@ -2,7 +2,7 @@ import { Field, GlyphButton, Hint } from '@/components';
 import { t } from '@/i18n';
 import { makeStyles, space, tintsOf, useTheme } from '@/theme';
 import type { Slot } from '@/tree';
-import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, Platform, View, type TextInput } from 'react-native';
 import { useQuickAdd } from '../useQuickAdd';
 import { ReadingChips } from './ReadingChips';
@@ -41,7 +41,10 @@ export function QuickAddBar({
   const { vivid, onVivid } = tintsOf(color, useTheme().scheme);
   const input = useRef<TextInput>(null);
   const entry = useQuickAdd(slot);
-  useLayoutEffect(() => onTitle(entry.title), [onTitle, entry.title]);
+  // Its copy in the tree can wait until the keystroke itself has been painted.
+  const title = useDeferredValue(entry.title);
+  const shown = entry.text === '' ? '' : title;
+  useLayoutEffect(() => onTitle(shown), [onTitle, shown]);
 
   const summonedAt = useRef(0);
   useEffect(() => {
