@@ -8,6 +8,7 @@ import {
   moveTask,
   reopenAll,
   reopenTask,
+  rewriteTask,
   walk,
 } from '../../../src/tree';
 import { under } from '../../support/checkedEdits';
@@ -70,6 +71,15 @@ test('ticked rows go only once ticking has paused, and never from under a finger
   expect(lines()).toEqual(['C']);
   store.travel('undo');
   expect(lines()).toEqual(['B', 'C']);
+});
+
+test('a hidden task shows again when the earlier of two changes that arrive together reopened it', async () => {
+  const { store, view, lines } = await viewOf('A\nB', { hideDone: true });
+  store.commit(rewriteTask('B', { notes: 'Soon' }));
+  store.commit(completeTask('A'));
+  view.hideDoneNow();
+  store.travel('undo', { steps: 2 });
+  expect(lines()).toEqual(['A', 'B']);
 });
 
 test('a task that Undo brings back under a fold is opened up and revealed', async () => {

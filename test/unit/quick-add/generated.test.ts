@@ -47,7 +47,8 @@ test('any text gives a valid schedule, and every typed word is in the title or i
     const kept = keptWithout('time', text, options(setting));
     expect(read(text, { ...setting, kept }).schedule.dueTime).toBeNull();
   });
-  fc.assert(property, RUNS);
+  const examples = [['2026-11-05 an for 2:20pm ', 'en-US', new Date(2026, 10, 7)]];
+  fc.assert(property, { ...RUNS, examples });
 });
 
 test('a phrase reads the same in any position, case and spacing', () => {

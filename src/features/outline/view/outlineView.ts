@@ -95,16 +95,13 @@ export function createOutlineView(store: TaskStore, listId: Id, initialSettings:
     }, LINGER_MS);
   }
 
-  /** Keeps what a change has just finished or brought in view. Returns whether it reopened a hidden task. */
-  function followTicks({ change, by }: Applied): boolean {
-    let reopensHidden = false;
+  /** Keeps what a change has just finished or brought in view. */
+  function followTicks({ change, by }: Applied): void {
     for (const revision of change.tasks) {
       const [was, is] = by === 'undo' ? [revision.after, revision.before] : [revision.before, revision.after];
       if (is?.done && !was?.done) lingering.add(is.id);
-      else if (was?.done && !is?.done) reopensHidden ||= !lingering.has(was.id);
     }
     lingerOn();
-    return reopensHidden;
   }
 
   /** The ancestors between a task and the top of the view; null if the task is outside it. */
@@ -150,9 +147,11 @@ export function createOutlineView(store: TaskStore, listId: Id, initialSettings:
     if (applied?.by === 'commit' && applied.change.kind === 'add') {
       choice = choiceAfterAdd(choice, shown.slot, applied.change);
     }
-    const reopensHidden = applied !== null && shown.hidesDone && followTicks(applied);
+    // Several changes can arrive as one, and any of them may have reopened a hidden task.
+    const mayUnhide = applied !== null && shown.hidesDone;
+    if (mayUnhide) followTicks(applied);
     const reshaped = tree.shapeVersion !== shown.tree.shapeVersion || tree.tasks !== shown.tree.tasks;
-    state.setState(reshaped || reopensHidden ? layOut() : { tree });
+    state.setState(reshaped || mayUnhide ? layOut() : { tree });
     if (!applied) return;
     const lostFocus = shown.top.parentId !== state.getState().top.parentId;
     const formerParentId = lostFocus ? applied.change.tasks[0]?.before?.parentId : null;

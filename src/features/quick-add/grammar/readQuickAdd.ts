@@ -70,8 +70,13 @@ function readPhrases(words: Word[], parts: Part[], clock: WallClock, { kept, acc
   const phrases: Phrase[] = [];
   groupPhrases(words, parts, clock.day).forEach((group, index, groups) => {
     const live = kept?.length ? group.filter((part) => !touches(kept, words, part)) : group;
+    const wasTapped = !!accepted?.length && group.some((part) => touches(accepted, words, part));
     // "For tomorrow" gives way to any other date.
-    if (live.length === 0 || (group[0]!.lead === 'for' && phrases.filter(isApplied).some(tellsDay))) return;
+    if (
+      live.length === 0 ||
+      (group[0]!.lead === 'for' && !wasTapped && phrases.filter(isApplied).some(tellsDay))
+    )
+      return;
     const meaning = withImpliedPart(together(live), words, group[0]!);
     const kinds = chipsFor(meaning);
     const understood = readSchedule(meaning, clock);
@@ -84,8 +89,7 @@ function readPhrases(words: Word[], parts: Part[], clock: WallClock, { kept, acc
         kinds: own[0] ? own : kinds,
       };
     });
-    const isAccepted =
-      !!understood && !!accepted?.length && group.some((part) => touches(accepted, words, part));
+    const isAccepted = !!understood && wasTapped;
     const cut = verdict === 'applied' || verdict === 'offered' ? matches : [];
     phrases.push({ meaning, kinds, understood, verdict, isAccepted, matches, cut });
   });
