@@ -3,7 +3,7 @@ import { cut, isTask, reviseTasks, type Line, type Reader } from '../line';
 
 export const PLANNING = /^(?:DEADLINE|SCHEDULED|CLOSED): [<[]\d{4}-/;
 
-const DAY = String.raw`\d{4}-\d\d-\d\d`;
+export const DAY = String.raw`\d{4}-\d\d-\d\d`;
 const CLOCK = String.raw`\d\d?(?::\d\d(?::\d\d)?(?: ?[ap]m)?| ?[ap]m)`;
 const MOMENT = `${DAY}(?:[ T]${CLOCK})?`;
 

@@ -1,6 +1,5 @@
 import { isHeading, reviseTasks, takeMark, type Line, type Reader } from '../line';
-
-const DAY = String.raw`\d{4}-\d\d-\d\d`;
+import { DAY } from './dates';
 
 /** The day it was finished, then perhaps the day it was made. */
 export const TODO_TXT_DONE = new RegExp(`^x(?: ${DAY}){1,2} `);

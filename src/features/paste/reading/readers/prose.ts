@@ -1,5 +1,4 @@
 import {
-  isBare,
   isHeading,
   isListItem,
   isMarked,
@@ -11,7 +10,7 @@ import {
   type Line,
   type Reader,
 } from '../line';
-import { endsSentence, showsWrapping } from './wraps';
+import { endsSentence, runFrom, showsWrapping } from './wraps';
 
 /** Anything shorter reads as well as a task. */
 const SHORTEST_SENTENCE = 40;
@@ -72,13 +71,6 @@ function describesSection(block: readonly Line[], above: Line, below: Line | und
   return block.length === 1 && setOff && isSentence(first);
 }
 
-/** The unmarked lines from `start` to the next blank or marked one. */
-function blockAt(lines: readonly Line[], start: number): Line[] {
-  let end = start + 1;
-  while (isBare(lines[end]) && touches(lines[end - 1]!, lines[end]!)) end++;
-  return lines.slice(start, end);
-}
-
 /** A Markdown page's paragraphs are notes. In doubt a line stays a task, where it can be seen. */
 export const readProse: Reader = (lines) => {
   const laidOut = isLaidOut(lines);
@@ -90,7 +82,7 @@ export const readProse: Reader = (lines) => {
     if (!isTask(line)) continue;
     if (isMarked(line)) owner = line;
     else if (owner) {
-      const block = blockAt(lines, index);
+      const block = runFrom(lines, index, touches);
       const isNote =
         isListItem(owner) && line.indent.length > owner.indent.length
           ? describesItem(owner, block)

@@ -14,10 +14,10 @@ const couldRunOn = (above: Line, line: Line): boolean =>
   line.indent.length >= above.indent.length &&
   above.source.trimEnd().length + line.body.split(' ', 1)[0]!.length >= NARROWEST_WRAP;
 
-/** The line at `start`, and those that could carry it on. */
-function runFrom(lines: readonly Line[], start: number): Line[] {
+/** The line at `start`, and the unmarked ones after it for as long as each `joins` the one above. */
+export function runFrom(lines: readonly Line[], start: number, joins: typeof touches): Line[] {
   let end = start + 1;
-  while (isBare(lines[end]) && couldRunOn(lines[end - 1]!, lines[end]!)) end++;
+  while (isBare(lines[end]) && joins(lines[end - 1]!, lines[end]!)) end++;
   return lines.slice(start, end);
 }
 
@@ -37,7 +37,7 @@ export const readWraps: Reader = (lines) => {
   lines.forEach((item, index) => {
     const next = lines[index + 1];
     if (isBare(next) && isTask(item) && isListItem(item) && next.indent.length > item.indent.length)
-      runs.push(runFrom(lines, index));
+      runs.push(runFrom(lines, index, couldRunOn));
   });
   if (!runs.some(showsWrapping)) return false;
   for (const [item, ...wraps] of runs) {
