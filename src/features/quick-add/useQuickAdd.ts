@@ -1,7 +1,7 @@
 import { NO_SCHEDULE, writeReminder } from '@/calendar';
 import { deviceLocale, explain, t } from '@/i18n';
 import { useDraft, useMinute, useTaskStore } from '@/state';
-import { addTask, isRefusal, oneLine, titleProblem, type Id, type Slot } from '@/tree';
+import { addTask, isRefusal, oneLine, titleProblem, type Slot } from '@/tree';
 import { barOf, BLANK_ENTRY, EMPTY_BAR, withLost, type Entry } from './entry';
 import {
   dateStyleOf,
@@ -84,19 +84,14 @@ export function useQuickAdd(slot: Slot) {
       setBar(barOf([...bar.waiting, bar.entry]));
     },
 
-    /** Returns the new task's id, if one was added. */
-    submit(): Id | null {
+    submit(): void {
       const bar = barNow();
       const { title, schedule } = read(bar.entry, now);
       const outcome = store.commit(addTask(slot, { title, ...schedule }), {
         onLost: () => setBar(withLost(barNow(), bar.entry)),
       });
-      if (isRefusal(outcome)) {
-        change(() => ({ refusal: outcome }));
-        return null;
-      }
-      setBar(barOf(bar.waiting));
-      return outcome.subjectId;
+      if (isRefusal(outcome)) change(() => ({ refusal: outcome }));
+      else setBar(barOf(bar.waiting));
     },
   };
 }
