@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 // A browser runs CSS animations itself, so a plain view does, at a fraction of the cost.
-export const AnimatedView = View;
+export { Box as AnimatedView } from './plain/elements';
 
 export const createAnimations = (styles: Record<string, { animationName?: unknown }>): object =>
   StyleSheet.create(

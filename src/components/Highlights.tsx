@@ -1,6 +1,6 @@
 import { withAlpha } from '@/theme';
 import { Fragment } from 'react';
-import { Text } from 'react-native';
+import { Run } from './plain/elements';
 
 export interface HighlightsProps {
   text: string;
@@ -17,7 +17,7 @@ export function Highlights({ text, spans, color }: HighlightsProps) {
       {spans.map(({ start, end }, index) => (
         <Fragment key={index}>
           {text.slice(spans[index - 1]?.end ?? 0, start)}
-          <Text style={marked}>{text.slice(start, end)}</Text>
+          <Run style={marked}>{text.slice(start, end)}</Run>
         </Fragment>
       ))}
       {text.slice(spans.at(-1)?.end ?? 0)}

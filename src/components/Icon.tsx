@@ -1,13 +1,15 @@
-import { useTheme } from '@/theme';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { StyleSheet, Text } from 'react-native';
-import type { Tinted } from './Txt';
+import { StyleSheet, type TextStyle } from 'react-native';
+import { Run } from './plain/elements';
+import { useTones, type Tinted } from './Txt';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
+const SIZES = [12, 13, 14, 15, 16, 17, 18, 20, 22, 26, 34] as const;
+
 interface Props extends Tinted {
   name: IconName;
-  size?: number;
+  size?: (typeof SIZES)[number];
 }
 
 /**
@@ -15,16 +17,16 @@ interface Props extends Tinted {
  * so a glyph is plain text, without the library's component that waits for it.
  */
 export function Icon({ name, size = 20, tone = 'inkSoft', color }: Props) {
-  const { colors } = useTheme();
+  const tones = useTones();
   return (
-    <Text
-      aria-hidden
-      allowFontScaling={false}
-      style={[styles.glyph, { fontSize: size, color: color ?? colors[tone] }]}
-    >
+    <Run aria-hidden allowFontScaling={false} style={[glyphs[size], color ? { color } : tones[tone]]}>
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
-    </Text>
+    </Run>
   );
 }
 
-const styles = StyleSheet.create({ glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' } });
+const GLYPH: TextStyle = { fontFamily: Ionicons.getFontFamily(), flexShrink: 0, userSelect: 'none' };
+
+const glyphs = StyleSheet.create(
+  Object.fromEntries(SIZES.map((fontSize) => [fontSize, { ...GLYPH, fontSize }])),
+);

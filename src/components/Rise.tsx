@@ -1,11 +1,11 @@
 import { motion, useTheme } from '@/theme';
 import { useLayoutEffect, useState } from 'react';
-import type { ViewProps } from 'react-native';
 import { AnimatedView, createAnimations } from './AnimatedView';
+import type { BoxProps } from './plain/props';
 
 const LONGEST_QUEUE = 8;
 
-interface Props extends ViewProps {
+interface Props extends Omit<BoxProps, 'ref'> {
   /** Its turn among the things that enter together. */
   order?: number;
   duration?: number;

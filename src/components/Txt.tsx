@@ -1,23 +1,27 @@
-import { textStyles, useTheme, type Colors } from '@/theme';
-import { StyleSheet, Text, type ColorValue, type TextProps } from 'react-native';
+import { makeStyles, textStyles } from '@/theme';
+import { StyleSheet, type ColorValue, type TextStyle } from 'react-native';
+import { Paragraph } from './plain/elements';
+import type { RunProps } from './plain/props';
+
+const TONES = ['ink', 'inkSoft', 'inkQuiet', 'rail', 'danger', 'actionInk', 'onAction', 'onColor'] as const;
 
 export interface Tinted {
-  tone?: keyof Colors;
+  tone?: (typeof TONES)[number];
   /** A list's colour, in place of a tone. */
   color?: ColorValue;
 }
 
-interface Props extends TextProps, Tinted {
+export const useTones = makeStyles((colors): Record<string, TextStyle> =>
+  Object.fromEntries(TONES.map((tone) => [tone, { color: colors[tone] }])),
+);
+
+interface Props extends RunProps, Tinted {
   variant?: keyof typeof textStyles;
 }
 
 export function Txt({ variant = 'body', tone = 'ink', color, style, ...props }: Props) {
-  const { colors } = useTheme();
-  return <Text style={[styles.text, styles[variant], { color: color ?? colors[tone] }, style]} {...props} />;
+  const tones = useTones();
+  return <Paragraph style={[variants[variant], color ? { color } : tones[tone], style]} {...props} />;
 }
 
-const styles = StyleSheet.create({
-  ...textStyles,
-  // In a browser, one long word would otherwise push the rest of its row off the screen.
-  text: { minWidth: 0 },
-});
+const variants = StyleSheet.create(textStyles);

@@ -1,6 +1,7 @@
 // By name, since `export *` would load every one of these at launch.
 export { AnimatedView, createAnimations } from './AnimatedView';
 export { Button } from './controls/Button';
+export type { TouchableProps } from './controls/buttonProps';
 export { Chip } from './controls/Chip';
 export { ChipRow } from './controls/ChipRow';
 export { Disc } from './controls/Disc';
@@ -8,8 +9,9 @@ export { Field } from './controls/Field';
 export { GlyphButton } from './controls/GlyphButton';
 export { GrowingInput } from './controls/GrowingInput';
 export { OptionRow } from './controls/OptionRow';
+export { RowButton } from './controls/RowButton';
 export { ShortcutCard } from './controls/ShortcutCard';
-export { type TouchableProps, Touchable } from './controls/Touchable';
+export { Touchable } from './controls/Touchable';
 export { useIsCramped } from './controls/useIsCramped';
 export { ignoreSecondTap, DoubleTapGuard } from './DoubleTapGuard';
 export { EdgeScroller } from './drag/EdgeScroller';
@@ -33,6 +35,8 @@ export { Hint } from './messages/Hint';
 export { Snackbar } from './messages/Snackbar';
 export { useCurrentToast, toast } from './messages/toast';
 export { useAnnouncement } from './messages/useAnnouncement';
+export { Box, Run } from './plain/elements';
+export type { BoxProps } from './plain/props';
 export { Rise } from './Rise';
 export { Confirmation } from './sheet/Confirmation';
 export { useSheet, sheet } from './sheet/sheet';

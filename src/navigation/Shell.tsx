@@ -1,10 +1,10 @@
-import { DoubleTapGuard, ignoreSecondTap, SheetHost } from '@/components';
+import { Box, DoubleTapGuard, ignoreSecondTap, SheetHost } from '@/components';
 import { ReminderTaps } from '@/features/reminders';
 import { COLUMN_WIDTH, makeStyles, useTheme } from '@/theme';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, View } from 'react-native';
+import { KeyboardAvoidingView, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Messages } from './Messages';
 
@@ -29,7 +29,7 @@ export function Shell({ children }: { children: ReactNode }) {
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.window}>
         <DoubleTapGuard>
           <SheetHost>
-            <View style={styles.column}>{children}</View>
+            <Box style={styles.column}>{children}</Box>
           </SheetHost>
           <Messages />
         </DoubleTapGuard>

@@ -1,10 +1,9 @@
-import { GlyphButton, Icon, Touchable, Txt } from '@/components';
+import { Box, GlyphButton, Icon, Touchable, Txt } from '@/components';
 import { describeMend } from '@/features/backup';
 import { t } from '@/i18n';
 import { useRecord, useTaskState } from '@/state';
 import { makeStyles, radius, space, TOUCH_TARGET, useTheme, withAlpha } from '@/theme';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { NOTICES } from './notices';
 
 /** Says what became of the task file, until the user dismisses it. */
@@ -21,8 +20,8 @@ export function RecoveryNotice() {
   const [kind] = unread.flatMap((notice) => ('count' in notice ? [] : notice.kind));
   const lines = kind ? [t(`startup.notice.${kind}.message`), ...mends] : mends;
   return (
-    <View testID="recovery-notice" style={[styles.card, { borderColor: withAlpha(warning, 0.55) }]}>
-      <View style={styles.heading}>
+    <Box testID="recovery-notice" style={[styles.card, { borderColor: withAlpha(warning, 0.55) }]}>
+      <Box style={styles.heading}>
         <Icon name="warning-outline" color={warning} />
         <Txt variant="strong" role="alert" style={styles.title}>
           {kind ? t(`startup.notice.${kind}.title`) : t('startup.notice.mended')}
@@ -34,14 +33,14 @@ export function RecoveryNotice() {
           label={t('startup.notice.dismiss')}
           onPress={() => setNotices(NOTICES.initial)}
         />
-      </View>
-      <View style={styles.lines}>
+      </Box>
+      <Box style={styles.lines}>
         {lines.map((line) => (
           <Txt key={line} variant="caption" tone="inkSoft">
             {line}
           </Txt>
         ))}
-      </View>
+      </Box>
       {kind !== 'wasMissing' && (
         <Touchable
           label={t('startup.notice.seeFiles')}
@@ -54,7 +53,7 @@ export function RecoveryNotice() {
           <Icon name="chevron-forward" size={16} />
         </Touchable>
       )}
-    </View>
+    </Box>
   );
 }
 

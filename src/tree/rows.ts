@@ -11,6 +11,8 @@ export interface Row {
   /** From 0 at the top of the view. */
   readonly depth: number;
   readonly parent: Row | null;
+  /** The row below. Only `visibleRows` writes it. */
+  next: Row | null;
   /** Bit `c` is set when the line in column `c` runs on past this row's branch to a later row. */
   readonly rails: number;
   /** Whether its children follow it. */
@@ -33,6 +35,7 @@ export function visibleRows(
   const resumeIn: (readonly TaskNode[])[] = [];
   const resumeAt: number[] = [];
   let parent = null as Row | null;
+  let above: Row | undefined;
   let siblings = roots;
   let at = 0;
   let depth = 0;
@@ -49,8 +52,9 @@ export function visibleRows(
     if (parent && at < siblings.length) rails |= 1 << (depth > DEEPEST_COLUMN ? DEEPEST_COLUMN : depth - 1);
     const children = childrenOf ? childrenOf(node) : node.children;
     const expanded = (children.length > 0 || node.doneChildren > 0) && !collapsed?.has(node.task.id);
-    const row: Row = { node, index, depth, parent, rails, expanded };
-    rows[index++] = row;
+    const row: Row = { node, index, depth, parent, next: null, rails, expanded };
+    if (above) above.next = row;
+    rows[index++] = above = row;
     if (expanded) {
       resumeIn[depth] = siblings;
       resumeAt[depth++] = at;

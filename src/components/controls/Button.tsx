@@ -1,8 +1,10 @@
 import { makeStyles, radius, space, tintsOf, TOUCH_TARGET, useTheme } from '@/theme';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../Icon';
+import { Box } from '../plain/elements';
 import { Txt } from '../Txt';
-import { Touchable, type TouchableProps } from './Touchable';
+import type { TouchableProps } from './buttonProps';
+import { Touchable } from './Touchable';
 
 const INK = { primary: 'onAction', secondary: 'ink', danger: 'onColor', bar: 'ink' } as const;
 
@@ -28,7 +30,7 @@ export function Button({ kind = 'primary', icon, color, style, ...props }: Props
       ]}
       {...props}
     >
-      {tone === 'onAction' && <View style={styles.shade} />}
+      {tone === 'onAction' && <Box style={styles.shade} />}
       {icon && <Icon name={icon} tone={tone} />}
       <Txt variant="strong" tone={tone} style={styles.label}>
         {props.label}

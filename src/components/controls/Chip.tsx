@@ -1,8 +1,9 @@
 import { makeStyles, radius, TOUCH_TARGET, withAlpha } from '@/theme';
-import { View } from 'react-native';
 import { Icon, type IconName } from '../Icon';
+import { Box } from '../plain/elements';
 import { Txt } from '../Txt';
-import { Touchable, type TouchableProps } from './Touchable';
+import type { TouchableProps } from './buttonProps';
+import { Touchable } from './Touchable';
 
 interface Props extends TouchableProps {
   /** What it shows, where that is shorter than its label. */
@@ -21,7 +22,7 @@ export function Chip({ text, icon, removable, offered, color, ...props }: Props)
   const shown = text ?? props.label;
   return (
     <Touchable style={styles.target} {...props}>
-      <View
+      <Box
         style={[
           styles.chip,
           lit || styles.plain,
@@ -36,7 +37,7 @@ export function Chip({ text, icon, removable, offered, color, ...props }: Props)
         )}
         {removable && <Icon name="close" size={15} color={color} />}
         {offered && <Icon name="add" size={15} color={color} />}
-      </View>
+      </Box>
     </Touchable>
   );
 }

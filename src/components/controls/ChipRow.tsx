@@ -1,6 +1,8 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '../plain/elements';
+import type { BoxProps } from '../plain/props';
 
-export const ChipRow = ({ style, ...props }: ViewProps) => <View style={[styles.row, style]} {...props} />;
+export const ChipRow = ({ style, ...props }: BoxProps) => <Box style={[styles.row, style]} {...props} />;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },

@@ -1,6 +1,7 @@
 import { makeStyles, space } from '@/theme';
-import { Pressable, View, type PressableProps } from 'react-native';
+import { Pressable, type PressableProps } from 'react-native';
 import { Icon, type IconName } from '../Icon';
+import { Box } from '../plain/elements';
 import { Txt, type Tinted } from '../Txt';
 
 const SIZE = 50;
@@ -23,11 +24,11 @@ export function Disc({ icon, label, tone = 'ink', ...props }: Props) {
     >
       {({ pressed }) => (
         <>
-          <View style={styles.base}>
-            <View style={[styles.face, !pressed && styles.raised]}>
+          <Box style={styles.base}>
+            <Box style={[styles.face, !pressed && styles.raised]}>
               <Icon name={icon} size={22} tone={tone} />
-            </View>
-          </View>
+            </Box>
+          </Box>
           <Txt variant="captionStrong" tone={tone} style={styles.label}>
             {label}
           </Txt>

@@ -1,6 +1,7 @@
 import { makeStyles, radius, space } from '@/theme';
 import { useState } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Box } from '../plain/elements';
 import { GrowingInput } from './GrowingInput';
 import type { GrowingInputProps } from './growingInputProps';
 
@@ -17,7 +18,7 @@ export function Field({ invalid, onPanel, frameStyle, style, onFocus, onBlur, ..
   const [focused, setFocused] = useState(false);
   const lit = invalid ? styles.invalid : focused && { borderColor: props.color };
   return (
-    <View style={[styles.frame, onPanel && styles.onPanel, lit, frameStyle]}>
+    <Box style={[styles.frame, onPanel && styles.onPanel, lit, frameStyle]}>
       <GrowingInput
         onFocus={(event) => {
           setFocused(true);
@@ -30,7 +31,7 @@ export function Field({ invalid, onPanel, frameStyle, style, onFocus, onBlur, ..
         style={[styles.input, style]}
         {...props}
       />
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,8 @@
 import { makeStyles, radius, TOUCH_TARGET } from '@/theme';
 import { Icon, type IconName } from '../Icon';
 import type { Tinted } from '../Txt';
-import { Touchable, type TouchableProps } from './Touchable';
+import type { TouchableProps } from './buttonProps';
+import { Touchable } from './Touchable';
 
 interface Props extends TouchableProps, Pick<Tinted, 'tone'> {
   icon: IconName;

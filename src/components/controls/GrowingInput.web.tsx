@@ -1,14 +1,8 @@
 import { makeStyles, textStyles, useTheme } from '@/theme';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  Text,
-  TextInput,
-  type TextInputKeyPressEvent,
-  type TextStyle,
-} from 'react-native';
+import { ScrollView, StyleSheet, TextInput, type TextInputKeyPressEvent, type TextStyle } from 'react-native';
 import { Highlights } from '../Highlights';
+import { Paragraph } from '../plain/elements';
 import type { GrowingInputProps } from './growingInputProps';
 import { useTextEdits } from './useTextEdits';
 
@@ -76,9 +70,9 @@ export function GrowingInput({
 
   return (
     <ScrollView style={[styles.frame, { maxHeight }]} keyboardShouldPersistTaps="always">
-      <Text aria-hidden style={[styles.text, style, !highlights && styles.unseen]}>
+      <Paragraph aria-hidden style={[styles.text, style, !highlights && styles.unseen]}>
         <Highlights text={value + ZERO_WIDTH_SPACE} spans={highlights ?? []} color={color} />
-      </Text>
+      </Paragraph>
       <TextInput
         ref={input}
         multiline

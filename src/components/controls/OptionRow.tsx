@@ -1,11 +1,14 @@
-import { makeStyles, space } from '@/theme';
+import { space } from '@/theme';
 import type { ReactNode } from 'react';
-import { Pressable, View, type PressableProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../Icon';
+import { Box } from '../plain/elements';
 import { Txt, type Tinted } from '../Txt';
+import type { RowButtonProps } from './buttonProps';
+import { RowButton } from './RowButton';
 import { useIsCramped } from './useIsCramped';
 
-interface Props extends Tinted, Pick<PressableProps, 'onPress' | 'disabled' | 'testID'> {
+interface Props extends Tinted, Pick<RowButtonProps, 'onPress' | 'disabled' | 'testID'> {
   icon: IconName;
   title: string;
   caption?: string;
@@ -17,7 +20,6 @@ interface Props extends Tinted, Pick<PressableProps, 'onPress' | 'disabled' | 't
 
 /** A row of a settings group or a sheet that leads somewhere or does something. */
 export function OptionRow({ icon, title, caption, value, tone, color, accessory, ...props }: Props) {
-  const styles = useStyles();
   const stacked = useIsCramped();
   const setting = value !== undefined && (
     <Txt variant="strong" tone={tone} color={color} style={[styles.value, !stacked && styles.atEnd]}>
@@ -25,14 +27,9 @@ export function OptionRow({ icon, title, caption, value, tone, color, accessory,
     </Txt>
   );
   return (
-    <Pressable
-      role="button"
-      aria-label={[title, caption, value].filter(Boolean).join(', ')}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
-      {...props}
-    >
+    <RowButton aria-label={[title, caption, value].filter(Boolean).join(', ')} style={styles.row} {...props}>
       <Icon name={icon} />
-      <View style={caption || stacked ? styles.wideText : styles.text}>
+      <Box style={caption || stacked ? styles.wideText : styles.text}>
         <Txt variant={caption ? 'strong' : 'body'}>{title}</Txt>
         {caption !== undefined && (
           <Txt variant="caption" tone="inkSoft">
@@ -40,18 +37,17 @@ export function OptionRow({ icon, title, caption, value, tone, color, accessory,
           </Txt>
         )}
         {stacked && setting}
-      </View>
+      </Box>
       {!stacked && setting}
       {accessory === undefined ? <Icon name="chevron-forward" size={16} /> : accessory}
-    </Pressable>
+    </RowButton>
   );
 }
 
-const useStyles = makeStyles(() => ({
+const styles = StyleSheet.create({
   row: { minHeight: 50, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
-  pressed: { opacity: 0.6 },
   text: { flexGrow: 1, paddingRight: space.xs },
   wideText: { flex: 1, minWidth: '52%' },
   value: { fontSize: 13.5 },
   atEnd: { flexShrink: 1, textAlign: 'right' },
-}));
+});

@@ -1,8 +1,9 @@
 import { makeStyles, radius, space } from '@/theme';
-import { View } from 'react-native';
 import { Icon, type IconName } from '../Icon';
+import { Box } from '../plain/elements';
 import { Txt } from '../Txt';
-import { Touchable, type TouchableProps } from './Touchable';
+import type { TouchableProps } from './buttonProps';
+import { Touchable } from './Touchable';
 import { useIsCramped } from './useIsCramped';
 
 interface Props extends Pick<TouchableProps, 'onPress' | 'testID'> {
@@ -23,12 +24,12 @@ export function ShortcutCard({ icon, color, title, summary, warning = null, ...p
       style={[styles.card, alone && styles.alone]}
       {...props}
     >
-      <View style={styles.heading}>
+      <Box style={styles.heading}>
         <Icon name={icon} color={color} />
         <Txt variant="subheading" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
           {title}
         </Txt>
-      </View>
+      </Box>
       <Txt variant="caption" tone="inkSoft">
         {summary}
         {summary !== null && warning !== null && ' · '}

@@ -1,7 +1,8 @@
 import { motion, useTheme } from '@/theme';
-import { useState, type ReactNode } from 'react';
-import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useState } from 'react';
+import { Pressable, type ViewStyle } from 'react-native';
 import { createAnimatedComponent } from 'react-native-reanimated';
+import type { TouchableProps } from './buttonProps';
 
 const PRESSED = { transform: [{ scale: 0.96 }] };
 const RELEASED = { transform: [{ scale: 1 }] };
@@ -11,18 +12,7 @@ const EASED = {
   transitionTimingFunction: 'ease-out',
 } as ViewStyle;
 
-// A browser runs a transition itself. On a phone, Reanimated does.
-const Surface = Platform.OS === 'web' ? Pressable : createAnimatedComponent(Pressable);
-
-export interface TouchableProps extends Omit<
-  PressableProps,
-  'style' | 'children' | 'onPressIn' | 'onPressOut'
-> {
-  /** What a screen reader says. */
-  label: string;
-  style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
-}
+const Surface = createAnimatedComponent(Pressable);
 
 /** A button that gives under the thumb. Until it is first pressed, it has no transform or transition. */
 export function Touchable({ label, style, ...props }: TouchableProps) {

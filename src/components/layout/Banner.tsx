@@ -1,9 +1,10 @@
 import { COLUMN_WIDTH, motion, tintsOf, useTheme } from '@/theme';
 import { useId } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Defs, LinearGradient, Path, Stop, Svg } from 'react-native-svg';
 import { AnimatedView } from '../AnimatedView';
+import { Box } from '../plain/elements';
 import { Glow } from './Glow';
 
 const HEIGHT = 130;
@@ -49,9 +50,9 @@ export function Banner({ color, scrolled }: { color: string; scrolled: boolean }
         },
       ]}
     >
-      <View style={[styles.glow, inset && styles.insetGlow, { top: -height, height: 2 * height }]}>
+      <Box style={[styles.glow, inset && styles.insetGlow, { top: -height, height: 2 * height }]}>
         <Glow color={color} opacity={0.3} />
-      </View>
+      </Box>
       <Svg width={COLUMN_WIDTH} height={height}>
         <Defs>
           <LinearGradient id={id} gradientUnits="userSpaceOnUse" x1={0} y1={0} x2={0} y2={height - 15}>

@@ -1,8 +1,9 @@
 import { space } from '@/theme';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '../plain/elements';
 
-export const DiscRow = ({ children }: { children: ReactNode }) => <View style={styles.row}>{children}</View>;
+export const DiscRow = ({ children }: { children: ReactNode }) => <Box style={styles.row}>{children}</Box>;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginHorizontal: -space.md, paddingTop: space.md, paddingBottom: 6 },

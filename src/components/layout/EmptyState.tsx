@@ -1,6 +1,7 @@
 import { space } from '@/theme';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Box } from '../plain/elements';
 import { Rise } from '../Rise';
 import { Sketch, SKETCHES, type SketchRow } from '../tree/Sketch';
 import { Txt } from '../Txt';
@@ -28,10 +29,10 @@ export function EmptyState({ title, message, color, sketch = SKETCHES.underWay, 
     >
       <Rise style={styles.block}>
         {roomy && (
-          <View aria-hidden style={styles.art}>
+          <Box aria-hidden style={styles.art}>
             <Glow color={color} opacity={0.2} />
             <Sketch rows={sketch} color={color} width={190} />
-          </View>
+          </Box>
         )}
         <Txt variant="heading" role="heading" aria-level={2} style={styles.text}>
           {title}
@@ -39,7 +40,7 @@ export function EmptyState({ title, message, color, sketch = SKETCHES.underWay, 
         <Txt tone="inkSoft" style={styles.text}>
           {message}
         </Txt>
-        {children !== undefined && <View style={styles.actions}>{children}</View>}
+        {children !== undefined && <Box style={styles.actions}>{children}</Box>}
       </Rise>
     </ScrollView>
   );

@@ -1,18 +1,18 @@
 import { makeStyles, radius, space } from '@/theme';
 import { Children, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '../plain/elements';
 
 /** A card of rows with a rule between each two. */
 export function Group({ children }: { children: ReactNode }) {
   const styles = useStyles();
   return (
-    <View style={styles.card}>
+    <Box style={styles.card}>
       {Children.toArray(children).map((child, index) => (
-        <View key={index} style={index > 0 && styles.ruled}>
+        <Box key={index} style={index > 0 && styles.ruled}>
           {child}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 

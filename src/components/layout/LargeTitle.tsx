@@ -1,16 +1,17 @@
 import { GUTTER, space } from '@/theme';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '../plain/elements';
 import { Txt } from '../Txt';
 
 /** Heads a scrolling screen, with one line of its own beneath. */
 export const LargeTitle = ({ title, children }: { title: string; children?: ReactNode }) => (
-  <View style={styles.block}>
+  <Box style={styles.block}>
     <Txt variant="title" role="heading" numberOfLines={3} style={styles.title}>
       {title}
     </Txt>
     {children}
-  </View>
+  </Box>
 );
 
 const styles = StyleSheet.create({

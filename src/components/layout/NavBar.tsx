@@ -2,8 +2,9 @@ import { t } from '@/i18n';
 import { GUTTER, makeStyles, motion, space, TOUCH_TARGET } from '@/theme';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { GlyphButton } from '../controls/GlyphButton';
+import { Box } from '../plain/elements';
 import { Rise } from '../Rise';
 import { Txt } from '../Txt';
 
@@ -42,8 +43,8 @@ export function NavBar({ title, scrolled, subtitle, below, onBack, children }: P
   const styles = useStyles();
   const navigation = useNavigation();
   return (
-    <View style={[styles.frame, scrolled && styles.ruled]}>
-      <View style={[styles.bar, !below && styles.spaced]}>
+    <Box style={[styles.frame, scrolled && styles.ruled]}>
+      <Box style={[styles.bar, !below && styles.spaced]}>
         <GlyphButton
           testID="back"
           icon="chevron-back"
@@ -51,7 +52,7 @@ export function NavBar({ title, scrolled, subtitle, below, onBack, children }: P
           onPress={onBack ?? navigation.goBack}
         />
         {title !== undefined && (
-          <View style={styles.title}>
+          <Box style={styles.title}>
             {scrolled !== false && (
               <Rise duration={motion.fade}>
                 <Txt
@@ -69,12 +70,12 @@ export function NavBar({ title, scrolled, subtitle, below, onBack, children }: P
                 )}
               </Rise>
             )}
-          </View>
+          </Box>
         )}
         {children}
-      </View>
+      </Box>
       {below}
-    </View>
+    </Box>
   );
 }
 

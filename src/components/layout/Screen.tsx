@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { keepsKeyboard } from '../keepsKeyboard';
+import { Box } from '../plain/elements';
 
 /** How much of the front screen's foot is taken, so that messages can float clear of it. */
 export const useFooterHeight = create(() => 0);
@@ -36,7 +37,7 @@ export function Screen({ backdrop, footer, children }: Props) {
       {...keepsKeyboard}
     >
       {backdrop}
-      <View style={styles.content}>{children}</View>
+      <Box style={styles.content}>{children}</Box>
       <Footer>{footer}</Footer>
     </View>
   );

@@ -1,5 +1,6 @@
 import { space } from '@/theme';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Box } from '../plain/elements';
 import { Txt, type Tinted } from '../Txt';
 
 interface Props extends Tinted {
@@ -10,7 +11,7 @@ interface Props extends Tinted {
 }
 
 export const SectionLabel = ({ title, note, tone = 'inkQuiet', color, style }: Props) => (
-  <View style={[styles.row, style]}>
+  <Box style={[styles.row, style]}>
     <Txt
       variant="label"
       role="heading"
@@ -27,7 +28,7 @@ export const SectionLabel = ({ title, note, tone = 'inkQuiet', color, style }: P
         {note}
       </Txt>
     )}
-  </View>
+  </Box>
 );
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '../Icon';
+import { Box } from '../plain/elements';
 import { Txt } from '../Txt';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -15,12 +16,12 @@ export function Hint({ children, quiet, style }: Props) {
   useAnnouncement(children);
   const tone = quiet ? 'inkSoft' : 'danger';
   return (
-    <View role="alert" style={[styles.row, style]}>
+    <Box role="alert" style={[styles.row, style]}>
       <Icon name={quiet ? 'information-circle-outline' : 'alert-circle-outline'} size={16} tone={tone} />
       <Txt variant="caption" tone={tone} style={styles.text}>
         {children}
       </Txt>
-    </View>
+    </Box>
   );
 }
 

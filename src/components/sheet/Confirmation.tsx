@@ -1,8 +1,9 @@
 import { t } from '@/i18n';
 import { space } from '@/theme';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../controls/Button';
+import { Box } from '../plain/elements';
 import { Txt } from '../Txt';
 import { sheet } from './sheet';
 import { SheetPage } from './SheetPage';
@@ -35,13 +36,13 @@ export function Confirmation({ title, message, action, onConfirm, disabled, chil
         </>
       }
     >
-      <View style={styles.text}>
+      <Box style={styles.text}>
         <Txt variant="heading" role="heading">
           {title}
         </Txt>
         <Txt tone="inkSoft">{message}</Txt>
         {children}
-      </View>
+      </Box>
     </SheetPage>
   );
 }

@@ -1,8 +1,9 @@
 import { t } from '@/i18n';
 import { GUTTER, space } from '@/theme';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { GlyphButton } from '../controls/GlyphButton';
+import { Box } from '../plain/elements';
 import { Txt } from '../Txt';
 import { useReportDrawn } from './CloseWhenEmpty';
 import { sheet, useSheet } from './sheet';
@@ -24,9 +25,9 @@ export function SheetPage({ title, headless, tall, footer, children }: Props) {
   useReportDrawn();
 
   return (
-    <View role="dialog" aria-label={title} style={[styles.page, tall && { height }]}>
+    <Box role="dialog" aria-label={title} style={[styles.page, tall && { height }]}>
       {!headless && (
-        <View style={styles.header}>
+        <Box style={styles.header}>
           {nested && (
             <GlyphButton
               testID="sheet-back"
@@ -38,7 +39,7 @@ export function SheetPage({ title, headless, tall, footer, children }: Props) {
           <Txt variant="heading" role="heading" style={styles.title}>
             {title}
           </Txt>
-        </View>
+        </Box>
       )}
       {tall ? (
         children
@@ -51,8 +52,8 @@ export function SheetPage({ title, headless, tall, footer, children }: Props) {
           {children}
         </ScrollView>
       )}
-      {footer !== undefined && <View style={styles.footer}>{footer}</View>}
-    </View>
+      {footer !== undefined && <Box style={styles.footer}>{footer}</Box>}
+    </Box>
   );
 }
 

@@ -6,6 +6,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { Box } from '../plain/elements';
 import { sheet } from './sheet';
 import { useSheetFocus } from './useSheetFocus';
 
@@ -63,7 +64,7 @@ export function SheetPanel({ open, pageKey, children }: Props) {
           onPress={sheet.close}
           style={styles.handle}
         >
-          <View style={styles.bar} />
+          <Box style={styles.bar} />
         </Pressable>
       </GestureDetector>
       <View

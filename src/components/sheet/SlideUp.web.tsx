@@ -1,6 +1,7 @@
 import { motion, useTheme } from '@/theme';
 import { useEffect } from 'react';
-import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, type ViewStyle } from 'react-native';
+import { Box } from '../plain/elements';
 import { BACKDROP_OPACITY, type SlideUpProps } from './slideUpProps';
 
 /** The browser's own animations. There, react-native-modal would render every frame through React. */
@@ -27,9 +28,9 @@ export function SlideUp({ open, onBackdropPress, onBack, onHidden, style, childr
         onPress={onBackdropPress}
         style={[styles.backdrop, moves && (open ? styles.fadeIn : styles.fadeOut)]}
       />
-      <View style={[styles.content, moves && (open ? styles.slideIn : styles.slideOut), style]}>
+      <Box style={[styles.content, moves && (open ? styles.slideIn : styles.slideOut), style]}>
         {children}
-      </View>
+      </Box>
     </>
   );
 }

@@ -5,7 +5,9 @@ import { sheet } from './sheet';
 /** Turns the focus back from the screen behind. Making that screen inert would restyle all of it. */
 function keepFocusIn(top: HTMLElement, { target, relatedTarget }: FocusEvent): void {
   if (!sheet.isOpen() || !(target as Element).closest('main')) return;
-  const controls = document.querySelectorAll<HTMLElement>('[role=dialog] :is([tabindex="0"], textarea)');
+  const controls = document.querySelectorAll<HTMLElement>(
+    '[role=dialog] :is(button:enabled, [tabindex="0"], textarea)',
+  );
   (relatedTarget === top ? controls[controls.length - 1] : top)?.focus();
 }
 

@@ -1,8 +1,9 @@
 import { tintsOf, useTheme } from '@/theme';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 import { AnimatedView, createAnimations } from '../AnimatedView';
 import { Icon } from '../Icon';
+import { Box } from '../plain/elements';
 import { CHECK_SIZE } from './geometry';
 import { FILL_MS, settling, waveTiming, type InkWave } from './inkWave';
 
@@ -36,9 +37,9 @@ export function CheckMark({ done, color, outline, doneChildren = 0, childCount =
   const ringed = flip && done ? flip.from.doneChildren : doneChildren;
   const tick = <Icon name="checkmark-sharp" size={17} tone="onColor" />;
 
-  if (done && !flip) return <View style={[styles.circle, { backgroundColor: settled }]}>{tick}</View>;
+  if (done && !flip) return <Box style={[styles.circle, { backgroundColor: settled }]}>{tick}</Box>;
   return (
-    <View
+    <Box
       style={[
         styles.circle,
         styles.open,
@@ -70,7 +71,7 @@ export function CheckMark({ done, color, outline, doneChildren = 0, childCount =
           {tick}
         </AnimatedView>
       )}
-    </View>
+    </Box>
   );
 }
 

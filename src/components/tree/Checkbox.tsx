@@ -2,8 +2,8 @@ import { TOUCH_TARGET } from '@/theme';
 import { StyleSheet } from 'react-native';
 import { CheckMark, type CheckMarkProps } from './CheckMark';
 import { ROW_HEIGHT } from './geometry';
-import type { RowControlProps } from './rowControlProps';
-import { RowButton } from './RowButton';
+import type { RowControlProps } from '../controls/buttonProps';
+import { RowButton } from '../controls/RowButton';
 
 interface Props extends CheckMarkProps, RowControlProps {
   label: string;

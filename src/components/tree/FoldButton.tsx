@@ -1,11 +1,12 @@
 import { t } from '@/i18n';
 import { space, TOUCH_TARGET } from '@/theme';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../Icon';
+import { Box } from '../plain/elements';
 import { ROW_HEIGHT } from './geometry';
-import type { RowControlProps } from './rowControlProps';
-import { RowButton } from './RowButton';
+import type { RowControlProps } from '../controls/buttonProps';
+import { RowButton } from '../controls/RowButton';
 
 interface Props extends RowControlProps {
   title: string;
@@ -23,7 +24,7 @@ export function FoldButton({
   testID = 'task-collapse',
   children,
 }: Props) {
-  if (!onPress) return <View style={styles.target}>{children}</View>;
+  if (!onPress) return <Box style={styles.target}>{children}</Box>;
   return (
     <RowButton
       testID={testID}

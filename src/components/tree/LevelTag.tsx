@@ -1,19 +1,20 @@
 import { t } from '@/i18n';
 import { radius, space, TOUCH_TARGET, withAlpha } from '@/theme';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../Icon';
+import { Box } from '../plain/elements';
 import { Txt } from '../Txt';
-import type { RowControlProps } from './rowControlProps';
-import { RowButton } from './RowButton';
+import type { RowControlProps } from '../controls/buttonProps';
+import { RowButton } from '../controls/RowButton';
 
 /** A short count or level in a list's colour. */
 export const Tag = ({ text, color, icon }: { text: string; color: string; icon?: IconName }) => (
-  <View style={[styles.tag, { borderColor: withAlpha(color, 0.5), backgroundColor: withAlpha(color, 0.08) }]}>
+  <Box style={[styles.tag, { borderColor: withAlpha(color, 0.5), backgroundColor: withAlpha(color, 0.08) }]}>
     {icon && <Icon name={icon} size={12} color={color} />}
     <Txt variant="counter" color={color} maxFontSizeMultiplier={1.4}>
       {text}
     </Txt>
-  </View>
+  </Box>
 );
 
 interface Props extends RowControlProps {

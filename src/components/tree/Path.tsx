@@ -1,6 +1,8 @@
 import { textStyles, useTheme } from '@/theme';
 import type { TaskList, TaskNode } from '@/tree';
-import { Platform, StyleSheet, Text } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { Paragraph, Run } from '../plain/elements';
+import { useTones } from '../Txt';
 
 const SEPARATOR = ' › ';
 
@@ -27,13 +29,13 @@ interface Props {
 
 /** "Move house › … › Study", with the list's name in its colour. If too long, it loses its start. */
 export function Path({ list, trail }: Props) {
-  const { colors, shade } = useTheme();
+  const { shade } = useTheme();
   const name = list?.name ?? '';
   const rest = name ? SEPARATOR + trail : trail;
   const mark = RIGHT_TO_LEFT_LETTER.test(name + trail) ? LEFT_TO_RIGHT : '';
-  const soft = { color: colors.inkSoft };
+  const soft = useTones().inkSoft;
   return (
-    <Text
+    <Paragraph
       testID="task-path"
       numberOfLines={1}
       style={[styles.path, list ? { color: shade(list.color) } : soft]}
@@ -42,12 +44,12 @@ export function Path({ list, trail }: Props) {
       {trail === '' ? (
         mark + name
       ) : (
-        <Text {...STEPS}>
+        <Paragraph {...STEPS}>
           {mark + name}
-          <Text style={soft}>{rest.replaceAll(SEPARATOR, mark + SEPARATOR)}</Text>
-        </Text>
+          <Run style={soft}>{rest.replaceAll(SEPARATOR, mark + SEPARATOR)}</Run>
+        </Paragraph>
       )}
-    </Text>
+    </Paragraph>
   );
 }
 

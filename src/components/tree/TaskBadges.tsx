@@ -1,8 +1,9 @@
 import type { Day } from '@/calendar';
 import { excerpt, formatDue, t } from '@/i18n';
 import { oneLine, type Task } from '@/tree';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../Icon';
+import { Box } from '../plain/elements';
 import { Txt, type Tinted } from '../Txt';
 import { isOverdue } from './describeTask';
 
@@ -34,7 +35,7 @@ export function TaskBadges({ task, today, color, hiddenOverdue = 0 }: Props) {
     color: dueDate === today && !done ? color : undefined,
   };
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       {hiddenOverdue > 0 && (
         <Txt testID="task-overdue" variant="captionStrong" tone="danger" style={styles.text}>
           {overdueText(hiddenOverdue)}
@@ -46,7 +47,7 @@ export function TaskBadges({ task, today, color, hiddenOverdue = 0 }: Props) {
           {formatDue(dueDate, dueTime, today)}
         </Txt>
       )}
-      {task.repeatId !== null && <Icon name="repeat" size={GLYPH + 1} />}
+      {task.repeatId !== null && <Icon name="repeat" size={14} />}
       {task.reminderAt !== null && <Icon name="notifications-outline" size={GLYPH} />}
       {task.notes !== '' && <Icon name="document-text-outline" size={GLYPH} />}
       {task.notes !== '' && dueDate === null && (
@@ -54,7 +55,7 @@ export function TaskBadges({ task, today, color, hiddenOverdue = 0 }: Props) {
           {notesShown(task)}
         </Txt>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,10 @@
 import type { Day } from '@/calendar';
 import { GUTTER, makeStyles, radius, space, textStyles, TOUCH_TARGET, useTheme } from '@/theme';
 import type { TaskList } from '@/tree';
-import { View, type AccessibilityProps } from 'react-native';
+import type { AccessibilityProps } from 'react-native';
 import { Highlights, type HighlightsProps } from '../Highlights';
 import { Icon } from '../Icon';
+import { Box } from '../plain/elements';
 import { Txt } from '../Txt';
 import { Checkbox } from './Checkbox';
 import { describeTask, isOverdue } from './describeTask';
@@ -11,7 +12,7 @@ import { Path } from './Path';
 import { Progress, progressText } from './Progress';
 import type { RowLook } from './rowLook';
 import { TaskTitle } from './TaskTitle';
-import { RowButton } from './RowButton';
+import { RowButton } from '../controls/RowButton';
 
 export interface TaskCardSlots {
   /** In place of the plain title. */
@@ -58,9 +59,9 @@ export function TaskCard(props: Props) {
       <TaskTitle done={task.done}>{title ? <Highlights {...title} /> : task.title}</TaskTitle>
       {/* A browser would squeeze bare text beside a long title. */}
       {childCount > 0 && (
-        <View>
+        <Box>
           <Progress {...progress} />
-        </View>
+        </Box>
       )}
       {task.repeatId !== null && <Icon name="repeat" size={14} />}
       {task.reminderAt !== null && !task.done && <Icon name="notifications-outline" size={13} />}
@@ -78,7 +79,7 @@ export function TaskCard(props: Props) {
   );
 
   return (
-    <View testID="task-row" style={[styles.row, first && styles.first, last && styles.last]}>
+    <Box testID="task-row" style={[styles.row, first && styles.first, last && styles.last]}>
       <Checkbox
         label={task.title}
         done={task.done}
@@ -98,7 +99,7 @@ export function TaskCard(props: Props) {
         style={[styles.body, pathLink && [styles.titleLine, { paddingBottom: pathHeight }]]}
         {...props.actions}
       >
-        {pathLink ? titleLine : <View style={styles.titleLine}>{titleLine}</View>}
+        {pathLink ? titleLine : <Box style={styles.titleLine}>{titleLine}</Box>}
         {snippet && (
           <Txt testID="search-snippet" variant="caption" tone="inkSoft" numberOfLines={2}>
             <Highlights {...snippet} />
@@ -117,7 +118,7 @@ export function TaskCard(props: Props) {
           {path}
         </RowButton>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -2,7 +2,8 @@ import type { Day } from '@/calendar';
 import { space, TOUCH_TARGET } from '@/theme';
 import type { Task } from '@/tree';
 import { memo } from 'react';
-import { StyleSheet, View, type AccessibilityActionInfo } from 'react-native';
+import { StyleSheet, type AccessibilityActionInfo } from 'react-native';
+import { Box } from '../plain/elements';
 import { Checkbox } from './Checkbox';
 import { describeTask } from './describeTask';
 import { FoldButton } from './FoldButton';
@@ -14,7 +15,7 @@ import type { RowLook } from './rowLook';
 import { hasBadges, notesShown, overdueText, TaskBadges } from './TaskBadges';
 import { TaskTitle } from './TaskTitle';
 import { TreeLine } from './TreeLine';
-import { RowButton } from './RowButton';
+import { RowButton } from '../controls/RowButton';
 
 /** A control whose handler is left out only shows its state. */
 export interface RowHandlers {
@@ -88,7 +89,7 @@ export const TreeRow = memo(function TreeRow({ look, setting, wave }: Props) {
   );
 
   return (
-    <View testID="task-row" role="listitem" aria-level={level} style={styles.row}>
+    <Box testID="task-row" role="listitem" aria-level={level} style={styles.row}>
       <TreeLine
         depth={depth}
         lastColumn={lastColumn}
@@ -106,10 +107,10 @@ export const TreeRow = memo(function TreeRow({ look, setting, wave }: Props) {
         {...progress}
       />
       {tagBelow ? (
-        <View style={styles.fill}>
+        <Box style={styles.fill}>
           {text}
           {tag}
-        </View>
+        </Box>
       ) : (
         text
       )}
@@ -124,7 +125,7 @@ export const TreeRow = memo(function TreeRow({ look, setting, wave }: Props) {
           <Progress done={task.done} {...progress} />
         </FoldButton>
       )}
-    </View>
+    </Box>
   );
 });
 

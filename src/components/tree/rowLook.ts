@@ -32,8 +32,8 @@ export function inkedColumns(from: Row | null): number {
   return columns;
 }
 
-export function rowLook(row: Row, next: Row | undefined, lastColumn: number): RowLook {
-  const { node, depth, parent, expanded } = row;
+export function rowLook(row: Row, lastColumn: number): RowLook {
+  const { node, depth, parent, next, expanded } = row;
   const through = row.rails & ((1 << lastColumn) - 1);
   const leadIn = parent ? LEAD_IN : 0;
   const stem = next && next.depth > Math.min(depth, lastColumn) ? STEM : 0;

@@ -58,6 +58,7 @@ export function listDestinations(
           index: destinations.length,
           depth: 0,
           parent: null,
+          next: null,
           rails: 0,
           expanded: false,
         });

@@ -10,7 +10,7 @@ const rowsOf = (plan) => visibleRows(given(plan).tree.lists.get('Home').children
 function drawn(plan) {
   const rows = rowsOf(plan);
   return rows.map((row) => {
-    const { strokes, inked, task } = rowLook(row, rows[row.index + 1], 2);
+    const { strokes, inked, task } = rowLook(row, 2);
     const mark = (stroke, [open, ink]) => (inked & stroke ? ink : strokes & stroke ? open : ' ');
     return mark(1, '│┃') + mark(2, '│┃') + mark(LEAD_IN, '└┗') + task.title + mark(STEM, '╷╻');
   });

@@ -1,10 +1,9 @@
 import { wallClockOf } from '@/calendar';
-import { Hint, Sketch, sketchOf, tasksToSketch, Txt } from '@/components';
+import { Box, Hint, Sketch, sketchOf, tasksToSketch, Txt } from '@/components';
 import { formatDay, formatTime, t } from '@/i18n';
 import { useToday } from '@/state';
 import { makeStyles, radius, space, useTheme, withAlpha } from '@/theme';
 import { listsInOrder, type ListNode } from '@/tree';
-import { View } from 'react-native';
 import type { Backup } from '../file/format';
 import { describeMend, describeSize } from '../phrases';
 
@@ -16,14 +15,14 @@ function ListTile({ node }: { node: ListNode }) {
   const color = useTheme().shade(list.color);
   const rows = sketchOf(tasksToSketch(node));
   return (
-    <View style={styles.tile}>
-      <View style={[styles.art, { backgroundColor: withAlpha(color, 0.17) }]}>
+    <Box style={styles.tile}>
+      <Box style={[styles.art, { backgroundColor: withAlpha(color, 0.17) }]}>
         <Sketch rows={rows} color={color} width={76} />
-      </View>
+      </Box>
       <Txt variant="captionStrong" numberOfLines={1} style={styles.name}>
         {list.name}
       </Txt>
-    </View>
+    </Box>
   );
 }
 
@@ -34,20 +33,20 @@ export function BackupPreview({ backup: { tree, exportedAt, mends, partial } }: 
   const lists = listsInOrder(tree);
   const exported = exportedAt === null ? null : wallClockOf(new Date(exportedAt));
   return (
-    <View style={styles.preview}>
+    <Box style={styles.preview}>
       {lists.length > 0 && (
-        <View style={styles.tiles}>
+        <Box style={styles.tiles}>
           {lists.slice(0, LISTS_SHOWN).map((node) => (
             <ListTile key={node.list.id} node={node} />
           ))}
           {lists.length > LISTS_SHOWN && (
-            <View style={styles.more}>
+            <Box style={styles.more}>
               <Txt variant="counter" tone="inkSoft">
                 {t('backup.moreLists', { more: lists.length - LISTS_SHOWN })}
               </Txt>
-            </View>
+            </Box>
           )}
-        </View>
+        </Box>
       )}
       <Txt variant="subheading">{describeSize(tree)}</Txt>
       {exported && (
@@ -61,7 +60,7 @@ export function BackupPreview({ backup: { tree, exportedAt, mends, partial } }: 
           {describeMend(mend, tree)}
         </Hint>
       ))}
-    </View>
+    </Box>
   );
 }
 

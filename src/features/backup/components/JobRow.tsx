@@ -1,7 +1,7 @@
-import { OptionRow, Txt, type IconName } from '@/components';
+import { Box, OptionRow, Txt, type IconName } from '@/components';
 import { t } from '@/i18n';
 import { space, useTheme } from '@/theme';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useJob, type Job } from '../job';
 
 interface Props {
@@ -18,14 +18,14 @@ function Meter() {
   const { colors } = useTheme();
   const progress = useJob((state) => state.progress);
   return (
-    <View testID="backup-progress" style={styles.meter}>
+    <Box testID="backup-progress" style={styles.meter}>
       {progress !== null && (
         <Txt variant="counter" tone="inkSoft">
           {t('backup.percent', { percent: Math.floor(progress * 100) })}
         </Txt>
       )}
       <ActivityIndicator aria-hidden color={colors.actionInk} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,6 @@
-import { Button, Icon, sheet, SheetPage, Txt } from '@/components';
+import { Box, Button, Icon, sheet, SheetPage, Txt } from '@/components';
 import { t } from '@/i18n';
 import { makeStyles, radius, space } from '@/theme';
-import { View } from 'react-native';
 import type { Explanation } from '../phrases';
 
 export function RefusalSheet({ title, cause }: Explanation) {
@@ -13,12 +12,12 @@ export function RefusalSheet({ title, cause }: Explanation) {
         <Button testID="backup-dismiss" kind="secondary" label={t('common.close')} onPress={sheet.close} />
       }
     >
-      <View role="alert" style={styles.cause}>
+      <Box role="alert" style={styles.cause}>
         <Icon name="alert-circle-outline" size={22} tone="danger" />
         <Txt testID="backup-cause" selectable style={styles.text}>
           {cause}
         </Txt>
-      </View>
+      </Box>
       <Txt variant="caption" tone="inkSoft">
         {t('backup.unchanged')}
       </Txt>

@@ -1,5 +1,6 @@
 import type { Day } from '@/calendar';
 import {
+  Box,
   Icon,
   Path,
   ROW_HEIGHT,
@@ -31,22 +32,21 @@ const Caption = ({ day, today, trail }: { day: Day; today: Day; trail: string })
 
 interface RowProps {
   row: Row;
-  next: Row | undefined;
   comesBack: boolean;
   setting: Omit<TreeSetting, 'color'>;
 }
 
-const FinishedRow = memo(function FinishedRow({ row, next, comesBack, setting }: RowProps) {
+const FinishedRow = memo(function FinishedRow({ row, comesBack, setting }: RowProps) {
   const { shade } = useTheme();
-  const look = useTaskState(() => rowLook(row, next, setting.lastColumn));
+  const look = useTaskState(() => rowLook(row, setting.lastColumn));
   const list = useList(look.task.listId);
   if (!list) return null;
   return (
-    <View style={comesBack && styles.besideIcon}>
+    <Box style={comesBack && styles.besideIcon}>
       {/* A row may only state its level inside a list. Phones are told the level in words. */}
-      <View role={Platform.OS === 'web' ? 'list' : undefined}>
+      <Box role={Platform.OS === 'web' ? 'list' : undefined}>
         <TreeRow look={look} setting={{ ...setting, color: shade(list.color) }} />
-      </View>
+      </Box>
       {comesBack && (
         <View
           testID="comes-back"
@@ -58,7 +58,7 @@ const FinishedRow = memo(function FinishedRow({ row, next, comesBack, setting }:
           <Icon name="repeat" size={ICON_SIZE} />
         </View>
       )}
-    </View>
+    </Box>
   );
 });
 
@@ -81,19 +81,11 @@ export function CompletedList({ items, comingBack, ...list }: TitledList & Omit<
     on: { toggle, open },
   };
 
-  const renderItem = ({ item, index }: { item: CompletedItem; index: number }) => {
+  const renderItem = ({ item }: { item: CompletedItem }) => {
     if ('list' in item)
       return <CountedHeading title={item.list.name} count={item.count} color={shade(item.list.color)} />;
     if ('first' in item) return <Caption day={item.day} today={today} trail={trailOf(item.first)} />;
-    const next = items[index + 1];
-    return (
-      <FinishedRow
-        row={item}
-        next={next && 'node' in next ? next : undefined}
-        comesBack={comingBack.has(item.node)}
-        setting={setting}
-      />
-    );
+    return <FinishedRow row={item} comesBack={comingBack.has(item.node)} setting={setting} />;
   };
 
   return (

@@ -1,12 +1,12 @@
-import { Icon, Touchable } from '@/components';
+import { Box, Icon, Touchable } from '@/components';
 import { t } from '@/i18n';
 import { HUES, radius, space, tintsOf, TOUCH_TARGET, useTheme, type Hue } from '@/theme';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 export function HuePicker({ color, onPick }: { color: string; onPick: (color: string) => void }) {
   const { hue, shade, scheme } = useTheme();
   return (
-    <View role="radiogroup" aria-label={t('lists.colour')} style={styles.grid}>
+    <Box role="radiogroup" aria-label={t('lists.colour')} style={styles.grid}>
       {(Object.keys(HUES) as Hue[]).map((name) => {
         const chosen = hue(name) === shade(color);
         const { vivid } = tintsOf(hue(name), scheme);
@@ -19,13 +19,13 @@ export function HuePicker({ color, onPick }: { color: string; onPick: (color: st
             onPress={() => onPick(HUES[name].dark)}
             style={[styles.ring, chosen && { borderColor: vivid }]}
           >
-            <View style={[styles.swatch, { backgroundColor: vivid }]}>
+            <Box style={[styles.swatch, { backgroundColor: vivid }]}>
               {chosen && <Icon name="checkmark-sharp" tone="onColor" />}
-            </View>
+            </Box>
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

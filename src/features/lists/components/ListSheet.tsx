@@ -1,4 +1,4 @@
-import { Button, Disc, SectionLabel, sheet, SheetPage } from '@/components';
+import { Box, Button, Disc, SectionLabel, sheet, SheetPage } from '@/components';
 import { useSheetText } from '@/features/task';
 import { t } from '@/i18n';
 import { useTaskState, useTaskStore } from '@/state';
@@ -14,7 +14,7 @@ import {
   type ListDraft,
   type TaskList,
 } from '@/tree';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { reorderList } from '../reorder';
 import { DeleteList } from './DeleteList';
 import { ListFields } from './ListFields';
@@ -77,7 +77,7 @@ function ListEditor({ list, index, listCount }: Props) {
         onSubmit={() => save() ?? sheet.close()}
       />
       <SectionLabel title={t('lists.position', { position: index + 1, total: listCount })} />
-      <View style={styles.discs}>
+      <Box style={styles.discs}>
         <Disc
           icon="arrow-up"
           label={t('lists.earlier')}
@@ -97,7 +97,7 @@ function ListEditor({ list, index, listCount }: Props) {
           label={t('lists.delete')}
           onPress={() => sheet.show(<DeleteList id={id} />)}
         />
-      </View>
+      </Box>
     </SheetPage>
   );
 }

@@ -1,9 +1,8 @@
-import { Icon, Sketch, sketchOf, tasksToSketch, Txt } from '@/components';
+import { Box, Icon, Sketch, sketchOf, tasksToSketch, Txt } from '@/components';
 import { t } from '@/i18n';
 import { useTaskState } from '@/state';
 import { makeStyles, radius, space, useTheme, withAlpha } from '@/theme';
 import type { Id } from '@/tree';
-import { View } from 'react-native';
 
 /** Longer than two lines usually hold. */
 const LONG_NAME = 28;
@@ -24,21 +23,21 @@ export function CardFace({ id }: { id: Id }) {
 
   const color = shade(facts.color);
   return (
-    <View style={styles.face}>
-      <View style={[styles.art, { backgroundColor: withAlpha(color, 0.17) }]}>
+    <Box style={styles.face}>
+      <Box style={[styles.art, { backgroundColor: withAlpha(color, 0.17) }]}>
         {tasks.length > 0 ? (
           <Sketch rows={sketchOf(tasks)} color={color} width={142} />
         ) : (
           <Icon name="add-circle-outline" size={34} color={color} />
         )}
-      </View>
+      </Box>
       <Txt variant="subheading" style={[styles.name, facts.name.length > LONG_NAME && styles.longName]}>
         {facts.name}
       </Txt>
       <Txt variant="caption" tone="inkSoft" style={styles.count}>
         {t('lists.open', { count: facts.count })}
       </Txt>
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,8 @@
-import { AnimatedView, createAnimations, Rise } from '@/components';
+import { AnimatedView, Box, createAnimations, Rise } from '@/components';
 import { motion, useTheme } from '@/theme';
 import type { Id } from '@/tree';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { cameFrom, type CardActions, type LiftedCard } from './cardDrag';
 import { CardFace } from './CardFace';
 import { ListCard } from './ListCard';
@@ -31,7 +31,7 @@ export function CardRow({ ids, row, columns, lifted, actions }: Props) {
   const { reducedMotion } = useTheme();
   const [firstTurn] = useState(row < RISING_ROWS ? 1 + row * columns : null);
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       {ids.map((id, column) => (
         <Rise
           key={column}
@@ -51,7 +51,7 @@ export function CardRow({ ids, row, columns, lifted, actions }: Props) {
           </ListCard>
         </Rise>
       ))}
-    </View>
+    </Box>
   );
 }
 

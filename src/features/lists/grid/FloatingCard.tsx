@@ -1,7 +1,7 @@
-import { EdgeScroller, type Finger, type Viewport } from '@/components';
+import { Box, EdgeScroller, type Finger, type Viewport } from '@/components';
 import { makeStyles, motion, radius } from '@/theme';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import type { LiftedCard } from './cardDrag';
 import { CardFace } from './CardFace';
@@ -46,7 +46,7 @@ export function FloatingCard({ card: { id, from, landing }, finger, viewport, on
   });
 
   return (
-    <View aria-hidden style={styles.overlay}>
+    <Box aria-hidden style={styles.overlay}>
       <Animated.View
         testID="held-card"
         style={[styles.card, { width: from.width, height: from.height }, placed]}
@@ -54,7 +54,7 @@ export function FloatingCard({ card: { id, from, landing }, finger, viewport, on
         <CardFace id={id} />
       </Animated.View>
       {!landing && <EdgeScroller {...finger} {...viewport} />}
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,8 @@
-import { GlyphButton, Touchable } from '@/components';
+import { Box, GlyphButton, Touchable } from '@/components';
 import { t } from '@/i18n';
 import type { Id } from '@/tree';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CARD_GAP } from './cardBoxes';
 import type { CardActions } from './cardDrag';
 import { useCardFacts } from './CardFace';
@@ -22,7 +22,7 @@ export function ListCard({ id, actions, dragging, children }: Props) {
 
   const { name, count } = facts;
   return (
-    <View style={styles.card}>
+    <Box style={styles.card}>
       <Touchable
         testID="list-card"
         label={`${name}, ${t('lists.open', { count })}`}
@@ -39,7 +39,7 @@ export function ListCard({ id, actions, dragging, children }: Props) {
         onPress={() => actions.showOptions(id)}
         style={[styles.options, dragging && styles.unseen]}
       />
-    </View>
+    </Box>
   );
 }
 

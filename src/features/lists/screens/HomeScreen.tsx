@@ -1,4 +1,4 @@
-import { Button, EmptyState, GlyphButton, Rise, Screen, sheet, Txt } from '@/components';
+import { Box, Button, EmptyState, GlyphButton, Rise, Screen, sheet, Txt } from '@/components';
 import { CompletedCard } from '@/features/completed';
 import { TodayCard } from '@/features/today';
 import { t } from '@/i18n';
@@ -7,7 +7,7 @@ import { GUTTER, makeStyles, space, useTheme } from '@/theme';
 import { listsInOrder } from '@/tree';
 import { useNavigation } from '@react-navigation/native';
 import { createContext, use, useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { NewListSheet } from '../components/NewListSheet';
 import { ListGrid } from '../grid/ListGrid';
 
@@ -48,7 +48,7 @@ export function HomeScreen() {
         )
       }
     >
-      <View style={[styles.header, scrolled && ids.length > 0 && styles.ruled]}>
+      <Box style={[styles.header, scrolled && ids.length > 0 && styles.ruled]}>
         <Txt variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.name}>
           {t('common.appName')}
         </Txt>
@@ -64,14 +64,14 @@ export function HomeScreen() {
           label={t('lists.settings')}
           onPress={() => navigation.navigate('Settings')}
         />
-      </View>
+      </Box>
       {ids.length > 0 ? (
         <ListGrid ids={ids} onScroll={(event) => setScrolled(event.nativeEvent.contentOffset.y > space.xs)}>
           {overview}
         </ListGrid>
       ) : (
         <ScrollView contentContainerStyle={styles.firstRun}>
-          <View style={styles.gutters}>{overview}</View>
+          <Box style={styles.gutters}>{overview}</Box>
           <EmptyState title={t('lists.empty.title')} message={t('lists.empty.message')} color={hue('teal')}>
             <Button testID="new-list" label={t('lists.empty.action')} onPress={startList} />
           </EmptyState>

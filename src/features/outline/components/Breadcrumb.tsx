@@ -1,9 +1,9 @@
-import { Icon, sheet, Touchable, Txt } from '@/components';
+import { Box, Icon, sheet, Touchable, Txt } from '@/components';
 import { t } from '@/i18n';
 import { useTask } from '@/state';
 import { GUTTER, TOUCH_TARGET } from '@/theme';
 import type { Id } from '@/tree';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AncestorsPage } from './AncestorsPage';
 
 interface Props {
@@ -20,7 +20,7 @@ export function Breadcrumb(props: Props) {
   const separator = <Icon name="chevron-forward" size={12} />;
 
   return (
-    <View testID="breadcrumb" style={styles.trail}>
+    <Box testID="breadcrumb" style={styles.trail}>
       <Touchable
         testID="crumb"
         label={t('outline.leaveFocusTo', { title: listName })}
@@ -63,7 +63,7 @@ export function Breadcrumb(props: Props) {
           </Txt>
         </Touchable>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,10 +1,10 @@
-import { Icon, Rise, Touchable, Txt } from '@/components';
+import { Box, Icon, Rise, Touchable, Txt } from '@/components';
 import { t } from '@/i18n';
 import { useRecord } from '@/state';
 import type { SmallRecord } from '@/storage';
 import { makeStyles, radius, space, TOUCH_TARGET } from '@/theme';
 import { useEffect, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import * as v from 'valibot';
 
 export const HINTS_SHOWN: SmallRecord<{ gestures: boolean }> = {
@@ -33,16 +33,16 @@ export function GestureHint({ color, suitable }: { color: string; suitable: bool
 
   return (
     <Rise testID="gesture-hint" style={styles.card}>
-      <View style={styles.tips}>
+      <Box style={styles.tips}>
         {TIPS.map(([icon, text]) => (
-          <View key={icon} style={styles.tip}>
+          <Box key={icon} style={styles.tip}>
             <Icon name={icon} size={16} color={color} />
             <Txt variant="caption" style={styles.text}>
               {t(text)}
             </Txt>
-          </View>
+          </Box>
         ))}
-      </View>
+      </Box>
       <Touchable label={t('outline.hint.dismiss')} onPress={() => setWanted(false)} style={styles.dismiss}>
         <Txt variant="captionStrong" color={color}>
           {t('outline.hint.dismiss')}

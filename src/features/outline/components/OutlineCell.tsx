@@ -15,7 +15,10 @@ function shiftForDrop({ held, drop }: MoveState, index: number): number | null {
 }
 
 /** Places a row, and moves it aside to make room for a drop. */
-export function OutlineCell({ style, ...props }: Omit<GlidingViewProps, 'top'> & { style: { top: number } }) {
+export function OutlineCell({
+  style: { top },
+  ...props
+}: Omit<GlidingViewProps, 'top'> & { style: { top: number } }) {
   const { reducedMotion } = useTheme();
   const styles = useStyles();
   const { index } = props;
@@ -25,10 +28,15 @@ export function OutlineCell({ style, ...props }: Omit<GlidingViewProps, 'top'> &
     !reducedMotion && animations.parting,
   ];
   // The first row lets the banner through, and never slides over another.
-  return <GlidingView top={style.top} style={[style, index > 0 && styles.opaque, parting]} {...props} />;
+  return (
+    <GlidingView top={top} style={[styles.cell, { top }, index > 0 && styles.opaque, parting]} {...props} />
+  );
 }
 
-const useStyles = makeStyles((colors) => ({ opaque: { backgroundColor: colors.canvas } }));
+const useStyles = makeStyles((colors) => ({
+  cell: { position: 'absolute', left: 0, right: 0 },
+  opaque: { backgroundColor: colors.canvas },
+}));
 
 const animations = createAnimations({
   parting: {

@@ -21,10 +21,10 @@ export function OutlineRow({ row }: { row: Row }) {
   const { view, mover, setting, subscribe } = useOutline();
 
   const look = useSubscription(subscribe, () => {
-    const { rows, top, reveal } = view.state.getState();
+    const { top, reveal } = view.state.getState();
     const { node, index, expanded } = row;
     return {
-      ...rowLook(row, rows[index + 1], setting.lastColumn),
+      ...rowLook(row, setting.lastColumn),
       heading: node.task.id === top.parentId,
       hiddenOverdue: !expanded && node.children.length > 0 ? view.overdueUnder(node, setting.today) : 0,
       opacity: opacityOf(mover.state.getState(), index),

@@ -1,8 +1,8 @@
-import { GlyphButton, Txt } from '@/components';
+import { Box, GlyphButton, Txt } from '@/components';
 import { t } from '@/i18n';
 import { space } from '@/theme';
 import { isRefusal, nudgeSlot } from '@/tree';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { OutlineView } from '../view/outlineView';
 import type { Sideways } from '../view/slotChoice';
 import { useViewState } from '../view/useOutlineView';
@@ -21,7 +21,7 @@ export function SlotControls({ view, onNudge }: { view: OutlineView; onNudge: (n
   );
   if (!typing && !where) return null;
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       <GlyphButton
         testID="add-outdent"
         bare
@@ -60,7 +60,7 @@ export function SlotControls({ view, onNudge }: { view: OutlineView; onNudge: (n
           onPress={() => view.choose(null)}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

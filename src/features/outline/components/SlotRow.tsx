@@ -1,6 +1,6 @@
-import { DottedLine, indentOf, LEAD_IN, ROW_HEIGHT, rowLook, TreeLine, Txt } from '@/components';
+import { DottedLine, indentOf, LEAD_IN, ROW_HEIGHT, rowLook, Run, TreeLine, Txt } from '@/components';
 import { t } from '@/i18n';
-import { space, TOUCH_TARGET } from '@/theme';
+import { space, textStyles, TOUCH_TARGET } from '@/theme';
 import type { Row } from '@/tree';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +13,7 @@ export function SlotRow({ row }: { row: Row }) {
   const { color, lastColumn, titleTop } = setting;
   const { depth, index } = row;
   const { typedTitle, strokes, inked } = useViewState(view, (state) => ({
-    ...rowLook(row, state.rows[index + 1], lastColumn),
+    ...rowLook(row, lastColumn),
     typedTitle: state.typedTitle,
   }));
   const title = typedTitle || t('outline.slot.placeholder');
@@ -50,7 +50,9 @@ export function SlotRow({ row }: { row: Row }) {
         ]}
       >
         {depth > lastColumn && (
-          <Txt variant="counter" color={color}>{`${t('common.row.levelTag', { level: depth + 1 })} `}</Txt>
+          <Run
+            style={[textStyles.counter, { color }]}
+          >{`${t('common.row.levelTag', { level: depth + 1 })} `}</Run>
         )}
         {title}
       </Txt>

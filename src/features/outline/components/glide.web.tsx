@@ -1,12 +1,28 @@
+import { Box, type BoxProps } from '@/components';
 import { motion } from '@/theme';
 import type { Row, TaskNode } from '@/tree';
 import type { FlashListRef } from '@shopify/flash-list';
-import { View, type ViewProps } from 'react-native';
+import { useEffectEvent, useLayoutEffect, type RefObject } from 'react';
+import type { View } from 'react-native';
 
-// A row may only state its level inside a list. Phones are told the level in words.
-export const GlidingView = ({ index, top: _top, ...props }: ViewProps & { index: number; top: number }) => (
-  <View role="list" {...{ dataSet: { index } }} {...props} />
-);
+interface Props extends BoxProps {
+  ref: RefObject<View & HTMLElement>;
+  index: number;
+  top: number;
+  onLayout: (event: { nativeEvent: { layout: DOMRectReadOnly } }) => void;
+}
+
+export function GlidingView({ ref, index, top: _top, onLayout, ...props }: Props) {
+  // A View would measure itself again a moment later, which forces a layout for each row that scrolls in.
+  const report = useEffectEvent((layout: DOMRectReadOnly) => onLayout({ nativeEvent: { layout } }));
+  useLayoutEffect(() => {
+    const observer = new ResizeObserver(([entry]) => report(entry!.contentRect));
+    observer.observe(ref.current);
+    return () => observer.disconnect();
+  }, [ref]);
+  // A row may only state its level inside a list. Phones are told the level in words.
+  return <Box ref={ref} role="list" {...{ dataSet: { index } }} {...props} />;
+}
 
 /** Each mounted row's element and place. Read from the list's layout, since measuring would force one. */
 function placesOf(scroller: HTMLElement, list: FlashListRef<Row>, rows: readonly Row[]) {

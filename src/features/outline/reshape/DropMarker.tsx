@@ -1,7 +1,15 @@
-import { CHECK_SIZE, DottedLine, inkedColumns, ROW_HEIGHT, TreeLine, type TreeSetting } from '@/components';
+import {
+  Box,
+  CHECK_SIZE,
+  DottedLine,
+  inkedColumns,
+  ROW_HEIGHT,
+  TreeLine,
+  type TreeSetting,
+} from '@/components';
 import { radius, space, withAlpha } from '@/theme';
 import type { Row } from '@/tree';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Drop } from './drop';
 import type { HeldBranch } from './rowMover';
 import { cardLeft } from './HeldRow';
@@ -39,7 +47,7 @@ export function DropMarker({ held, drop: { gap, depth, parent }, setting }: Prop
   return (
     <>
       {below && parted > 0 && (
-        <View style={[styles.gap, { top }]}>
+        <Box style={[styles.gap, { top }]}>
           <TreeLine
             depth={depth}
             lastColumn={lastColumn}
@@ -47,9 +55,9 @@ export function DropMarker({ held, drop: { gap, depth, parent }, setting }: Prop
             inked={inkedColumns(below.parent)}
             color={color}
           />
-        </View>
+        </Box>
       )}
-      <View
+      <Box
         testID="drop-slot"
         style={[
           styles.slot,

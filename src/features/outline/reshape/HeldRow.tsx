@@ -1,4 +1,5 @@
 import {
+  Box,
   CHECK_SIZE,
   CheckMark,
   columnX,
@@ -10,7 +11,6 @@ import {
 } from '@/components';
 import { makeStyles, radius, space, tintsOf, useTheme } from '@/theme';
 import { countDescendants } from '@/tree';
-import { View } from 'react-native';
 import type { HeldBranch } from './rowMover';
 
 const INSET = 12;
@@ -38,7 +38,7 @@ export function HeldRow({ held: { mode, row, box }, setting, refused, label }: P
   const { vivid, onVivid } = tintsOf(accent, scheme);
 
   return (
-    <View
+    <Box
       testID="held-row"
       style={[
         styles.card,
@@ -47,15 +47,15 @@ export function HeldRow({ held: { mode, row, box }, setting, refused, label }: P
         (dragged || refused) && { borderColor: vivid },
       ]}
     >
-      <View style={styles.firstLine}>
+      <Box style={styles.firstLine}>
         <CheckMark
           done={task.done}
           color={setting.color}
           doneChildren={doneChildren}
           childCount={children.length}
         />
-      </View>
-      <View style={[styles.title, { paddingTop: setting.titleTop - 1 }]}>
+      </Box>
+      <Box style={[styles.title, { paddingTop: setting.titleTop - 1 }]}>
         <TaskTitle
           testID="held-title"
           done={task.done}
@@ -64,20 +64,20 @@ export function HeldRow({ held: { mode, row, box }, setting, refused, label }: P
         >
           {task.title}
         </TaskTitle>
-      </View>
+      </Box>
       {carried > 0 && (
-        <View style={styles.firstLine}>
+        <Box style={styles.firstLine}>
           <Tag text={`+${carried}`} color={accent} />
-        </View>
+        </Box>
       )}
       {label !== null && (
-        <View testID="drop-label" style={[styles.label, { backgroundColor: vivid }]}>
+        <Box testID="drop-label" style={[styles.label, { backgroundColor: vivid }]}>
           <Txt variant="captionStrong" tone={onVivid} numberOfLines={1}>
             {label}
           </Txt>
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

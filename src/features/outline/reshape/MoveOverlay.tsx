@@ -1,9 +1,9 @@
-import { EdgeScroller, type Finger, type TreeSetting, type Viewport } from '@/components';
+import { Box, EdgeScroller, type Finger, type TreeSetting, type Viewport } from '@/components';
 import { excerpt, t } from '@/i18n';
 import { motion } from '@/theme';
 import { isRefusal } from '@/tree';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -69,7 +69,7 @@ function Held({ mover, finger, viewport, setting, held }: Props & { held: HeldBr
   });
 
   return (
-    <View aria-hidden style={styles.overlay}>
+    <Box aria-hidden style={styles.overlay}>
       <Animated.View style={[StyleSheet.absoluteFill, withContent]}>
         {drop && !isRefusal(drop) && <DropMarker held={held} drop={drop} setting={setting} />}
         {!dragged &&
@@ -93,7 +93,7 @@ function Held({ mover, finger, viewport, setting, held }: Props & { held: HeldBr
         />
       </Animated.View>
       {dragged && !returning && <EdgeScroller {...finger} {...viewport} />}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
-import { Field, Hint, Txt } from '@/components';
+import { Box, Field, Hint, Txt } from '@/components';
 import { t } from '@/i18n';
 import { GUTTER, makeStyles, radius, space, typeface } from '@/theme';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { BOX, type Paste } from '../usePaste';
 
 const EXCERPT_LENGTH = 400;
@@ -11,7 +11,7 @@ export function PasteBox({ paste, color }: { paste: Paste; color: string }) {
   const styles = useStyles();
   const maxHeight = useWindowDimensions().height / 4;
   return (
-    <View style={styles.box}>
+    <Box style={styles.box}>
       {paste.editable ? (
         <Field
           testID="paste-input"
@@ -28,16 +28,16 @@ export function PasteBox({ paste, color }: { paste: Paste; color: string }) {
         />
       ) : (
         <>
-          <View style={[styles.excerpt, { maxHeight }]}>
+          <Box style={[styles.excerpt, { maxHeight }]}>
             <Txt tone="inkSoft" numberOfLines={3} style={styles.text}>
               {paste.text.slice(0, EXCERPT_LENGTH)}
             </Txt>
-          </View>
+          </Box>
           <Hint quiet>{t('paste.tooLongToEdit')}</Hint>
         </>
       )}
       {paste.message !== null && <Hint>{paste.message}</Hint>}
-    </View>
+    </Box>
   );
 }
 

@@ -1,10 +1,10 @@
-import { Hint, rowLook, SectionLabel, TreeRow, useTreeMetrics, VirtualList } from '@/components';
+import { Box, Hint, rowLook, SectionLabel, TreeRow, useTreeMetrics, VirtualList } from '@/components';
 import { t } from '@/i18n';
 import { useToday } from '@/state';
 import { GUTTER, useTheme } from '@/theme';
 import type { TaskList } from '@/tree';
 import type { ReactNode } from 'react';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { previewRows } from '../previewRows';
 import type { Outline } from '../reading';
 
@@ -28,7 +28,7 @@ export function Preview({ list, outline: { lines, levels, reopened, skipped }, c
       tabIndex={0}
       data={rows}
       ListHeaderComponent={
-        <View style={styles.summary}>
+        <Box style={styles.summary}>
           <SectionLabel
             title={t('paste.preview')}
             note={`${t('common.tasks', { count: lines.length })} · ${t('paste.levels', { count: levels })}`}
@@ -36,12 +36,12 @@ export function Preview({ list, outline: { lines, levels, reopened, skipped }, c
           {chips}
           {skipped > 0 && <Hint quiet>{t('paste.skipped', { count: skipped })}</Hint>}
           {reopened > 0 && <Hint quiet>{t('paste.reopened', { count: reopened })}</Hint>}
-        </View>
+        </Box>
       }
-      renderItem={({ item, index }) => (
-        <View role={ROW_HOLDER}>
-          <TreeRow look={rowLook(item, rows[index + 1], setting.lastColumn)} setting={setting} />
-        </View>
+      renderItem={({ item }) => (
+        <Box role={ROW_HOLDER}>
+          <TreeRow look={rowLook(item, setting.lastColumn)} setting={setting} />
+        </Box>
       )}
       onScrollBeginDrag={Keyboard.dismiss}
     />

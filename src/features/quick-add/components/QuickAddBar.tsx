@@ -1,4 +1,4 @@
-import { Field, GlyphButton, Hint } from '@/components';
+import { Box, Field, GlyphButton, Hint } from '@/components';
 import { t } from '@/i18n';
 import { makeStyles, space, tintsOf, useTheme } from '@/theme';
 import type { Slot } from '@/tree';
@@ -76,7 +76,7 @@ export function QuickAddBar({
       {children}
       <ReadingChips entry={entry} color={color} onUsed={typeOn} />
       {entry.hint !== null && <Hint quiet={entry.unfinished}>{entry.hint}</Hint>}
-      <View style={styles.entry}>
+      <Box style={styles.entry}>
         <Field
           ref={input}
           testID="quick-add-input"
@@ -108,7 +108,7 @@ export function QuickAddBar({
           }}
           style={[styles.submit, entry.ready && { backgroundColor: vivid, borderColor: vivid }]}
         />
-      </View>
+      </Box>
     </View>
   );
 }

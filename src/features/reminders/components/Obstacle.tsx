@@ -1,6 +1,6 @@
-import { Chip, Txt } from '@/components';
+import { Box, Chip, Txt } from '@/components';
 import { t } from '@/i18n';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { useReminders } from './RemindersProvider';
 
@@ -20,8 +20,8 @@ export function Obstacle({ failed, brief, style }: Props) {
   if (!obstacle) return null;
   const late = obstacle === 'late';
   return (
-    <View testID="reminder-notice" style={[styles.notice, style]}>
-      <View role="alert" style={styles.text}>
+    <Box testID="reminder-notice" style={[styles.notice, style]}>
+      <Box role="alert" style={styles.text}>
         <Txt variant="captionStrong" tone="danger">
           {t(`reminders.${obstacle}`)}
         </Txt>
@@ -30,12 +30,12 @@ export function Obstacle({ failed, brief, style }: Props) {
             {t(`reminders.${obstacle}Detail`)}
           </Txt>
         )}
-      </View>
+      </Box>
       <Chip
         label={t(late || permission === 'undetermined' ? 'reminders.allow' : 'reminders.openSettings')}
         onPress={late ? notifier.exactAlarms?.openSettings : allow}
       />
-    </View>
+    </Box>
   );
 }
 

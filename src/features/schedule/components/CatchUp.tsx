@@ -1,10 +1,10 @@
 import { caughtUp } from '@/calendar';
-import { Chip, isOverdue, Txt } from '@/components';
+import { Box, Chip, isOverdue, Txt } from '@/components';
 import { formatDay, t } from '@/i18n';
 import { useTaskStore } from '@/state';
 import { space } from '@/theme';
 import { catchUpTask } from '@/tree';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { ScheduleEditor } from '../useSchedule';
 
 /** A tick moves a repeat one step. This takes an overdue one all the way to the present. */
@@ -13,7 +13,7 @@ export function CatchUp({ task, schedule: { repeat: rule }, color, today }: Sche
   if (!rule || !task.dueDate || !isOverdue(task, today)) return null;
   const day = formatDay(caughtUp(rule, task.dueDate, today), today);
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       <Txt variant="caption" tone="inkSoft" style={styles.text}>
         {t('schedule.catchUpDetail', { day })}
       </Txt>
@@ -25,7 +25,7 @@ export function CatchUp({ task, schedule: { repeat: rule }, color, today }: Sche
           store.commit(catchUpTask(task.id), { announce: () => t('schedule.caughtUp', { day }) })
         }
       />
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,9 @@
 import { MAX_INTERVAL, type Repeat } from '@/calendar';
-import { GlyphButton, Hint, Txt } from '@/components';
+import { Box, GlyphButton, Hint, Txt } from '@/components';
 import { t } from '@/i18n';
 import { makeStyles, radius, space, textStyles, TOUCH_TARGET } from '@/theme';
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 import { LARGEST_TEXT } from '../pickers/Choice';
 import { readInterval } from '../repeatChoices';
 
@@ -34,7 +34,7 @@ export function IntervalStepper({ rule: { freq, interval }, color, onChange }: P
   };
 
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       {/* Beside the field, where the keyboard cannot hide it. */}
       {invalid ? (
         <Hint style={styles.hint}>{t('schedule.badInterval', { max: MAX_INTERVAL })}</Hint>
@@ -69,7 +69,7 @@ export function IntervalStepper({ rule: { freq, interval }, color, onChange }: P
         disabled={interval >= MAX_INTERVAL}
         onPress={() => stepBy(1)}
       />
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,8 @@
 import { asksAboutMove, editSchedule, nextOccurrence, wallClockOf } from '@/calendar';
-import { ignoreSecondTap, Touchable, Txt, useAnnouncement } from '@/components';
+import { Box, ignoreSecondTap, Touchable, Txt, useAnnouncement } from '@/components';
 import { describeRepeat, formatDay, t } from '@/i18n';
 import { makeStyles, radius, space, TOUCH_TARGET } from '@/theme';
 import { useEffect } from 'react';
-import { View } from 'react-native';
 import type { ScheduleEditor } from '../useSchedule';
 
 function Question({ schedule, visit, color, now, today, change }: ScheduleEditor) {
@@ -35,15 +34,15 @@ function Question({ schedule, visit, color, now, today, change }: ScheduleEditor
   );
 
   return (
-    <View role="group" aria-label={question} style={styles.question}>
+    <Box role="group" aria-label={question} style={styles.question}>
       <Txt role="alert" variant="captionStrong">
         {question}
       </Txt>
-      <View style={styles.answers}>
+      <Box style={styles.answers}>
         {answer('repeat-this-time', false, t('schedule.move.thisTime'), t('schedule.move.then', { day }))}
         {answer('repeat-from-now', true, t('schedule.move.fromNowOn'), rule)}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

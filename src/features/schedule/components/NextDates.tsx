@@ -1,5 +1,5 @@
 import { weekdayOf, type Day, type Repeat } from '@/calendar';
-import { Txt } from '@/components';
+import { Box, Txt } from '@/components';
 import { formatDay, formatWeekday, t } from '@/i18n';
 import { makeStyles, space } from '@/theme';
 import { View } from 'react-native';
@@ -18,13 +18,13 @@ interface Props {
 export function NextDates({ rule, due, today, color }: Props) {
   const styles = useStyles();
   return (
-    <View role="list" aria-label={t('schedule.nextDates')} style={styles.row}>
+    <Box role="list" aria-label={t('schedule.nextDates')} style={styles.row}>
       {occurrences(rule, due, SHOWN).map((day, index) => (
         <View key={index} role="listitem" accessible style={styles.stop}>
-          <View style={styles.track}>
-            <View style={[styles.ring, index === 0 && { borderColor: color, backgroundColor: color }]} />
-            <View style={styles.line} />
-          </View>
+          <Box style={styles.track}>
+            <Box style={[styles.ring, index === 0 && { borderColor: color, backgroundColor: color }]} />
+            <Box style={styles.line} />
+          </Box>
           <Txt testID="next-date" variant="captionStrong">
             {formatDay(day, today, 'short')}
           </Txt>
@@ -33,7 +33,7 @@ export function NextDates({ rule, due, today, color }: Props) {
           </Txt>
         </View>
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
-import { Button, sheet } from '@/components';
+import { Box, Button, sheet } from '@/components';
 import { t } from '@/i18n';
 import { space } from '@/theme';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 interface Clearing {
   label: string;
@@ -11,12 +11,12 @@ interface Clearing {
 
 /** A page's footer. Done only goes back, because every choice is already saved. */
 export const PageButtons = ({ color, clearings = [] }: { color: string; clearings?: Clearing[] }) => (
-  <View style={styles.row}>
+  <Box style={styles.row}>
     {clearings.map((clearing) => (
       <Button key={clearing.label} kind="secondary" style={styles.button} {...clearing} />
     ))}
     <Button label={t('common.done')} color={color} onPress={sheet.back} style={styles.button} />
-  </View>
+  </Box>
 );
 
 const styles = StyleSheet.create({

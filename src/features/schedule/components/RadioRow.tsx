@@ -1,6 +1,5 @@
-import { Icon, Txt, type IconName } from '@/components';
+import { Icon, RowButton, Txt, type IconName } from '@/components';
 import { makeStyles, space } from '@/theme';
-import { Pressable } from 'react-native';
 
 interface Props {
   title: string;
@@ -15,12 +14,12 @@ export function RadioRow({ title, detail, chosen, color, trailing, onPress }: Pr
   const styles = useStyles();
   const lit = chosen ? color : undefined;
   return (
-    <Pressable
+    <RowButton
       role="radio"
       aria-checked={chosen}
       aria-label={detail ? `${title}, ${detail}` : title}
       onPress={onPress}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={styles.row}
     >
       <Icon name={chosen ? 'radio-button-on' : 'radio-button-off'} tone="rail" color={lit} />
       <Txt variant={chosen ? 'strong' : 'body'} style={styles.title}>
@@ -32,7 +31,7 @@ export function RadioRow({ title, detail, chosen, color, trailing, onPress }: Pr
         </Txt>
       )}
       {trailing && <Icon name={trailing} size={16} />}
-    </Pressable>
+    </RowButton>
   );
 }
 
@@ -46,7 +45,6 @@ const useStyles = makeStyles((colors) => ({
     borderTopWidth: 1,
     borderColor: colors.edge,
   },
-  pressed: { opacity: 0.6 },
   title: { flexGrow: 1, flexShrink: 1 },
   detail: { flexShrink: 1, textAlign: 'right' },
 }));

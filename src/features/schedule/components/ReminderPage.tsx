@@ -1,9 +1,9 @@
 import { addMinutes, dueClock, hasPassed, REMINDER_OFFSETS, type SchedulePatch } from '@/calendar';
-import { sheet, SheetPage, Txt } from '@/components';
+import { Box, sheet, SheetPage, Txt } from '@/components';
 import { formatDue, formatTime, t } from '@/i18n';
 import type { Id } from '@/tree';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { chosenOffset, suitsOffsets } from '../reminderChoices';
 import { describeOffset, describeReminder } from '../reminderPhrases';
 import { useSchedule } from '../useSchedule';
@@ -52,7 +52,7 @@ export function ReminderPage({ id }: { id: Id }) {
           {t('schedule.countsFrom', { time: formatTime(due.time) })}
         </Txt>
       )}
-      <View role="radiogroup" aria-label={t('schedule.reminder')}>
+      <Box role="radiogroup" aria-label={t('schedule.reminder')}>
         <RadioRow
           title={t('schedule.none')}
           chosen={!task.reminderAt}
@@ -68,7 +68,7 @@ export function ReminderPage({ id }: { id: Id }) {
           trailing="chevron-forward"
           onPress={() => setPickingTime(true)}
         />
-      </View>
+      </Box>
     </SheetPage>
   );
 }

@@ -1,9 +1,8 @@
 import type { LooseRepeat } from '@/calendar';
-import { Icon, SheetPage, Txt } from '@/components';
+import { Box, Icon, SheetPage, Txt } from '@/components';
 import { describeRepeat, t } from '@/i18n';
 import { makeStyles, radius, space } from '@/theme';
 import type { Id } from '@/tree';
-import { View } from 'react-native';
 import { Choice, ChoiceRow } from '../pickers/Choice';
 import { rhythmOf, RHYTHMS, withInterval, withRhythm, type Rhythm } from '../repeatChoices';
 import { useSchedule } from '../useSchedule';
@@ -35,37 +34,37 @@ export function RepeatPage({ id }: { id: Id }) {
 
   return (
     <SheetPage title={t('schedule.repeat')} footer={<PageButtons color={color} />}>
-      <View role="radiogroup" aria-label={t('schedule.repeat')}>
+      <Box role="radiogroup" aria-label={t('schedule.repeat')}>
         <ChoiceRow>{RHYTHMS.slice(0, 3).map(rhythmCell)}</ChoiceRow>
         <ChoiceRow>{RHYTHMS.slice(3).map(rhythmCell)}</ChoiceRow>
-      </View>
+      </Box>
       {rule && dueDate ? (
-        <View style={styles.details}>
+        <Box style={styles.details}>
           <IntervalStepper
             rule={rule}
             color={color}
             onChange={(interval) => choose(withInterval(rule, interval))}
           />
-          <View style={styles.days}>
+          <Box style={styles.days}>
             {rule.freq === 'weekly' && <Weekdays rule={rule} color={color} onChange={choose} />}
             {rule.freq === 'monthly' && (
               <MonthDays rule={rule} day={ruleDay ?? dueDate} color={color} onChange={choose} />
             )}
-          </View>
-          <View style={styles.outcome}>
+          </Box>
+          <Box style={styles.outcome}>
             <Txt testID="repeat-name" aria-live="polite" variant="subheading">
               {describeRepeat(rule)}
             </Txt>
             <NextDates rule={rule} due={dueDate} today={today} color={color} />
-          </View>
-        </View>
+          </Box>
+        </Box>
       ) : (
-        <View style={[styles.details, styles.empty]}>
+        <Box style={[styles.details, styles.empty]}>
           <Icon name="repeat" size={26} color={color} />
           <Txt variant="caption" tone="inkSoft" style={styles.explanation}>
             {t('schedule.noNextDates')}
           </Txt>
-        </View>
+        </Box>
       )}
     </SheetPage>
   );

@@ -1,10 +1,9 @@
 import { addDays, isOffItsRule, type Day } from '@/calendar';
-import { Chip, ChipRow, isOverdue, OptionRow, sheet, Txt } from '@/components';
+import { Box, Chip, ChipRow, isOverdue, OptionRow, sheet, Txt } from '@/components';
 import { PassedHint, ReminderNotice } from '@/features/reminders';
 import { describeRepeat, formatDay, formatDue, t } from '@/i18n';
 import { makeStyles, space } from '@/theme';
 import type { Id } from '@/tree';
-import { View } from 'react-native';
 import { nextWeek } from '../days';
 import { describeReminder } from '../reminderPhrases';
 import { useSchedule } from '../useSchedule';
@@ -35,7 +34,7 @@ export function ScheduleFields({ id }: { id: Id }) {
   );
 
   return (
-    <View style={styles.fields}>
+    <Box style={styles.fields}>
       <OptionRow
         testID="field-due"
         icon="calendar-clear-outline"
@@ -45,7 +44,7 @@ export function ScheduleFields({ id }: { id: Id }) {
         color={dueDate && !overdue ? color : undefined}
         onPress={() => sheet.show(<DuePage id={id} />)}
       />
-      <View style={styles.beneath}>
+      <Box style={styles.beneath}>
         <ChipRow role="radiogroup" aria-label={t('schedule.due')} style={styles.chips}>
           {dayChip(t('common.today'), today)}
           {dayChip(t('common.tomorrow'), addDays(today, 1))}
@@ -57,7 +56,7 @@ export function ScheduleFields({ id }: { id: Id }) {
             {t('schedule.move.from', { day: formatDay(movedFrom, today) })}
           </Txt>
         )}
-      </View>
+      </Box>
 
       <OptionRow
         testID="field-reminder"
@@ -67,10 +66,10 @@ export function ScheduleFields({ id }: { id: Id }) {
         tone={reminderAt ? 'ink' : 'inkSoft'}
         onPress={() => sheet.show(<ReminderPage id={id} />)}
       />
-      <View style={styles.beneath}>
+      <Box style={styles.beneath}>
         <PassedHint quiet task={task} now={now} style={styles.note} />
         <ReminderNotice task={task} />
-      </View>
+      </Box>
 
       <OptionRow
         testID="field-repeat"
@@ -80,10 +79,10 @@ export function ScheduleFields({ id }: { id: Id }) {
         tone={rule ? 'ink' : 'inkSoft'}
         onPress={() => sheet.show(<RepeatPage id={id} />)}
       />
-      <View style={styles.beneath}>
+      <Box style={styles.beneath}>
         <CatchUp {...editor} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,4 +1,4 @@
-import { haptics, Touchable, Txt, type TouchableProps } from '@/components';
+import { Box, haptics, Touchable, Txt, type TouchableProps } from '@/components';
 import { makeStyles, radius, TOUCH_TARGET, tintsOf, useTheme } from '@/theme';
 import { View, type ViewProps } from 'react-native';
 
@@ -34,7 +34,7 @@ export function Choice({ text, chosen, color, look = 'plain', onPress, ...props 
   };
   return (
     <Touchable role="radio" aria-checked={chosen} onPress={choose} style={styles.target} {...props}>
-      <View
+      <Box
         style={[
           styles.face,
           look === 'plate' && styles.plate,
@@ -52,7 +52,7 @@ export function Choice({ text, chosen, color, look = 'plain', onPress, ...props 
         >
           {shown}
         </Txt>
-      </View>
+      </Box>
     </Touchable>
   );
 }

@@ -1,9 +1,8 @@
 import type { Day, Time } from '@/calendar';
-import { Icon, Touchable, Txt, type IconName } from '@/components';
+import { Box, Icon, Touchable, Txt, type IconName } from '@/components';
 import { formatDue, formatTime, t } from '@/i18n';
 import { makeStyles, radius, space, TOUCH_TARGET } from '@/theme';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { DatePicker } from './DatePicker';
 import { TimePicker } from './TimePicker';
 
@@ -48,7 +47,7 @@ export function DateTimePicker({ day, time, today, color, needsTime, onPickDay, 
 
   return (
     <>
-      <View role="tablist" style={styles.tabs}>
+      <Box role="tablist" style={styles.tabs}>
         {tab(
           'date',
           'calendar-clear-outline',
@@ -56,14 +55,14 @@ export function DateTimePicker({ day, time, today, color, needsTime, onPickDay, 
           t('schedule.picker.noDate'),
         )}
         {tab('time', 'time-outline', time && formatTime(time), t('schedule.picker.noTime'))}
-      </View>
-      <View style={styles.picker}>
+      </Box>
+      <Box style={styles.picker}>
         {showing === 'date' ? (
           <DatePicker value={day} today={today} color={color} onPick={pickDay} />
         ) : (
           <TimePicker value={time} color={color} onPick={onPickTime} />
         )}
-      </View>
+      </Box>
     </>
   );
 }

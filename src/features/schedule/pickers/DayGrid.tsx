@@ -1,8 +1,8 @@
 import { partsOf, type Day } from '@/calendar';
-import { Txt } from '@/components';
+import { Box, Txt } from '@/components';
 import { firstWeekday, formatMonth, formatDay, formatWeekday, t } from '@/i18n';
 import { space, TOUCH_TARGET } from '@/theme';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { monthOf, weekFrom, weeksOf } from '../days';
 import { Choice, ChoiceRow, LARGEST_TEXT } from './Choice';
 
@@ -32,7 +32,7 @@ export function DayGrid({ month, value, today, color, onPick }: Props) {
     );
   };
   return (
-    <View role="radiogroup" aria-label={formatMonth(month)}>
+    <Box role="radiogroup" aria-label={formatMonth(month)}>
       <ChoiceRow aria-hidden>
         {weekFrom(first).map((weekday) => (
           <Txt
@@ -50,7 +50,7 @@ export function DayGrid({ month, value, today, color, onPick }: Props) {
       {weeksOf(month, first).map((week, index) => (
         <ChoiceRow key={index}>{week.map(cell)}</ChoiceRow>
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,6 @@
+import { Box } from '@/components';
 import { dayInMonth, type Day } from '@/calendar';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { monthOf, range } from '../days';
 import { formatMonth } from '@/i18n';
 import { Choice, ChoiceRow } from './Choice';
@@ -25,13 +26,13 @@ export function MonthGrid({ year, value, today, color, onPick }: Props) {
     />
   );
   return (
-    <View role="radiogroup" aria-label={String(year)} style={styles.grow}>
+    <Box role="radiogroup" aria-label={String(year)} style={styles.grow}>
       {range(4).map((quarter) => (
         <ChoiceRow key={quarter} style={styles.grow}>
           {range(3).map((place) => cell(dayInMonth(year, 3 * quarter + place + 1, 1)))}
         </ChoiceRow>
       ))}
-    </View>
+    </Box>
   );
 }
 

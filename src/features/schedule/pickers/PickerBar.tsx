@@ -1,7 +1,7 @@
-import { GlyphButton } from '@/components';
+import { Box, GlyphButton } from '@/components';
 import { space } from '@/theme';
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 type Step = ComponentProps<typeof GlyphButton>;
 
@@ -13,13 +13,13 @@ interface Props {
 
 /** A picker's heading, with a step back and a step forward. */
 export const PickerBar = ({ back, forward, children }: Props) => (
-  <View style={styles.bar}>
-    <View aria-live="polite" style={styles.heading}>
+  <Box style={styles.bar}>
+    <Box aria-live="polite" style={styles.heading}>
       {children}
-    </View>
+    </Box>
     <GlyphButton bare {...back} />
     <GlyphButton bare {...forward} />
-  </View>
+  </Box>
 );
 
 const styles = StyleSheet.create({

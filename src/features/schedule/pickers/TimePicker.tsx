@@ -1,9 +1,8 @@
 import { makeTime, twoDigits, type Time } from '@/calendar';
-import { Txt } from '@/components';
+import { Box, Txt } from '@/components';
 import { formatTime, t, uses24HourClock } from '@/i18n';
 import { makeStyles, space, TOUCH_TARGET } from '@/theme';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { range } from '../days';
 import { hourOf, minuteOf, nudged } from '../times';
 import { Choice, ChoiceRow } from './Choice';
@@ -21,16 +20,16 @@ interface BandProps {
 function Band({ title, cells, cell }: BandProps) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={title} style={styles.band}>
+    <Box role="radiogroup" aria-label={title} style={styles.band}>
       <Txt aria-hidden variant="label" tone="inkQuiet" maxFontSizeMultiplier={1} style={styles.title}>
         {title}
       </Txt>
-      <View style={styles.cells}>
+      <Box style={styles.cells}>
         {range(cells / COLUMNS).map((row) => (
           <ChoiceRow key={row}>{range(COLUMNS).map((column) => cell(row * COLUMNS + column))}</ChoiceRow>
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,9 +1,9 @@
-import { Field, GlyphButton } from '@/components';
+import { Box, Field, GlyphButton } from '@/components';
 import { t } from '@/i18n';
 import { TOUCH_TARGET } from '@/theme';
 import { LIMITS } from '@/tree';
 import { useRef } from 'react';
-import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
+import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 
 interface Props {
   query: string;
@@ -20,7 +20,7 @@ export function SearchBox({ query, onChange, color }: Props) {
   };
 
   return (
-    <View style={styles.box}>
+    <Box style={styles.box}>
       <Field
         ref={input}
         testID="search-input"
@@ -45,7 +45,7 @@ export function SearchBox({ query, onChange, color }: Props) {
           style={styles.clear}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,8 @@
-import { Sketch, SKETCHES, Touchable, Txt } from '@/components';
+import { Box, Sketch, SKETCHES, Touchable, Txt } from '@/components';
 import { t } from '@/i18n';
 import { useRecord } from '@/state';
 import { HUES, makeStyles, radius, SCHEME_COLORS, space, THEME_CHOICES, type ThemeChoice } from '@/theme';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 import { SETTINGS } from '../settingsRecord';
 
@@ -19,7 +19,7 @@ export function ThemeTiles() {
   const styles = useStyles();
   const [{ theme }, update] = useRecord(SETTINGS);
   return (
-    <View role="radiogroup" aria-label={t('settings.theme')} style={styles.tiles}>
+    <Box role="radiogroup" aria-label={t('settings.theme')} style={styles.tiles}>
       {THEME_CHOICES.map((choice) => (
         <Touchable
           key={choice}
@@ -30,8 +30,8 @@ export function ThemeTiles() {
           onPress={() => update({ theme: choice })}
           style={styles.slot}
         >
-          <View style={[styles.tile, choice === theme && styles.chosen]}>
-            <View style={[styles.preview, { backgroundColor: PREVIEWS[choice].page }]}>
+          <Box style={[styles.tile, choice === theme && styles.chosen]}>
+            <Box style={[styles.preview, { backgroundColor: PREVIEWS[choice].page }]}>
               {choice === 'system' && (
                 <Svg
                   width="100%"
@@ -43,10 +43,10 @@ export function ThemeTiles() {
                   <Path d="M70 0H100V100H30z" fill={PREVIEWS.dark.page} />
                 </Svg>
               )}
-              <View style={styles.sketch}>
+              <Box style={styles.sketch}>
                 <Sketch rows={SKETCHES.underWay} color={PREVIEWS[choice].line} width={76} />
-              </View>
-            </View>
+              </Box>
+            </Box>
             <Txt
               variant="captionStrong"
               tone={choice === theme ? 'ink' : 'inkSoft'}
@@ -55,10 +55,10 @@ export function ThemeTiles() {
             >
               {t(`settings.themes.${choice}`)}
             </Txt>
-          </View>
+          </Box>
         </Touchable>
       ))}
-    </View>
+    </Box>
   );
 }
 

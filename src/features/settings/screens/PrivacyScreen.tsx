@@ -1,7 +1,7 @@
-import { Group, NavBar, Screen, Txt } from '@/components';
+import { Box, Group, NavBar, Screen, Txt } from '@/components';
 import { t } from '@/i18n';
 import { GUTTER, space } from '@/theme';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import privacy from '../../../../legal/privacy.json';
 
 export const PrivacyScreen = () => (
@@ -11,12 +11,12 @@ export const PrivacyScreen = () => (
       <Txt variant="heading">{privacy.intro}</Txt>
       <Group>
         {privacy.sections.map(({ heading, body }) => (
-          <View key={heading} style={styles.section}>
+          <Box key={heading} style={styles.section}>
             <Txt variant="subheading" role="heading" aria-level={2}>
               {heading}
             </Txt>
             <Txt tone="inkSoft">{body}</Txt>
-          </View>
+          </Box>
         ))}
       </Group>
     </ScrollView>

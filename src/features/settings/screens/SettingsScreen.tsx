@@ -1,11 +1,11 @@
-import { Group, LIST_END_SPACE, NavBar, OptionRow, Screen, SectionLabel, Txt } from '@/components';
+import { Box, Group, LIST_END_SPACE, NavBar, OptionRow, Screen, SectionLabel, Txt } from '@/components';
 import { AdFreeRow } from '@/features/ads';
 import { ExportRow, ImportRow, SetAsideFiles } from '@/features/backup';
 import { NotificationRows } from '@/features/reminders';
 import { t } from '@/i18n';
 import { GUTTER, space } from '@/theme';
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import app from '../../../../app.json';
 import { ThemeTiles } from '../components/ThemeTiles';
 
@@ -38,14 +38,14 @@ export function SettingsScreen() {
         <Group>
           <AdFreeRow />
         </Group>
-        <View style={styles.about}>
+        <Box style={styles.about}>
           <Txt variant="subheading" tone="inkSoft">
             {t('common.appName')}
           </Txt>
           <Txt variant="counter" tone="inkQuiet">
             {t('settings.version', { version: app.expo.version })}
           </Txt>
-        </View>
+        </Box>
       </ScrollView>
     </Screen>
   );

@@ -1,10 +1,12 @@
 import {
+  Box,
   CHECK_SIZE,
   CheckMark,
   columnX,
   FoldButton,
   Path,
   ROW_HEIGHT,
+  RowButton,
   rowLook,
   Tag,
   TaskTitle,
@@ -17,7 +19,6 @@ import { useTaskState } from '@/state';
 import { GUTTER, makeStyles, space, tintsOf, useTheme } from '@/theme';
 import { moveProblem, placeUnder, type Id, type Row, type TaskList } from '@/tree';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
 import { useTaskSummary } from '../useTaskSummary';
 
 interface DestinationProps {
@@ -64,25 +65,20 @@ function Choice({
 }: ChoiceProps) {
   const styles = useStyles();
   return (
-    <View style={styles.row}>
-      <Pressable
+    <Box style={styles.row}>
+      <RowButton
         testID="move-target"
-        role="button"
         aria-label={[name, current && t('task.picker.here'), tag, whereabouts].filter(Boolean).join(', ')}
         disabled={disabled}
         onPress={onChoose}
-        style={({ pressed }) => [
-          styles.choice,
-          { paddingLeft: indent },
-          (pressed || disabled) && styles.faded,
-        ]}
+        style={[styles.choice, { paddingLeft: indent }, disabled && styles.faded]}
       >
         {children}
-      </Pressable>
+      </RowButton>
       {foldable && !filtered && (
         <FoldButton testID="move-fold" title={name} expanded={expanded} onPress={onFold} />
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -95,7 +91,7 @@ export function ListDestination({
   const { shade, scheme } = useTheme();
   const color = shade(list.color);
   return (
-    <View style={styles.list}>
+    <Box style={styles.list}>
       <Choice
         name={list.name}
         whereabouts={t('task.picker.topLevel')}
@@ -103,31 +99,26 @@ export function ListDestination({
         foldable={childCount > 0}
         {...props}
       >
-        <View style={styles.firstLine}>
-          <View style={[styles.swatch, { backgroundColor: tintsOf(color, scheme).vivid }]} />
-        </View>
-        <View style={styles.text}>
+        <Box style={styles.firstLine}>
+          <Box style={[styles.swatch, { backgroundColor: tintsOf(color, scheme).vivid }]} />
+        </Box>
+        <Box style={styles.text}>
           <Txt variant="subheading">{list.name}</Txt>
           {props.current && <Here color={color} />}
-        </View>
+        </Box>
       </Choice>
-    </View>
+    </Box>
   );
 }
 
-export function TaskDestination({
-  row,
-  next,
-  movingId,
-  ...props
-}: DestinationProps & { row: Row; next?: Row; movingId: Id }) {
+export function TaskDestination({ row, movingId, ...props }: DestinationProps & { row: Row; movingId: Id }) {
   const styles = useStyles();
   const { shade } = useTheme();
   const { lastColumn } = useTreeMetrics();
   const { task, depth, strokes, inked, childCount, doneChildren, disabled } = useTaskState(({ tree }) => {
     const moving = tree.tasks.get(movingId);
     const refused = !moving || moveProblem(tree, moving, placeUnder(row.node.task)) !== null;
-    return { ...rowLook(row, next, lastColumn), disabled: refused };
+    return { ...rowLook(row, lastColumn), disabled: refused };
   });
   const summary = useTaskSummary(task.id);
   if (!summary) return null;
@@ -135,7 +126,7 @@ export function TaskDestination({
   const level = depth + 1;
   const tag = depth > lastColumn ? t('common.row.levelTag', { level }) : undefined;
   return (
-    <View>
+    <Box>
       <TreeLine depth={depth} lastColumn={lastColumn} strokes={strokes} inked={inked} color={color} />
       <Choice
         name={task.title}
@@ -146,23 +137,23 @@ export function TaskDestination({
         disabled={disabled}
         {...props}
       >
-        <View style={styles.firstLine}>
+        <Box style={styles.firstLine}>
           <CheckMark done={task.done} color={color} doneChildren={doneChildren} childCount={childCount} />
-        </View>
-        <View style={styles.text}>
+        </Box>
+        <Box style={styles.text}>
           <TaskTitle testID="move-title" done={task.done}>
             {task.title}
           </TaskTitle>
           {props.current && <Here color={color} />}
           {props.filtered && <Path list={summary.list} trail={summary.trail} />}
-        </View>
+        </Box>
         {tag !== undefined && (
-          <View style={styles.firstLine}>
+          <Box style={styles.firstLine}>
             <Tag text={tag} color={color} />
-          </View>
+          </Box>
         )}
       </Choice>
-    </View>
+    </Box>
   );
 }
 

@@ -1,11 +1,11 @@
-import { Field, Hint, ROW_HEIGHT, sheet, SheetPage, VirtualList } from '@/components';
+import { Box, Field, Hint, ROW_HEIGHT, sheet, SheetPage, VirtualList } from '@/components';
 import { excerpt, t } from '@/i18n';
 import { useList, useTask, useTaskStore, useTree } from '@/state';
 import { GUTTER, space, useTheme } from '@/theme';
 import { slotIn, type Id, type Task } from '@/tree';
 import { useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
 import type { FlashListRef } from '@shopify/flash-list';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { moveBranch } from '../actions';
 import {
   idOf,
@@ -35,7 +35,7 @@ function Destinations({ task, filter }: { task: Task; filter: string }) {
     if (filter !== '') list.current?.scrollToTop({ animated: false });
   }, [filter]);
 
-  const renderItem = ({ item, index }: { item: Destination; index: number }) => {
+  const renderItem = ({ item }: { item: Destination }) => {
     const current = isSamePlace(placeOf(item), task);
     const props = {
       current,
@@ -53,15 +53,7 @@ function Destinations({ task, filter }: { task: Task; filter: string }) {
     };
     if ('list' in item)
       return <ListDestination list={item.list} childCount={item.children.length} {...props} />;
-    const next = items[index + 1];
-    return (
-      <TaskDestination
-        row={item}
-        next={next && 'node' in next ? next : undefined}
-        movingId={task.id}
-        {...props}
-      />
-    );
+    return <TaskDestination row={item} movingId={task.id} {...props} />;
   };
 
   if (items.length === 0)
@@ -96,7 +88,7 @@ export function MovePicker({ id }: { id: Id }) {
 
   return (
     <SheetPage title={t('task.picker.title', { title: excerpt(task.title) })} tall>
-      <View style={styles.filter}>
+      <Box style={styles.filter}>
         <Field
           testID="move-filter"
           onPanel
@@ -109,7 +101,7 @@ export function MovePicker({ id }: { id: Id }) {
           color={shade(list.color)}
           maxHeight={70}
         />
-      </View>
+      </Box>
       {/* An Undo can move the task while this is open, and then it starts again from the new parent. */}
       <Destinations key={`${task.listId}/${task.parentId}`} task={task} filter={filter} />
     </SheetPage>

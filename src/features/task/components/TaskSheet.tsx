@@ -1,10 +1,10 @@
-import { Checkbox, Field, GrowingInput, Hint, Path, Progress, SheetPage } from '@/components';
+import { Box, Checkbox, Field, GrowingInput, Hint, Path, Progress, SheetPage } from '@/components';
 import { ScheduleFields } from '@/features/schedule';
 import { t } from '@/i18n';
 import { useTaskStore } from '@/state';
 import { space, textStyles, useTheme } from '@/theme';
 import { notesProblem, oneLine, rewriteTask, titleProblem, type Id } from '@/tree';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { toggleTask } from '../actions';
 import { useTaskSummary, type TaskSummary } from '../useTaskSummary';
 import { useSheetText } from '../useSheetText';
@@ -37,9 +37,9 @@ function TaskForm({ task, list, trail, doneChildren, childCount }: TaskSummary) 
   return (
     <SheetPage title={t('task.sheet')} headless>
       <Path list={list} trail={trail} />
-      <View style={styles.heading}>
+      <Box style={styles.heading}>
         <Checkbox testID="sheet-check" label={task.title} done={task.done} onPress={toggle} {...progress} />
-        <View style={styles.fill}>
+        <Box style={styles.fill}>
           <GrowingInput
             testID="sheet-title"
             label={t('task.title')}
@@ -53,11 +53,11 @@ function TaskForm({ task, list, trail, doneChildren, childCount }: TaskSummary) 
             color={color}
             style={styles.title}
           />
-        </View>
-        <View style={styles.progress}>
+        </Box>
+        <Box style={styles.progress}>
           <Progress testID="sheet-progress" {...progress} />
-        </View>
-      </View>
+        </Box>
+      </Box>
       {title.hint !== null && <Hint>{title.hint}</Hint>}
       <Field
         testID="sheet-notes"

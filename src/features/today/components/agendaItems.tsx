@@ -1,11 +1,11 @@
 import { addDays, type Day } from '@/calendar';
-import { ignoreSecondTap, SectionLabel, Txt } from '@/components';
+import { Box, ignoreSecondTap, RowButton, SectionLabel, Txt } from '@/components';
 import { cardSection, type CardItem } from '@/features/task';
 import { formatDay, t } from '@/i18n';
 import { useTaskStore } from '@/state';
 import { GUTTER, space, TOUCH_TARGET } from '@/theme';
 import type { Task, Tree } from '@/tree';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { listAgenda } from '../agenda';
 import { commitReplan } from '../commitReplan';
 import { moveOverdueTo } from '../replan';
@@ -17,19 +17,14 @@ function OverdueHeading({ count, today }: { count: number; today: Day }) {
     commitReplan(store, moveOverdueTo(today), today);
   };
   return (
-    <View style={styles.overdue}>
+    <Box style={styles.overdue}>
       <SectionLabel title={t('today.sections.overdue')} note={count.toLocaleString()} tone="danger" />
-      <Pressable
-        testID="overdue-to-today"
-        role="button"
-        onPress={moveAll}
-        style={({ pressed }) => [styles.moveAll, pressed && styles.pressed]}
-      >
+      <RowButton testID="overdue-to-today" onPress={moveAll} style={styles.moveAll}>
         <Txt variant="captionStrong" tone="actionInk" style={styles.moveAllText}>
           {t('today.moveAll')}
         </Txt>
-      </Pressable>
-    </View>
+      </RowButton>
+    </Box>
   );
 }
 
@@ -79,7 +74,6 @@ const styles = StyleSheet.create({
     paddingBottom: space.sm - 1,
   },
   moveAllText: { textAlign: 'right' },
-  pressed: { opacity: 0.6 },
   day: { paddingHorizontal: GUTTER, paddingBottom: 6 },
   laterDay: { paddingTop: space.md },
 });

@@ -1,7 +1,9 @@
 import { Pressable } from 'react-native';
-import { PRESSED, type RowButtonProps } from './rowControlProps';
+import type { RowButtonProps } from './buttonProps';
 
-/** One of the controls of a task's row. */
+const PRESSED = { opacity: 0.6 };
+
+/** A row, or one of a row's controls. It dims under the thumb. */
 export const RowButton = ({ style, ...props }: RowButtonProps) => (
   <Pressable
     role="button"

@@ -9,6 +9,12 @@ export interface RowControlProps {
   testID?: string;
 }
 
-export type RowButtonProps = RowControlProps & AccessibilityProps & { children: ReactNode };
+export interface RowButtonProps extends RowControlProps, AccessibilityProps {
+  disabled?: boolean;
+  children?: ReactNode;
+}
 
-export const PRESSED = { opacity: 0.6 };
+export interface TouchableProps extends Omit<RowButtonProps, 'onPressIn'> {
+  /** What a screen reader says. */
+  label: string;
+}

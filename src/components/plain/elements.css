@@ -1,0 +1,59 @@
+/* React Native's defaults, for the browser's own elements. Any style overrules them. */
+:where(#root) {
+  white-space: pre-wrap;
+  overflow-wrap: break-word;
+}
+
+:where(#root) div,
+:where(#root) ul,
+:where(#root) li,
+:where(#root) button {
+  position: relative;
+  display: flex;
+  flex-direction: column;
+  flex-shrink: 0;
+  align-content: flex-start;
+  align-items: stretch;
+  box-sizing: border-box;
+  min-width: 0;
+  min-height: 0;
+  margin: 0;
+  padding: 0;
+  border: 0 solid;
+}
+
+:where(#root) span,
+:where(#root) h1,
+:where(#root) h2,
+:where(#root) h3 {
+  box-sizing: border-box;
+  min-width: 0;
+  margin: 0;
+  font-weight: inherit;
+}
+
+:where(#root) button {
+  background: none;
+  text-align: start;
+  white-space: inherit;
+  touch-action: manipulation;
+}
+
+:where(#root) button:enabled {
+  cursor: pointer;
+}
+
+/* The browser shows a press, so a touch draws nothing through React. */
+:where([data-press='dim']:enabled:active) {
+  opacity: 0.6;
+}
+
+:where([data-press='shrink']:enabled:active) {
+  transform: scale(0.96);
+}
+
+@media (prefers-reduced-motion: no-preference) {
+  [data-press='shrink'] {
+    transition: transform 160ms ease-out;
+  }
+}
