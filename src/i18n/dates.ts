@@ -1,16 +1,18 @@
 import { addDays, daysBetween, minutesOf, type Day, type Time } from '@/calendar';
 import { getCalendars, getLocales } from 'expo-localization';
+import { createMemory } from './memory';
 import { t } from './setup';
 
-export const deviceLocale = getLocales()[0].languageTag;
-
+let languageTag: string | undefined;
 let clockHas24Hours: boolean | undefined;
 
-/** Asked for when first needed, since finding out wakes Intl, which a launch can do without. */
+// These are asked for when first needed, since finding out wakes Intl, which a launch can do without.
+export const deviceLocale = (): string => (languageTag ??= getLocales()[0].languageTag);
+
 export const uses24HourClock = (): boolean =>
   (clockHas24Hours ??=
     getCalendars()[0].uses24hourClock ??
-    !new Intl.DateTimeFormat(deviceLocale, { hour: 'numeric' }).resolvedOptions().hour12);
+    !new Intl.DateTimeFormat(deviceLocale(), { hour: 'numeric' }).resolvedOptions().hour12);
 
 const A_SUNDAY: Day = '2023-01-01';
 
@@ -31,7 +33,7 @@ let dateLocale: string | undefined;
  * Gregorian grid. Where the device's language cannot be had otherwise, dates are in the app's own.
  */
 const findDateLocale = (): string =>
-  [deviceLocale, `${deviceLocale.split('-u-')[0]}-u-ca-gregory`].find(countsGregorian) ?? FALLBACK_LOCALE;
+  [deviceLocale(), `${deviceLocale().split('-u-')[0]}-u-ca-gregory`].find(countsGregorian) ?? FALLBACK_LOCALE;
 
 /** Keeps a right-to-left date in its own order inside an English phrase. */
 const isolated = (text: string): string => (/[\u05d0-\u064a]/.test(text) ? `\u2067${text}\u2069` : text);
@@ -39,7 +41,11 @@ const isolated = (text: string): string => (/[\u05d0-\u064a]/.test(text) ? `\u20
 /** A formatter is slow to make, and made on first use. */
 function formatter(options: Intl.DateTimeFormatOptions): (utcMs: number) => string {
   let format: Intl.DateTimeFormat | undefined;
-  return (utcMs) => isolated((format ??= formatIn((dateLocale ??= findDateLocale()), options)).format(utcMs));
+  const recall = createMemory();
+  return (utcMs) =>
+    recall(utcMs, () =>
+      isolated((format ??= formatIn((dateLocale ??= findDateLocale()), options)).format(utcMs)),
+    );
 }
 
 const DAY_STYLES = {

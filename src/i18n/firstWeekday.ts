@@ -12,6 +12,6 @@ interface LocaleWeek {
 export function firstWeekday(): number {
   const setting = getCalendars()[0].firstWeekday;
   if (setting) return setting - 1;
-  const locale = Intl.Locale && (new Intl.Locale(deviceLocale) as LocaleWeek);
+  const locale = Intl.Locale && (new Intl.Locale(deviceLocale()) as LocaleWeek);
   return ((locale?.getWeekInfo?.() ?? locale?.weekInfo)?.firstDay ?? MONDAY) % 7;
 }

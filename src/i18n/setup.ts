@@ -1,4 +1,5 @@
 import { createInstance } from 'i18next';
+import { createMemory } from './memory';
 import { resources } from './resources';
 
 declare module 'i18next' {
@@ -27,17 +28,13 @@ void i18n.use({ type: 'postProcessor', name: 'unmask', process: unmask }).init({
   postProcess: 'unmask',
 });
 
-const translate = i18n.t as (key: string, values?: object) => string;
-const MOST_REMEMBERED = 2000;
-const remembered = new Map<string, string>();
+/** "10,000". Intl would take a frame or two of the launch to wake. */
+export const formatCount = (count: number): string => String(count).replace(/\B(?=(\d{3})+(?!\d))/g, ',');
 
-/** Every row asks for the same few phrases, and i18next looks each up afresh. */
-export const t = ((key: string, values?: object): string => {
-  const request = values ? key + JSON.stringify(values) : key;
-  let text = remembered.get(request);
-  if (text === undefined) {
-    if (remembered.size === MOST_REMEMBERED) remembered.clear();
-    remembered.set(request, (text = translate(key, values)));
-  }
-  return text;
-}) as typeof i18n.t;
+i18n.services.formatter?.add('number', formatCount);
+
+const translate = i18n.t as (key: string, values?: object) => string;
+const recall = createMemory();
+
+export const t = ((key: string, values?: object): string =>
+  recall(values ? key + JSON.stringify(values) : key, () => translate(key, values))) as typeof i18n.t;

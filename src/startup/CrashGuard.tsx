@@ -3,8 +3,14 @@ import { t } from '@/i18n';
 import { Component, type ReactNode } from 'react';
 import { Halted } from './Halted';
 
+interface Props {
+  /** In place of the screen that offers to try again. */
+  fallback?: ReactNode;
+  children: ReactNode;
+}
+
 /** A fault while drawing leaves the store running, so that unsaved changes still reach the file. */
-export class CrashGuard extends Component<{ children: ReactNode }, { crashed: boolean }> {
+export class CrashGuard extends Component<Props, { crashed: boolean }> {
   state = { crashed: false };
 
   static getDerivedStateFromError = () => ({ crashed: true });
@@ -12,9 +18,11 @@ export class CrashGuard extends Component<{ children: ReactNode }, { crashed: bo
   render() {
     if (!this.state.crashed) return this.props.children;
     return (
-      <Halted reason="crashed">
-        <Button label={t('startup.retry')} onPress={() => this.setState({ crashed: false })} />
-      </Halted>
+      this.props.fallback ?? (
+        <Halted reason="crashed">
+          <Button label={t('startup.retry')} onPress={() => this.setState({ crashed: false })} />
+        </Halted>
+      )
     );
   }
 }

@@ -16,6 +16,7 @@ import { Recovery } from './Recovery';
 import { RecoveryNotice } from './RecoveryNotice';
 import type { Services } from './services';
 import { useStartup } from './useStartup';
+import { WorkAhead } from './WorkAhead';
 
 // The splash stays until the first frame can be drawn in the right theme, with the user's tasks.
 void preventAutoHideAsync();
@@ -26,6 +27,7 @@ function Content() {
     return (
       <HomeNotice value={<RecoveryNotice />}>
         <Screens />
+        <WorkAhead />
       </HomeNotice>
     );
   return status === 'loading' ? <Halted reason="elsewhere" /> : <Recovery reason={status} />;

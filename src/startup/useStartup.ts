@@ -1,12 +1,11 @@
-import { wallClockOf } from '@/calendar';
 import { toast } from '@/components';
 import { AD_STATE } from '@/features/ads';
 import { explainFailure } from '@/features/backup';
 import { HIDE_DONE, HINTS_SHOWN } from '@/features/outline';
 import { SETTINGS } from '@/features/settings';
-import { formatDay, formatTime, t } from '@/i18n';
+import { t } from '@/i18n';
 import { createTaskStore, type TaskStore } from '@/state';
-import { encodeAhead, openStoredDocument } from '@/storage';
+import { openStoredDocument } from '@/storage';
 import { HUES, loadFonts } from '@/theme';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
@@ -39,17 +38,6 @@ function createStoreOn({ files, keyValues }: Services): TaskStore {
   return store;
 }
 
-const AFTER_FIRST_SCREEN_MS = 400;
-
-/** Does, while Lists home is being read, what the first list, add and save would wait for. */
-function workAhead(store: TaskStore): void {
-  const { day, time } = wallClockOf(new Date());
-  formatDay(day, day);
-  formatTime(time);
-  store.measureAhead();
-  encodeAhead(store.getState().tree);
-}
-
 async function start(store: TaskStore, { files }: Services, show: () => void): Promise<void> {
   const look = Promise.allSettled([
     fontsSettled,
@@ -58,7 +46,6 @@ async function start(store: TaskStore, { files }: Services, show: () => void): P
   await files.claim?.(() => void look.then(show));
   await Promise.all([look, store.openRecord(NOTICES).then(store.load)]);
   show();
-  setTimeout(() => workAhead(store), AFTER_FIRST_SCREEN_MS);
 }
 
 /** The store, once there is something to show: it has loaded, or is waiting for another tab to close. */

@@ -18,11 +18,11 @@ function isSame(a: unknown, b: unknown): boolean {
   return true;
 }
 
-/** Renders again only when what `read` gives has changed, compared one level deep. */
-export function useSubscription<T>(subscribe: Subscribe, read: () => T): T {
+/** Renders again only when what `read` gives has changed, compared one level deep. It is told what it gave last. */
+export function useSubscription<T>(subscribe: Subscribe, read: (last?: T) => T): T {
   const last = useRef<T>(undefined);
   return useSyncExternalStore(subscribe, () => {
-    const next = read();
+    const next = read(last.current);
     return isSame(last.current, next) ? (last.current as T) : (last.current = next);
   });
 }

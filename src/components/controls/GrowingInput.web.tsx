@@ -1,8 +1,8 @@
 import { makeStyles, textStyles, useTheme } from '@/theme';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
-import { ScrollView, StyleSheet, TextInput, type TextInputKeyPressEvent, type TextStyle } from 'react-native';
+import { StyleSheet, TextInput, type TextInputKeyPressEvent, type TextStyle } from 'react-native';
 import { Highlights } from '../Highlights';
-import { Paragraph } from '../plain/elements';
+import { Box, Paragraph } from '../plain/elements';
 import type { GrowingInputProps } from './growingInputProps';
 import { useTextEdits } from './useTextEdits';
 
@@ -69,33 +69,35 @@ export function GrowingInput({
   };
 
   return (
-    <ScrollView style={[styles.frame, { maxHeight }]} keyboardShouldPersistTaps="always">
-      <Paragraph aria-hidden style={[styles.text, style, !highlights && styles.unseen]}>
-        <Highlights text={value + ZERO_WIDTH_SPACE} spans={highlights ?? []} color={color} />
-      </Paragraph>
-      <TextInput
-        ref={input}
-        multiline
-        aria-label={label}
-        value={value}
-        onChangeText={edits.change}
-        onKeyPress={takeKey}
-        placeholderTextColor={colors.inkQuiet}
-        style={[
-          styles.text,
-          style,
-          styles.input,
-          highlights && styles.clear,
-          { caretColor: color } as TextStyle,
-        ]}
-        {...props}
-      />
-    </ScrollView>
+    <Box style={[styles.frame, { maxHeight }]}>
+      <Box>
+        <Paragraph aria-hidden style={[styles.text, style, !highlights && styles.unseen]}>
+          <Highlights text={value + ZERO_WIDTH_SPACE} spans={highlights ?? []} color={color} />
+        </Paragraph>
+        <TextInput
+          ref={input}
+          multiline
+          aria-label={label}
+          value={value}
+          onChangeText={edits.change}
+          onKeyPress={takeKey}
+          placeholderTextColor={colors.inkQuiet}
+          style={[
+            styles.text,
+            style,
+            styles.input,
+            highlights && styles.clear,
+            { caretColor: color } as TextStyle,
+          ]}
+          {...props}
+        />
+      </Box>
+    </Box>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  frame: { flexGrow: 0 },
+  frame: { flexShrink: 1, overflowX: 'hidden', overflowY: 'auto' },
   text: { ...textStyles.body, color: colors.ink },
   input: { ...StyleSheet.absoluteFill, overflow: 'hidden', outlineWidth: 0, outlineStyle: 'solid' },
   unseen: { opacity: 0 },

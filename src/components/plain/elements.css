@@ -9,6 +9,7 @@
 :where(#root) li,
 :where(#root) button {
   position: relative;
+  z-index: 0;
   display: flex;
   flex-direction: column;
   flex-shrink: 0;

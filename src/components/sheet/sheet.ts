@@ -2,9 +2,14 @@ import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
+export interface ShownPage {
+  readonly key: number;
+  readonly content: ReactElement;
+}
+
 interface SheetState {
   /** The last one shows. They stay while the sheet slides away. */
-  readonly pages: readonly { key: number; content: ReactElement }[];
+  readonly pages: readonly ShownPage[];
   readonly open: boolean;
   /** How many pages there have been, which gives each a key of its own. */
   readonly shown: number;

@@ -1,5 +1,4 @@
-import { tintsOf, useTheme } from '@/theme';
-import { StyleSheet } from 'react-native';
+import { makeStyles, tintsOf, useTheme } from '@/theme';
 import { Path, Svg } from 'react-native-svg';
 import { AnimatedView, createAnimations } from '../AnimatedView';
 import { Icon } from '../Icon';
@@ -25,14 +24,15 @@ export interface CheckMarkProps {
   outline?: string;
   doneChildren?: number;
   childCount?: number;
-  wave?: InkWave | null;
+  wave?: InkWave;
 }
 
 /** A task's circle, which on a parent is also its progress ring. */
 export function CheckMark({ done, color, outline, doneChildren = 0, childCount = 0, wave }: CheckMarkProps) {
-  const { colors, scheme } = useTheme();
+  const styles = useStyles();
+  const { scheme } = useTheme();
   const { vivid, settled } = tintsOf(color, scheme);
-  const flip = wave && wave.from.task.done !== done ? wave : null;
+  const flip = wave && wave.from.done !== done ? wave : null;
   // Until the ink arrives, the ring stays as it was.
   const ringed = flip && done ? flip.from.doneChildren : doneChildren;
   const tick = <Icon name="checkmark-sharp" size={17} tone="onColor" />;
@@ -43,7 +43,7 @@ export function CheckMark({ done, color, outline, doneChildren = 0, childCount =
       style={[
         styles.circle,
         styles.open,
-        { borderColor: outline ? tintsOf(outline, scheme).vivid : colors.rail },
+        outline !== undefined && { borderColor: tintsOf(outline, scheme).vivid },
       ]}
     >
       {ringed > 0 && (
@@ -86,7 +86,7 @@ const fill = createAnimations({
   leaving: { ...FULL, animationName: { from: FULL, to: EMPTY } },
 });
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((colors) => ({
   circle: {
     width: CHECK_SIZE,
     height: CHECK_SIZE,
@@ -94,6 +94,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  open: { borderWidth: OUTLINE },
+  open: { borderWidth: OUTLINE, borderColor: colors.rail },
   over: { position: 'absolute', top: -OUTLINE, left: -OUTLINE },
-});
+}));

@@ -67,7 +67,7 @@ interface Props {
   strokes: number;
   inked: number;
   color: string;
-  wave?: InkWave | null;
+  wave?: InkWave;
 }
 
 /** One row's share of the drawn line. It stretches to the row's height, whatever that is. */

@@ -41,7 +41,7 @@ export interface TreeSetting extends TreeMetrics {
 interface Props {
   look: RowLook;
   setting: TreeSetting;
-  wave?: InkWave | null;
+  wave?: InkWave;
 }
 
 const pressing = (task: Task, on?: RowHandlers, handler?: (task: Task) => void) =>

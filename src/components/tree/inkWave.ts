@@ -24,7 +24,11 @@ export interface InkTiming {
 
 /** One row's part in the ink running down a branch, or back up it. */
 export interface InkWave extends InkTiming {
-  readonly from: RowLook;
+  readonly from: { done: boolean; doneChildren: number; inked: number };
+}
+
+export interface InkingLook extends RowLook {
+  readonly wave?: InkWave;
 }
 
 /** Ink that arrives has a second animation, `settling`. */
@@ -60,24 +64,28 @@ export function inkTiming(
 }
 
 /**
- * A wave for as long as this row is inking. It starts only when the same task changes under the
- * same row, so a row that is recycled or scrolled into view shows its final state.
+ * The wave that takes a row from its last look to this one. It starts only when the same task changes
+ * under the same row, so a row that is recycled or scrolled into view shows its final state.
  */
-export function useInkWave(look: RowLook, timing: () => InkTiming | null): InkWave | null {
-  const [seen, setSeen] = useState<{ look: RowLook; wave: InkWave | null }>({ look, wave: null });
-  if (seen.look !== look) {
-    const from = seen.look;
-    const inks =
-      from.task.id === look.task.id && (from.inked !== look.inked || from.task.done !== look.task.done);
-    const time = inks ? timing() : null;
-    setSeen({ look, wave: time && { ...time, from } });
-  }
+export function waveBetween(
+  last: InkingLook | undefined,
+  { task, inked }: RowLook,
+  timing: () => InkTiming | null,
+): InkWave | undefined {
+  if (last?.task.id !== task.id) return undefined;
+  if (last.inked === inked && last.task.done === task.done) return last.wave;
+  const time = timing();
+  const from = { done: last.task.done, doneChildren: last.doneChildren, inked: last.inked };
+  return time ? { ...time, from } : undefined;
+}
 
-  const { wave } = seen;
+/** A row's wave, until its ink has settled. */
+export function useWaveUntilSettled(wave: InkWave | undefined): InkWave | undefined {
+  const [settled, setSettled] = useState<InkWave>();
   useEffect(() => {
     if (!wave) return;
-    const timer = setTimeout(() => setSeen((state) => ({ ...state, wave: null })), SETTLES_AT_MS + SETTLE_MS);
+    const timer = setTimeout(() => setSettled(wave), SETTLES_AT_MS + SETTLE_MS);
     return () => clearTimeout(timer);
   }, [wave]);
-  return wave;
+  return wave === settled ? undefined : wave;
 }

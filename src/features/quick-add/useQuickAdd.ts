@@ -18,7 +18,7 @@ const NOTHING_READ: Reading = { title: '', schedule: NO_SCHEDULE, matches: [], o
 let dateStyle: DateStyle | undefined;
 
 function optionsFor({ kept, accepted }: Entry, now: Date) {
-  dateStyle ??= dateStyleOf(deviceLocale);
+  dateStyle ??= dateStyleOf(deviceLocale());
   return { now, dateStyle, kept, accepted };
 }
 

@@ -35,7 +35,7 @@ export function CardFace({ id }: { id: Id }) {
         {facts.name}
       </Txt>
       <Txt variant="caption" tone="inkSoft" style={styles.count}>
-        {t('lists.open', { count: facts.count })}
+        {t('lists.open', { total: facts.count })}
       </Txt>
     </Box>
   );

@@ -25,7 +25,7 @@ export function ListCard({ id, actions, dragging, children }: Props) {
     <Box style={styles.card}>
       <Touchable
         testID="list-card"
-        label={`${name}, ${t('lists.open', { count })}`}
+        label={`${name}, ${t('lists.open', { total: count })}`}
         onPress={() => actions.open(id)}
         style={[styles.fill, dragging && styles.unpressed]}
       >

@@ -1,4 +1,13 @@
-import { AnimatedView, createAnimations, inkTiming, rowLook, TreeRow, useInkWave } from '@/components';
+import {
+  AnimatedView,
+  createAnimations,
+  inkTiming,
+  rowLook,
+  TreeRow,
+  useWaveUntilSettled,
+  waveBetween,
+  type InkingLook,
+} from '@/components';
 import { useSubscription, useTaskStore } from '@/state';
 import { radius, space, useTheme, withAlpha } from '@/theme';
 import type { Row } from '@/tree';
@@ -20,23 +29,26 @@ export function OutlineRow({ row }: { row: Row }) {
   const { reducedMotion } = useTheme();
   const { view, mover, setting, subscribe } = useOutline();
 
-  const look = useSubscription(subscribe, () => {
+  const timing = () => {
+    const { last } = store.getState();
+    if (reducedMotion || (last?.change.kind !== 'complete' && last?.change.kind !== 'reopen')) return null;
+    return inkTiming(view.state.getState().rows, row, last.change.subjectId, last.by === 'undo');
+  };
+
+  const look = useSubscription<InkingLook & { lit: boolean }>(subscribe, (last) => {
     const { top, reveal } = view.state.getState();
     const { node, index, expanded } = row;
+    const plain = rowLook(row, setting.lastColumn);
     return {
-      ...rowLook(row, setting.lastColumn),
+      ...plain,
+      wave: waveBetween(last, plain, timing),
       heading: node.task.id === top.parentId,
       hiddenOverdue: !expanded && node.children.length > 0 ? view.overdueUnder(node, setting.today) : 0,
       opacity: opacityOf(mover.state.getState(), index),
       lit: reveal?.id === node.task.id && !reveal.quietly,
     };
   });
-
-  const wave = useInkWave(look, () => {
-    const { last } = store.getState();
-    if (reducedMotion || (last?.change.kind !== 'complete' && last?.change.kind !== 'reopen')) return null;
-    return inkTiming(view.state.getState().rows, row, last.change.subjectId, last.by === 'undo');
-  });
+  const wave = useWaveUntilSettled(look.wave);
 
   return (
     <>

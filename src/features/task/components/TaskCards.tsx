@@ -7,6 +7,7 @@ import {
   type TaskCardSlots,
   type Tinted,
 } from '@/components';
+import { formatCount } from '@/i18n';
 import { useTaskStore, useToday } from '@/state';
 import { GUTTER } from '@/theme';
 import type { Id, Task } from '@/tree';
@@ -26,7 +27,7 @@ interface HeadingProps extends Tinted {
 }
 
 export const CountedHeading = ({ count, ...label }: HeadingProps) => (
-  <SectionLabel note={count.toLocaleString()} style={styles.heading} {...label} />
+  <SectionLabel note={formatCount(count)} style={styles.heading} {...label} />
 );
 
 /** A heading with its count, followed by its items; nothing if there are none. */

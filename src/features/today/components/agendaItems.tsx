@@ -1,7 +1,7 @@
 import { addDays, type Day } from '@/calendar';
 import { Box, ignoreSecondTap, RowButton, SectionLabel, Txt } from '@/components';
 import { cardSection, type CardItem } from '@/features/task';
-import { formatDay, t } from '@/i18n';
+import { formatCount, formatDay, t } from '@/i18n';
 import { useTaskStore } from '@/state';
 import { GUTTER, space, TOUCH_TARGET } from '@/theme';
 import type { Task, Tree } from '@/tree';
@@ -18,7 +18,7 @@ function OverdueHeading({ count, today }: { count: number; today: Day }) {
   };
   return (
     <Box style={styles.overdue}>
-      <SectionLabel title={t('today.sections.overdue')} note={count.toLocaleString()} tone="danger" />
+      <SectionLabel title={t('today.sections.overdue')} note={formatCount(count)} tone="danger" />
       <RowButton testID="overdue-to-today" onPress={moveAll} style={styles.moveAll}>
         <Txt variant="captionStrong" tone="actionInk" style={styles.moveAllText}>
           {t('today.moveAll')}

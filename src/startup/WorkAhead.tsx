@@ -1,0 +1,72 @@
+import { addDays } from '@/calendar';
+import { rowLook, Sheet, Snackbar, TreeRow, useTreeMetrics } from '@/components';
+import { ListScreen } from '@/features/outline';
+import { SearchScreen } from '@/features/search';
+import { TaskSheet } from '@/features/task';
+import { TodayScreen } from '@/features/today';
+import { formatDue } from '@/i18n';
+import { useTaskStore, useToday } from '@/state';
+import { encodeAhead } from '@/storage';
+import { useTheme } from '@/theme';
+import { listsInOrder, visibleRows, type ListNode } from '@/tree';
+import { useEffect, useState } from 'react';
+import { Rehearsal } from './Rehearsal';
+
+const ROWS_ON_A_SCREEN = 14;
+
+const AFTER_FIRST_SCREEN_MS = 400;
+
+const ignore = () => {};
+
+type Props = { home: ListNode };
+
+// A list draws no rows until it has been laid out, which a rehearsal never is.
+function FirstRows({ home: { list, children } }: Props) {
+  const setting = { ...useTreeMetrics(), color: useTheme().shade(list.color), today: useToday() };
+  return visibleRows(children, undefined, { limit: ROWS_ON_A_SCREEN }).map((row) => (
+    <TreeRow key={row.index} look={rowLook(row, setting.lastColumn)} setting={setting} />
+  ));
+}
+
+// Its date wakes the formatters.
+function DatedMessage() {
+  const today = useToday();
+  return <Snackbar message={formatDue(addDays(today, 2), '09:00', today)} duration={0} onExpire={ignore} />;
+}
+
+// Components, so that no screen's code is loaded before its turn.
+const SCENES = [
+  ({ home }: Props) => <ListScreen route={{ params: { listId: home.list.id } }} />,
+  FirstRows,
+  () => <TodayScreen />,
+  ({ home }: Props) => (
+    <Sheet open page={{ key: 0, content: <TaskSheet id={home.children[0]!.task.id} /> }} />
+  ),
+  DatedMessage,
+  () => <SearchScreen />,
+];
+
+/** Does, while Lists home is being read, what the next screen and the first add and save would wait for. */
+export function WorkAhead() {
+  const store = useTaskStore();
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      store.measureAhead();
+      encodeAhead(store.getState().tree);
+    }, AFTER_FIRST_SCREEN_MS);
+    return () => clearTimeout(timer);
+  }, [store]);
+
+  const [home] = useState(() =>
+    listsInOrder(store.getState().tree).find(({ children }) => children.length > 0),
+  );
+  return (
+    home && (
+      <Rehearsal
+        scenes={SCENES.map((Scene, index) => (
+          <Scene key={index} home={home} />
+        ))}
+      />
+    )
+  );
+}
