@@ -30,7 +30,7 @@ export { LargeTitle } from './layout/LargeTitle';
 export { isPastTitle, useScrolledPastTitle, NavBar } from './layout/NavBar';
 export { useFooterHeight, Screen } from './layout/Screen';
 export { SectionLabel } from './layout/SectionLabel';
-export { LIST_END_SPACE, DRAW_DISTANCE, VirtualList } from './layout/VirtualList';
+export { LIST_END_SPACE, DRAW_DISTANCE, type VirtualListProps, VirtualList } from './layout/VirtualList';
 export { Hint } from './messages/Hint';
 export { Snackbar } from './messages/Snackbar';
 export { useCurrentToast, toast } from './messages/toast';

@@ -10,7 +10,7 @@ import {
 import { t } from '@/i18n';
 import { useTaskState, useTaskStore } from '@/state';
 import { COLUMN_WIDTH, space } from '@/theme';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -38,7 +38,9 @@ export function Messages() {
   const footerHeight = useFooterHeight();
   const sheetOpen = useSheet(({ open }) => open);
   const notice = useCurrentToast(({ current }) => current);
-  const offer = useTaskState((state) => (state.offerHeld ? null : state.offer));
+  const latest = useTaskState((state) => (state.offerHeld ? null : state.offer));
+  // It fades in, so the change itself is painted first. It goes at once.
+  const offer = useDeferredValue(latest) === latest ? latest : null;
   const undoMs = useScreenReader() ? UNDO_WITH_SCREEN_READER_MS : UNDO_MS;
   // A refusal or a remark is out of date once something has changed. A failure stays its time.
   useEffect(

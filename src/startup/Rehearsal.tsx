@@ -1,5 +1,6 @@
 import { useOpened } from '@/components';
 import { startTransition, Suspense, use, useEffect, useState, type ReactElement } from 'react';
+import Animated from 'react-native-reanimated';
 import { CrashGuard } from './CrashGuard';
 
 const NEVER = new Promise<never>(() => {});
@@ -7,7 +8,8 @@ const NeverReady = () => use(NEVER);
 
 function Ended({ onEnd }: { onEnd: () => void }) {
   useEffect(() => startTransition(onEnd), [onEnd]);
-  return null;
+  // Reanimated loads the rest of itself only when a view of its own mounts.
+  return <Animated.View />;
 }
 
 /**

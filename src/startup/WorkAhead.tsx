@@ -1,5 +1,5 @@
 import { addDays } from '@/calendar';
-import { rowLook, Sheet, Snackbar, TreeRow, useTreeMetrics } from '@/components';
+import { rowLook, Sheet, Snackbar, TaskCard, TreeRow, useTreeMetrics } from '@/components';
 import { ListScreen } from '@/features/outline';
 import { SearchScreen } from '@/features/search';
 import { TaskSheet } from '@/features/task';
@@ -9,7 +9,7 @@ import { useTaskStore, useToday } from '@/state';
 import { encodeAhead } from '@/storage';
 import { useTheme } from '@/theme';
 import { listsInOrder, visibleRows, type ListNode } from '@/tree';
-import { useEffect, useState } from 'react';
+import { Fragment, useEffect, useState } from 'react';
 import { Rehearsal } from './Rehearsal';
 
 const ROWS_ON_A_SCREEN = 14;
@@ -18,14 +18,22 @@ const AFTER_FIRST_SCREEN_MS = 400;
 
 const ignore = () => {};
 
+const CARD = { first: true, last: true, trail: '', fontScale: 1, onToggle: ignore, onOpen: ignore };
+
 type Props = { home: ListNode };
 
 // A list draws no rows until it has been laid out, which a rehearsal never is.
 function FirstRows({ home: { list, children } }: Props) {
   const setting = { ...useTreeMetrics(), color: useTheme().shade(list.color), today: useToday() };
-  return visibleRows(children, undefined, { limit: ROWS_ON_A_SCREEN }).map((row) => (
-    <TreeRow key={row.index} look={rowLook(row, setting.lastColumn)} setting={setting} />
-  ));
+  return visibleRows(children, undefined, { limit: ROWS_ON_A_SCREEN }).map((row) => {
+    const look = rowLook(row, setting.lastColumn);
+    return (
+      <Fragment key={row.index}>
+        <TreeRow look={look} setting={setting} />
+        <TaskCard {...look} {...CARD} list={list} today={setting.today} />
+      </Fragment>
+    );
+  });
 }
 
 // Its date wakes the formatters.

@@ -21,6 +21,8 @@ export interface Row {
 
 interface RowOptions {
   readonly limit?: number;
+  /** The rows that these replace. One that has not changed stays the same object, and is not drawn again. */
+  readonly earlier?: readonly Row[];
   /** For a view that leaves some tasks out, or puts something among them. */
   readonly childrenOf?: (container: Container) => readonly TaskNode[];
 }
@@ -29,7 +31,7 @@ interface RowOptions {
 export function visibleRows(
   roots: readonly TaskNode[],
   collapsed?: Pick<ReadonlySet<Id>, 'has'>,
-  { limit = Infinity, childrenOf }: RowOptions = {},
+  { limit = Infinity, earlier, childrenOf }: RowOptions = {},
 ): Row[] {
   const rows: Row[] = [];
   const resumeIn: (readonly TaskNode[])[] = [];
@@ -52,7 +54,11 @@ export function visibleRows(
     if (parent && at < siblings.length) rails |= 1 << (depth > DEEPEST_COLUMN ? DEEPEST_COLUMN : depth - 1);
     const children = childrenOf ? childrenOf(node) : node.children;
     const expanded = (children.length > 0 || node.doneChildren > 0) && !collapsed?.has(node.task.id);
-    const row: Row = { node, index, depth, parent, next: null, rails, expanded };
+    const old = earlier?.[index];
+    const row: Row =
+      old?.node === node && old.parent === parent && old.rails === rails && old.expanded === expanded
+        ? old
+        : { node, index, depth, parent, next: null, rails, expanded };
     if (above) above.next = row;
     rows[index++] = above = row;
     if (expanded) {
@@ -63,5 +69,6 @@ export function visibleRows(
       at = 0;
     }
   }
+  if (above) above.next = null;
   return rows;
 }

@@ -19,7 +19,7 @@ export function edgePull(y: number, dy: number, height: number): number {
 type Props = Pick<Finger, 'startY' | 'dy'> & Viewport;
 
 /** While mounted, scrolls the list from the UI thread when the finger is near an edge. */
-export function EdgeScroller({ startY, dy, scroller, scrollY, height, contentHeight }: Props) {
+export function EdgeScroller({ startY, dy, scroller, scrollY, height }: Props) {
   const heldMs = useSharedValue(0);
 
   useFrameCallback(({ timeSincePreviousFrame }) => {
@@ -28,8 +28,8 @@ export function EdgeScroller({ startY, dy, scroller, scrollY, height, contentHei
     heldMs.set(pull === 0 ? 0 : heldMs.get() + elapsed);
     if (pull === 0) return;
     const speed = pull * POINTS_PER_MS * Math.min(1 + heldMs.get() / SPEED_UP_MS, TOP_SPEED_UP);
-    const furthest = Math.max(contentHeight.get() - height.get(), 0);
-    scrollTo(scroller, 0, clamp(scrollY.get() + speed * elapsed, 0, furthest), false);
+    // A scroll view stops at its own ends.
+    scrollTo(scroller, 0, scrollY.get() + speed * elapsed, false);
   });
 
   return null;

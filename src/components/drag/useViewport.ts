@@ -14,10 +14,9 @@ export interface Viewport {
   readonly scroller: AnimatedRef<Animated.ScrollView>;
   readonly scrollY: SharedValue<number>;
   readonly height: SharedValue<number>;
-  readonly contentHeight: SharedValue<number>;
 }
 
-/** A list's scrolling, for the UI thread, and the handlers that measure its frame and its content. */
+/** A list's scrolling, for the UI thread, and the handler that measures its frame. */
 export function useViewport<Item>(list: RefObject<FlashListRef<Item> | null>) {
   const scroller = useAnimatedRef<Animated.ScrollView>();
   useLayoutEffect(() => {
@@ -25,11 +24,9 @@ export function useViewport<Item>(list: RefObject<FlashListRef<Item> | null>) {
   }, [scroller, list]);
   const scrollY = useScrollOffset(scroller);
   const height = useSharedValue(0);
-  const contentHeight = useSharedValue(0);
-  const viewport: Viewport = { scroller, scrollY, height, contentHeight };
+  const viewport: Viewport = { scroller, scrollY, height };
   return {
     viewport,
     measureFrame: (event: LayoutChangeEvent) => height.set(event.nativeEvent.layout.height),
-    measureContent: (_width: number, measured: number) => contentHeight.set(measured),
   };
 }

@@ -2,7 +2,6 @@ import { t } from '@/i18n';
 import { GUTTER, makeStyles, motion, space, TOUCH_TARGET } from '@/theme';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { GlyphButton } from '../controls/GlyphButton';
 import { Box } from '../plain/elements';
 import { Rise } from '../Rise';
@@ -19,11 +18,11 @@ export const isPastTitle = (offset: number): boolean => offset > LARGE_TITLE_GON
 export function useScrolledPastTitle(listKey: unknown) {
   const [scroll, setScroll] = useState({ listKey, past: false });
   if (scroll.listKey !== listKey) setScroll({ listKey, past: false });
-  const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
-    const past = isPastTitle(nativeEvent.contentOffset.y);
+  const onOffset = (offset: number) => {
+    const past = isPastTitle(offset);
     setScroll((old) => (old.past === past ? old : { ...old, past }));
   };
-  return [scroll.past, onScroll] as const;
+  return [scroll.past, onOffset] as const;
 }
 
 interface Props {

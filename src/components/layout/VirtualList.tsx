@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useImperativeHandle, useLayoutEffect, useRef, type Ref } from 'react';
 import { Platform } from 'react-native';
 import { useOpened } from '../useOpened';
+import { SteppedScrollView, type SteppedScrollProps } from './SteppedScrollView';
 
 /** Lets the last row scroll clear of a snackbar. */
 export const LIST_END_SPACE = 76;
@@ -15,10 +16,12 @@ const FREE = { disabled: true };
 // By default the first screen is drawn two rows at a time, and measured after each pair.
 const WHOLE_SCREEN = { initialDrawBatchSize: 20 };
 
-export function VirtualList<Item>({
-  ref,
-  ...props
-}: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
+export interface VirtualListProps<Item>
+  extends Omit<FlashListProps<Item>, 'onScroll'>, Pick<SteppedScrollProps, 'onOffset'> {
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
   useImperativeHandle(ref, () => list.current!);
 
@@ -40,6 +43,7 @@ export function VirtualList<Item>({
       maintainVisibleContentPosition={FREE}
       contentContainerStyle={CONTENT}
       overrideProps={WHOLE_SCREEN}
+      renderScrollComponent={SteppedScrollView}
       {...props}
     />
   );

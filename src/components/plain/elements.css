@@ -44,12 +44,17 @@
   cursor: pointer;
 }
 
-/* The browser shows a press, so a touch draws nothing through React. */
-:where([data-press='dim']:enabled:active) {
+/* Each positioned element is a layer to paint and hit-test, and little in a row's buttons overlaps. */
+:where(#root [data-press='dim']) div {
+  position: static;
+  z-index: auto;
+}
+
+:where([data-press='dim'][data-pressed]) {
   opacity: 0.6;
 }
 
-:where([data-press='shrink']:enabled:active) {
+:where([data-press='shrink'][data-pressed]) {
   transform: scale(0.96);
 }
 

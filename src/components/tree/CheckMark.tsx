@@ -88,6 +88,7 @@ const fill = createAnimations({
 
 const useStyles = makeStyles((colors) => ({
   circle: {
+    position: 'relative',
     width: CHECK_SIZE,
     height: CHECK_SIZE,
     borderRadius: CENTRE,

@@ -22,6 +22,15 @@ test('a collapsed task hides its descendants', () => {
   expect(ids(rowsOf(PLAN, new Set(['B', 'F'])))).toBe('ABEF');
 });
 
+test('rows above a change stay the same objects, and all lead to the row below', () => {
+  const { children } = given(PLAN).tree.lists.get('Home');
+  const earlier = visibleRows(children);
+  const rows = visibleRows(children, new Set(['B']), { earlier });
+  expect(rows.map((row) => earlier.includes(row))).toEqual([true, false, false, false]);
+  expect(rows.map(({ next }) => next?.node.task.id)).toEqual(['B', 'E', 'F', undefined]);
+  expect(visibleRows(children, undefined, { earlier: rows, limit: 1 })[0].next).toBeNull();
+});
+
 test('a limit gives the first rows', () => {
   expect(ids(rowsOf(PLAN, undefined, { limit: 3 }))).toBe('ABC');
 });

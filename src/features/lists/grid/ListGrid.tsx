@@ -14,7 +14,7 @@ import type { Id } from '@/tree';
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -25,13 +25,14 @@ import { createCardDrag, orderAround, type CardActions } from './cardDrag';
 import { CardRow } from './CardRow';
 import { FloatingCard } from './FloatingCard';
 
-interface Props extends Pick<ScrollViewProps, 'onScroll'> {
+interface Props {
   ids: readonly Id[];
+  onOffset: (offset: number) => void;
   children: ReactNode;
 }
 
 /** The lists' cards, which a hold lifts to reorder. `children` scroll with them, above. */
-export function ListGrid({ ids, onScroll, children }: Props) {
+export function ListGrid({ ids, onOffset, children }: Props) {
   const store = useTaskStore();
   const navigation = useNavigation();
   const columns = useIsCramped() ? 1 : 2;
@@ -49,7 +50,7 @@ export function ListGrid({ ids, onScroll, children }: Props) {
     if (rows.current) drag.setGrid({ rows: rows.current, ids, columns });
   }, [drag, ids, columns]);
 
-  const { viewport, measureFrame, measureContent } = useViewport(rows);
+  const { viewport, measureFrame } = useViewport(rows);
   const headerHeight = useSharedValue(0);
   const { gesture, finger } = useHoldAndDrag(drag, {
     testId: 'drag-card',
@@ -78,8 +79,7 @@ export function ListGrid({ ids, onScroll, children }: Props) {
             </View>
           }
           contentContainerStyle={styles.content}
-          onScroll={onScroll}
-          onContentSizeChange={measureContent}
+          onOffset={onOffset}
         />
         {lifted && <FloatingCard card={lifted} finger={finger} viewport={viewport} onLanded={drag.putDown} />}
       </View>

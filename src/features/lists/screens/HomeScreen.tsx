@@ -66,7 +66,7 @@ export function HomeScreen() {
         />
       </Box>
       {ids.length > 0 ? (
-        <ListGrid ids={ids} onScroll={(event) => setScrolled(event.nativeEvent.contentOffset.y > space.xs)}>
+        <ListGrid ids={ids} onOffset={(offset) => setScrolled(offset > space.xs)}>
           {overview}
         </ListGrid>
       ) : (

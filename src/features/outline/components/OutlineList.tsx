@@ -31,7 +31,7 @@ export function OutlineList({ view, color, header, onFocusParent, onScroll }: Pr
   const [loaded, setLoaded] = useState(false);
   const setting = useTreeSetting(view, mover, color, onFocusParent);
 
-  const { viewport, measureFrame, measureContent } = useViewport(list);
+  const { viewport, measureFrame } = useViewport(list);
   useLayoutEffect(() => mover.attach(list.current), [mover]);
   const { gesture: drag, finger } = useHoldAndDrag(
     { lift: mover.startDrag, move: mover.aim, end: mover.endDrag },
@@ -68,13 +68,7 @@ export function OutlineList({ view, color, header, onFocusParent, onScroll }: Pr
         style={styles.frame}
       >
         <OutlineContext value={{ view, mover, setting, subscribe, showSlot }}>
-          <OutlineRows
-            list={list}
-            header={header}
-            onLoad={() => setLoaded(true)}
-            onScroll={onScroll}
-            onContentSize={measureContent}
-          />
+          <OutlineRows list={list} header={header} onLoad={() => setLoaded(true)} onScroll={onScroll} />
         </OutlineContext>
         <MoveOverlay mover={mover} finger={finger} viewport={viewport} setting={setting} />
       </View>

@@ -1,7 +1,7 @@
 import { isPastTitle, ROW_HEIGHT, VirtualList } from '@/components';
 import type { Row } from '@/tree';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type RefObject } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { boxNear } from '../reshape/rowBoxes';
 import { useReflow } from '../useReflow';
@@ -19,7 +19,6 @@ interface Props {
   header: ReactElement | null;
   onLoad: () => void;
   onScroll: (place: Partial<ScrollPlace>) => void;
-  onContentSize: (width: number, height: number) => void;
 }
 
 /** The top bar names another parent no more often than it could be read. */
@@ -30,12 +29,11 @@ const renderRow = ({ item }: { item: Row }) =>
   item.node === SLOT_NODE ? <SlotRow row={item} /> : <OutlineRow row={item} />;
 
 /** The virtualised rows. Nothing above this is drawn again when they come or go. */
-export function OutlineRows({ list, header, onLoad, onScroll, onContentSize }: Props) {
+export function OutlineRows({ list, header, onLoad, onScroll }: Props) {
   const { view, setting } = useOutline();
   const rows = useViewState(view, (state) => state.rows);
   useReflow(list, view, rows);
 
-  const loaded = useRef(false);
   const naming = useRef<ReturnType<typeof setTimeout>>(undefined);
   const reportParent = () => {
     naming.current = undefined;
@@ -43,12 +41,11 @@ export function OutlineRows({ list, header, onLoad, onScroll, onContentSize }: P
     const box = boxNear(list.current, list.current.getAbsoluteLastScrollOffset() + ROW_HEIGHT / 2);
     onScroll({ parentId: view.state.getState().rows[box?.index ?? 0]?.parent?.node.task.id ?? null });
   };
-  const reportScroll = () => {
-    if (!list.current || !loaded.current) return;
-    view.lingerOn();
-    onScroll({ pastTitle: isPastTitle(list.current.getAbsoluteLastScrollOffset()) });
+  const reportParentSoon = () => {
     if (naming.current === undefined) naming.current = setTimeout(reportParent, READABLE_MS);
   };
+  const followRows = useEffectEvent(reportParentSoon);
+  useEffect(() => followRows(), [rows]);
 
   return (
     <VirtualList
@@ -61,14 +58,11 @@ export function OutlineRows({ list, header, onLoad, onScroll, onContentSize }: P
       ListHeaderComponent={header}
       ListFooterComponent={<ListFoot view={view} color={setting.color} />}
       ListFooterComponentStyle={styles.foot}
-      onLoad={() => {
-        loaded.current = true;
-        onLoad();
-      }}
-      onScroll={reportScroll}
-      onContentSizeChange={(width, height) => {
-        onContentSize(width, height);
-        reportScroll();
+      onLoad={onLoad}
+      onOffset={(offset) => {
+        view.lingerOn();
+        onScroll({ pastTitle: isPastTitle(offset) });
+        reportParentSoon();
       }}
       onScrollBeginDrag={Keyboard.dismiss}
     />

@@ -50,9 +50,10 @@ interface Options {
   readonly drawsSlot: boolean;
   /** Null shows every done task. */
   readonly doneShown: ReadonlySet<Id> | null;
+  readonly earlier: readonly Row[];
 }
 
-export function layOutRows(tree: Tree, { top, slot, drawsSlot, doneShown }: Options): RowLayout {
+export function layOutRows(tree: Tree, { top, slot, drawsSlot, doneShown, earlier }: Options): RowLayout {
   const focus = parentAt(tree, top);
   const slotContainer = drawsSlot && containerAt(tree, slot);
   // The way down to the slot is open for as long as it is there, and no stored fold changes for that.
@@ -76,6 +77,10 @@ export function layOutRows(tree: Tree, { top, slot, drawsSlot, doneShown }: Opti
   const roots = focus ? [focus] : container ? childrenOf(container) : [];
   let hiddenCount = 0;
   if (doneShown && container) walk(container.children, (node) => void (isShown(node) || hiddenCount++));
-  const rows = visibleRows(roots, { has: isFolded }, drawsSlot || doneShown ? { childrenOf } : {});
+  const rows = visibleRows(
+    roots,
+    { has: isFolded },
+    { earlier, childrenOf: drawsSlot || doneShown ? childrenOf : undefined },
+  );
   return { rows, scope: { focusId: top.parentId, isShown }, hiddenCount, isFolded };
 }

@@ -58,6 +58,7 @@ export function createOutlineView(store: TaskStore, listId: Id, initialSettings:
   let typing = false;
   let doneRevealed = false;
   let rowHeld = false;
+  let rows: RowLayout['rows'] = [];
   let lastSeen = store.getState().last;
   let overdue: { tree: Tree; today: Day; counts: Map<TaskNode, number> } | null = null;
   let lingerTimer: ReturnType<typeof setTimeout> | undefined;
@@ -78,7 +79,9 @@ export function createOutlineView(store: TaskStore, listId: Id, initialSettings:
       slot,
       drawsSlot: typing,
       doneShown: hidesDone ? lingering : null,
+      earlier: rows,
     });
+    rows = layout.rows;
     return { ...layout, tree, top, hidesDone, slot, choice, typing };
   }
 

@@ -43,7 +43,7 @@ export function SearchResults({ query, color }: { query: string; color: string }
         ref={list}
         items={items}
         slotsFor={slotsFor}
-        onScroll={() => setScrolledFor(query)}
+        onOffset={() => setScrolledFor(query)}
         {...(scrolledFor !== query && { drawDistance: 0 })}
       />
     );

@@ -6,12 +6,13 @@ import {
   type CardEnds,
   type TaskCardSlots,
   type Tinted,
+  type VirtualListProps,
 } from '@/components';
 import { formatCount } from '@/i18n';
 import { useTaskStore, useToday } from '@/state';
 import { GUTTER } from '@/theme';
 import type { Id, Task } from '@/tree';
-import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { memo, type ComponentType, type ReactElement, type Ref } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { toggleTask } from '../actions';
@@ -76,8 +77,8 @@ export interface CardFrameProps extends CardEnds {
 }
 
 type ListProps = Pick<
-  FlashListProps<CardItem>,
-  'ListHeaderComponent' | 'ListFooterComponent' | 'onScroll' | 'drawDistance'
+  VirtualListProps<CardItem>,
+  'ListHeaderComponent' | 'ListFooterComponent' | 'onOffset' | 'drawDistance'
 >;
 
 interface Props extends RowOptions, ListProps {

@@ -7,12 +7,12 @@ import {
   SKETCHES,
   Txt,
   useScrolledPastTitle,
+  type VirtualListProps,
 } from '@/components';
-import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 
 /** What the screen gives its list. */
-export type TitledList = Pick<FlashListProps<unknown>, 'ListHeaderComponent' | 'onScroll'>;
+export type TitledList = Pick<VirtualListProps<unknown>, 'ListHeaderComponent' | 'onOffset'>;
 
 interface Props {
   title: string;
@@ -26,7 +26,7 @@ interface Props {
 
 /** A titled view across all lists, which a row leaves when it is ticked or unticked. */
 export function TaskCardsScreen({ title, subtitle, color, hasItems, empty, action, children }: Props) {
-  const [scrolled, onScroll] = useScrolledPastTitle(hasItems);
+  const [scrolled, onOffset] = useScrolledPastTitle(hasItems);
   const header = (
     <LargeTitle title={title}>
       <Txt variant="label" tone="inkSoft">
@@ -40,7 +40,7 @@ export function TaskCardsScreen({ title, subtitle, color, hasItems, empty, actio
         {hasItems && action}
       </NavBar>
       {hasItems ? (
-        children({ ListHeaderComponent: header, onScroll })
+        children({ ListHeaderComponent: header, onOffset })
       ) : (
         <>
           {header}
