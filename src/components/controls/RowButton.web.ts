@@ -1,6 +1,7 @@
+import { htmlElement } from '../plain/htmlElement';
 import type { RowButtonProps } from './buttonProps';
-import { htmlButton } from './htmlButton';
+import { htmlButtonProps } from './htmlButtonProps';
 
-const DIMS = { press: 'dim' };
+const button = htmlElement('button', 'box dims');
 
-export const RowButton = (props: RowButtonProps) => htmlButton(DIMS, props);
+export const RowButton = (props: RowButtonProps) => button(htmlButtonProps(props));

@@ -1,7 +1,8 @@
+import { htmlElement } from '../plain/htmlElement';
 import type { TouchableProps } from './buttonProps';
-import { htmlButton } from './htmlButton';
+import { htmlButtonProps } from './htmlButtonProps';
 
-const SHRINKS = { press: 'shrink' };
+const button = htmlElement('button', 'box shrinks');
 
 export const Touchable = ({ label, ...props }: TouchableProps) =>
-  htmlButton(SHRINKS, { 'aria-label': label, ...props });
+  button(htmlButtonProps({ 'aria-label': label, ...props }));

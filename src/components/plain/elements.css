@@ -1,65 +1,64 @@
-/* React Native's defaults, for the browser's own elements. Any style overrules them. */
-:where(#root) {
-  white-space: pre-wrap;
-  overflow-wrap: break-word;
-}
+/* React Native's defaults, for the browser's own elements. Being in a layer, they give way to any style. */
+@layer plain {
+  #root {
+    white-space: pre-wrap;
+    overflow-wrap: break-word;
+  }
 
-:where(#root) div,
-:where(#root) ul,
-:where(#root) li,
-:where(#root) button {
-  position: relative;
-  z-index: 0;
-  display: flex;
-  flex-direction: column;
-  flex-shrink: 0;
-  align-content: flex-start;
-  align-items: stretch;
-  box-sizing: border-box;
-  min-width: 0;
-  min-height: 0;
-  margin: 0;
-  padding: 0;
-  border: 0 solid;
-}
+  .box {
+    position: relative;
+    z-index: 0;
+    display: flex;
+    flex-direction: column;
+    flex-shrink: 0;
+    align-content: flex-start;
+    align-items: stretch;
+    min-height: 0;
+    padding: 0;
+  }
 
-:where(#root) span,
-:where(#root) h1,
-:where(#root) h2,
-:where(#root) h3 {
-  box-sizing: border-box;
-  min-width: 0;
-  margin: 0;
-  font-weight: inherit;
-}
+  .box,
+  .text,
+  .stroke {
+    box-sizing: border-box;
+    min-width: 0;
+    margin: 0;
+    border: 0 solid;
+  }
 
-:where(#root) button {
-  background: none;
-  text-align: start;
-  white-space: inherit;
-  touch-action: manipulation;
-}
+  .text {
+    font-weight: inherit;
+  }
 
-:where(#root) button:enabled {
-  cursor: pointer;
-}
+  .dims,
+  .shrinks {
+    background: none;
+    text-align: start;
+    white-space: inherit;
+    touch-action: manipulation;
+  }
 
-/* Each positioned element is a layer to paint and hit-test, and little in a row's buttons overlaps. */
-:where(#root [data-press='dim']) div {
-  position: static;
-  z-index: auto;
-}
+  button:enabled {
+    cursor: pointer;
+  }
 
-:where([data-press='dim'][data-pressed]) {
-  opacity: 0.6;
-}
+  /* Each positioned element is a layer to paint and hit-test, and little in a row's buttons overlaps. */
+  .dims .box {
+    position: static;
+    z-index: auto;
+  }
 
-:where([data-press='shrink'][data-pressed]) {
-  transform: scale(0.96);
-}
+  .dims[data-pressed] {
+    opacity: 0.6;
+  }
 
-@media (prefers-reduced-motion: no-preference) {
-  [data-press='shrink'] {
-    transition: transform 160ms ease-out;
+  .shrinks[data-pressed] {
+    transform: scale(0.96);
+  }
+
+  @media (prefers-reduced-motion: no-preference) {
+    .shrinks {
+      transition: transform 160ms ease-out;
+    }
   }
 }

@@ -2,7 +2,9 @@
 import { cloneElement } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 import { htmlElement } from './htmlElement';
-import type { BoxProps, RunProps } from './props';
+import type { RunProps } from './props';
+
+const span = htmlElement('span', 'text');
 
 function text({
   numberOfLines: lines,
@@ -14,10 +16,10 @@ function text({
   ...props
 }: RunProps) {
   const clamp = lines === 1 ? styles.oneLine : lines && [styles.clamped, { WebkitLineClamp: lines }];
-  return htmlElement('span', { ...props, style: clamp ? [clamp, style] : style });
+  return span({ ...props, style: clamp ? [clamp, style] : style });
 }
 
-export const Box = (props: BoxProps) => htmlElement('div', props);
+export const Box = htmlElement('div', 'box');
 
 // Given the direction itself, the library would put a context around each paragraph.
 export const Paragraph = ({ dir = 'auto', ...props }: RunProps & { dir?: string }) =>
