@@ -16,7 +16,7 @@ export { useIsCramped } from './controls/useIsCramped';
 export { ignoreSecondTap, DoubleTapGuard } from './DoubleTapGuard';
 export { EdgeScroller } from './drag/EdgeScroller';
 export { type Finger, type DragEnding, useHoldAndDrag } from './drag/useHoldAndDrag';
-export { SWIPE_THRESHOLD, type SwipeSide, useRowSwipe } from './drag/useRowSwipe';
+export { cueOpacity, type SwipeSide, useRowSwipe } from './drag/useRowSwipe';
 export { useTouchLock } from './drag/useTouchLock';
 export { type Viewport, useViewport } from './drag/useViewport';
 export { haptics } from './haptics';

@@ -9,6 +9,7 @@ import {
   MAX_BYTES,
   NO_RECORDS,
   refuse,
+  restoreFolds,
   reversed,
   sizeAtMost,
   sizeOf,
@@ -117,7 +118,7 @@ export function createTaskStore({
     if (typeof loaded === 'string' || !loaded.intact) savedHistory = NO_HISTORY;
     if (typeof loaded === 'string') return setState({ status: loaded, history: NO_HISTORY, offer: null });
     tree = loaded.tree;
-    for (const id of collapsed) if (tree.tasks.has(id)) tree.collapsed.add(id);
+    restoreFolds(tree, collapsed);
     size = null;
     // An Undo that could not be saved is offered again.
     const latest = savedHistory.done.at(-1);

@@ -93,6 +93,11 @@ export function applyFolds(tree: Tree, folds: readonly Fold[]): void {
   if (folds.length > 0) tree.shapeVersion++;
 }
 
+/** Saved folds can name tasks that have since gone. */
+export function restoreFolds(tree: Tree, collapsed: Iterable<Id>): void {
+  for (const id of collapsed) if (tree.tasks.has(id)) tree.collapsed.add(id);
+}
+
 /** The only code that writes a tree's records. */
 export function applyChange(tree: Tree, change: Change): void {
   for (const { after } of change.lists) {
@@ -121,6 +126,6 @@ export function buildTree(records: Records, collapsed: Iterable<Id> = []): Tree 
     shapeVersion: 0,
   };
   applyChange(tree, addRecords(records));
-  for (const id of collapsed) if (tree.tasks.has(id)) tree.collapsed.add(id);
+  restoreFolds(tree, collapsed);
   return tree;
 }

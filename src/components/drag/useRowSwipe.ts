@@ -4,7 +4,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { haptics } from '../haptics';
 
-export const SWIPE_THRESHOLD = 56;
+const SWIPE_THRESHOLD = 56;
 
 /** Left to the system's swipe back. */
 const BACK_EDGE = Platform.OS === 'ios' ? 24 : 0;
@@ -23,6 +23,12 @@ function sideOf(dx: number): SwipeSide | null {
   'worklet';
   if (Math.abs(dx) < SWIPE_THRESHOLD) return null;
   return dx > 0 ? 'right' : 'left';
+}
+
+/** What a swipe uncovers is faint until it has gone far enough. */
+export function cueOpacity(distance: number): number {
+  'worklet';
+  return distance >= SWIPE_THRESHOLD ? 1 : (0.55 * Math.max(distance, 0)) / SWIPE_THRESHOLD;
 }
 
 /** One gesture for a whole list: a sideways move, which it writes to `dx`, swipes the row under the finger. */

@@ -1,10 +1,10 @@
-import { Icon, SWIPE_THRESHOLD, Txt, type TreeSetting } from '@/components';
+import { cueOpacity, Icon, Txt, type TreeSetting } from '@/components';
 import { excerpt, t } from '@/i18n';
 import { useTask } from '@/state';
 import { radius, space, useTheme, withAlpha } from '@/theme';
 import { isRefusal, type Refusal, type Slot } from '@/tree';
 import { StyleSheet } from 'react-native';
-import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import type { HeldBranch } from './rowMover';
 import type { Sideways } from '../view/slotChoice';
 import { cardLeft } from './HeldRow';
@@ -25,10 +25,7 @@ export function SwipeCue({ nudge, slot, held: { row, box }, setting, dx }: Props
   const color = refused ? colors.danger : setting.color;
   const indents = nudge === 'indent';
 
-  const strength = useAnimatedStyle(() => {
-    const progress = (indents ? dx.get() : -dx.get()) / SWIPE_THRESHOLD;
-    return { opacity: progress >= 1 ? 1 : clamp(progress, 0, 1) * 0.55 };
-  });
+  const strength = useAnimatedStyle(() => ({ opacity: cueOpacity(indents ? dx.get() : -dx.get()) }));
 
   return (
     <Animated.View

@@ -1,11 +1,11 @@
-import { CARD_CORNERS, Icon, SWIPE_THRESHOLD, Txt } from '@/components';
+import { CARD_CORNERS, cueOpacity, Icon, Txt } from '@/components';
 import type { CardFrameProps } from '@/features/task';
 import { formatDue } from '@/i18n';
 import { useTask, useToday } from '@/state';
 import { GUTTER, space, tintsOf, useTheme, withAlpha } from '@/theme';
 import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { dayPutOffTo } from '../replan';
 import { SwipeContext } from './swipeContext';
 
@@ -19,10 +19,7 @@ function NewDay({ id, first, last, dx, direction }: Omit<HeldProps, 'children'> 
   const color = hue('amber');
   const task = useTask(id);
   const today = useToday();
-  const strength = useAnimatedStyle(() => {
-    const progress = (direction * dx.get()) / SWIPE_THRESHOLD;
-    return { opacity: progress >= 1 ? 1 : clamp(progress, 0, 1) / 2 };
-  });
+  const strength = useAnimatedStyle(() => ({ opacity: cueOpacity(direction * dx.get()) }));
   return (
     <Animated.View
       aria-hidden
