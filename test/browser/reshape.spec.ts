@@ -145,3 +145,22 @@ test('scenario: stopping a fling with a long touch, or scrolling diagonally, mov
   await expect(app.id('undo')).toHaveCount(0);
   expect(await app.saved()).toEqual(before);
 });
+
+test('a swipe takes the row under the finger while the list is still moving', async ({ app, page }) => {
+  await app.startInList(numbered(60));
+  const point = await app.pointOn('Task 5');
+  // Goes a little over a row, and then only trembles, so that the scroll never pauses.
+  await app.id('outline').evaluate((list) => {
+    let frames = 0;
+    const move = () => {
+      list.scrollTop = Math.min(++frames * 10, 60 + (frames % 2));
+      requestAnimationFrame(move);
+    };
+    move();
+  });
+  await expect.poll(() => app.id('outline').evaluate((list) => list.scrollTop)).toBeGreaterThan(59);
+  await page.mouse.move(point.x, point.y);
+  await page.mouse.down();
+  await page.mouse.move(point.x + 100, point.y, { steps: 5 });
+  await expect(app.id('held-title')).toHaveText('Task 6');
+});

@@ -4,6 +4,8 @@ import type { RowButtonProps } from './buttonProps';
 /** A finger that is only starting a scroll has moved on by then. */
 const PRESS_DELAY_MS = 50;
 
+const MAIN_BUTTON = 0;
+
 let delay: ReturnType<typeof setTimeout> | undefined;
 
 function press({ currentTarget: button }: PointerEvent, onPressIn?: () => void): void {
@@ -31,7 +33,7 @@ export const htmlButtonProps = ({
   role: 'button',
   'aria-disabled': disabled,
   onClick: onPress,
-  onPointerDown: (event: PointerEvent) => disabled || press(event, onPressIn),
+  onPointerDown: (event: PointerEvent) => disabled || event.button !== MAIN_BUTTON || press(event, onPressIn),
   onPointerUp: release,
   onPointerLeave: release,
   ...props,

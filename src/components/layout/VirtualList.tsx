@@ -1,8 +1,16 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useImperativeHandle, useLayoutEffect, useRef, type Ref } from 'react';
-import { Platform } from 'react-native';
+import {
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ComponentType,
+  type Ref,
+} from 'react';
+import { Platform, ScrollView, type ScrollViewProps } from 'react-native';
 import { useOpened } from '../useOpened';
-import { SteppedScrollView, type SteppedScrollProps } from './SteppedScrollView';
+import { createScrollSteps, type ScrollSteps } from './scrollSteps';
 
 /** Lets the last row scroll clear of a snackbar. */
 export const LIST_END_SPACE = 76;
@@ -16,14 +24,39 @@ const FREE = { disabled: true };
 // By default the first screen is drawn two rows at a time, and measured after each pair.
 const WHOLE_SCREEN = { initialDrawBatchSize: 20 };
 
-export interface VirtualListProps<Item>
-  extends Omit<FlashListProps<Item>, 'onScroll'>, Pick<SteppedScrollProps, 'onOffset'> {
+export interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'onScroll'> {
   ref?: Ref<FlashListRef<Item>>;
+  /** Hears of every movement. */
+  onOffset?: (offset: number) => void;
 }
+
+type ScrollerProps = ScrollViewProps & Pick<VirtualListProps<unknown>, 'onOffset'> & { steps: ScrollSteps };
+
+const SteppedScrollView = ({ steps, onScroll, onOffset, ...props }: ScrollerProps) => (
+  <ScrollView
+    scrollEventThrottle={1}
+    onScroll={(event) => {
+      steps.follow(event, onScroll);
+      onOffset?.(event.nativeEvent.contentOffset.y);
+    }}
+    {...props}
+  />
+);
+
+/** Whoever asks where the list is gets the truth, even between two steps of a scroll. */
+const withTrueOffset = <Item,>(list: FlashListRef<Item>, steps: ScrollSteps): FlashListRef<Item> =>
+  Object.assign(Object.create(list), {
+    getAbsoluteLastScrollOffset() {
+      steps.catchUp();
+      return list.getAbsoluteLastScrollOffset();
+    },
+  });
 
 export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
-  useImperativeHandle(ref, () => list.current!);
+  const [steps] = useState(createScrollSteps);
+  useEffect(() => steps.stop, [steps]);
+  useImperativeHandle(ref, () => withTrueOffset(list.current!, steps), [steps]);
 
   // A scroll that ends just as a browser covers the screen is reported as one to the top. This runs
   // again when the screen comes back, and has the list look where it really is.
@@ -42,8 +75,8 @@ export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>) {
       drawDistance={useOpened() ? DRAW_DISTANCE : 0}
       maintainVisibleContentPosition={FREE}
       contentContainerStyle={CONTENT}
-      overrideProps={WHOLE_SCREEN}
-      renderScrollComponent={SteppedScrollView}
+      overrideProps={{ ...WHOLE_SCREEN, steps }}
+      renderScrollComponent={SteppedScrollView as ComponentType<ScrollViewProps>}
       {...props}
     />
   );

@@ -48,11 +48,13 @@
     z-index: auto;
   }
 
-  .dims[data-pressed] {
+  .dims[data-pressed],
+  .dims:focus-visible:active {
     opacity: 0.6;
   }
 
-  .shrinks[data-pressed] {
+  .shrinks[data-pressed],
+  .shrinks:focus-visible:active {
     transform: scale(0.96);
   }
 

@@ -69,11 +69,13 @@ export function inkTiming(
  */
 export function waveBetween(
   last: InkingLook | undefined,
-  { task, inked }: RowLook,
+  { task, strokes, inked }: RowLook,
   timing: () => InkTiming | null,
 ): InkWave | undefined {
   if (last?.task.id !== task.id) return undefined;
-  if (last.inked === inked && last.task.done === task.done) return last.wave;
+  // A stroke that comes or goes, as with a fold, is not being inked.
+  const reinked = (last.inked ^ inked) & last.strokes & strokes;
+  if (reinked === 0 && last.task.done === task.done) return last.wave;
   const time = timing();
   const from = { done: last.task.done, doneChildren: last.doneChildren, inked: last.inked };
   return time ? { ...time, from } : undefined;

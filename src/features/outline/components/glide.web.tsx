@@ -44,13 +44,13 @@ export function prepareGlide(list: FlashListRef<Row>, from: readonly Row[]): voi
   const before = placesOf(scroller, list, from);
   requestAnimationFrame(() => {
     waiting.delete(list);
-    const top = list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset();
-    const bottom = top + list.getWindowSize().height;
+    const bottom =
+      list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset() + list.getWindowSize().height;
     const moves = Array.from(placesOf(scroller, list, list.props.data ?? [])).flatMap(
       ([node, { cell, y }]) => {
         const distance = (before.get(node)?.y ?? y) - y;
         const isSeen = Math.min(y, y + distance) < bottom;
-        return isSeen && distance !== 0 && Math.abs(distance) < bottom - top ? { cell, distance } : [];
+        return isSeen && distance !== 0 && Math.abs(distance) < innerHeight ? { cell, distance } : [];
       },
     );
     // Above new rows, which are uncovered as they slide away. All styles go first, since animating reads them.
