@@ -49,7 +49,13 @@ export { isOverdue } from './tree/describeTask';
 export { DottedLine } from './tree/DottedLine';
 export { FoldButton } from './tree/FoldButton';
 export { ROW_HEIGHT, CHECK_SIZE, columnX, indentOf, useTreeMetrics } from './tree/geometry';
-export { type InkingLook, inkTiming, useWaveUntilSettled, waveBetween } from './tree/inkWave';
+export {
+  type InkingLook,
+  inkTiming,
+  ROWS_ON_A_SCREEN,
+  useWaveUntilSettled,
+  waveBetween,
+} from './tree/inkWave';
 export { Tag } from './tree/LevelTag';
 export { trailOf, Path } from './tree/Path';
 export { Progress } from './tree/Progress';
@@ -58,6 +64,6 @@ export { tasksToSketch, sketchOf, SKETCHES, Sketch } from './tree/Sketch';
 export { type TaskCardSlots, type CardEnds, TaskCard, CARD_CORNERS } from './tree/TaskCard';
 export { TaskTitle } from './tree/TaskTitle';
 export { TreeLine } from './tree/TreeLine';
-export { type RowHandlers, type TreeSetting, TreeRow } from './tree/TreeRow';
+export { type RowHandlers, ROW_HOLDER, type TreeSetting, TreeRow } from './tree/TreeRow';
 export { type Tinted, Txt } from './Txt';
 export { useOpened } from './useOpened';

@@ -1,5 +1,5 @@
 import { addDays } from '@/calendar';
-import { rowLook, Sheet, Snackbar, TaskCard, TreeRow, useTreeMetrics } from '@/components';
+import { rowLook, ROWS_ON_A_SCREEN, Sheet, Snackbar, TaskCard, TreeRow, useTreeMetrics } from '@/components';
 import { ListScreen } from '@/features/outline';
 import { SearchScreen } from '@/features/search';
 import { TaskSheet } from '@/features/task';
@@ -11,8 +11,6 @@ import { useTheme } from '@/theme';
 import { listsInOrder, visibleRows, type ListNode } from '@/tree';
 import { Fragment, useEffect, useState } from 'react';
 import { Rehearsal } from './Rehearsal';
-
-const ROWS_ON_A_SCREEN = 14;
 
 const AFTER_FIRST_SCREEN_MS = 400;
 

@@ -2,7 +2,7 @@ import type { Day } from '@/calendar';
 import { space, TOUCH_TARGET } from '@/theme';
 import type { Task } from '@/tree';
 import { memo } from 'react';
-import { StyleSheet, type AccessibilityActionInfo } from 'react-native';
+import { Platform, StyleSheet, type AccessibilityActionInfo } from 'react-native';
 import { Box } from '../plain/elements';
 import { Checkbox } from './Checkbox';
 import { describeTask } from './describeTask';
@@ -16,6 +16,9 @@ import { hasBadges, notesShown, overdueText, TaskBadges } from './TaskBadges';
 import { TaskTitle } from './TaskTitle';
 import { TreeLine } from './TreeLine';
 import { RowButton } from '../controls/RowButton';
+
+/** The role of a row's parent. A browser lets a row state its level only inside a list; phones are told it in words. */
+export const ROW_HOLDER = Platform.OS === 'web' ? 'list' : undefined;
 
 /** A control whose handler is left out only shows its state. */
 export interface RowHandlers {
@@ -74,7 +77,6 @@ export const TreeRow = memo(function TreeRow({ look, setting, wave }: Props) {
         styles.text,
         tagBelow ? styles.aboveTag : styles.fill,
         { paddingTop: heading ? titleTop - HEADING_RISE : titleTop },
-
         faded,
       ]}
       {...pressing(task, on, on?.open)}

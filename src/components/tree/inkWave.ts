@@ -6,7 +6,7 @@ import type { RowLook } from './rowLook';
 
 const MS_PER_ROW = 45;
 const LONGEST_MS = 400;
-const ROWS_ON_A_SCREEN = 16;
+export const ROWS_ON_A_SCREEN = 16;
 export const FILL_MS = 180;
 const SETTLES_AT_MS = LONGEST_MS + FILL_MS;
 const SETTLE_MS = 320;
@@ -46,18 +46,15 @@ export const waveTiming = (
     : { animationDelay: `${delay}ms`, animationDuration: `${duration}ms`, animationFillMode: 'both' };
 
 /** When the ink that starts at `sourceId` passes this row. Outside that branch it does not wait. */
-export function inkTiming(
-  rows: readonly Row[],
-  row: Row,
-  sourceId: Id | null,
-  backwards: boolean,
-): InkTiming {
+export function inkTiming(row: Row, sourceId: Id | null, backwards: boolean): InkTiming {
   let source: Row | null = row;
   while (source && source.node.task.id !== sourceId) source = source.parent;
   if (!source) return { delay: 0, duration: MS_PER_ROW };
 
   let length = 1;
-  while (length < ROWS_ON_A_SCREEN && (rows[source.index + length]?.depth ?? 0) > source.depth) length++;
+  for (let below = source.next; below && below.depth > source.depth; below = below.next) {
+    if (++length === ROWS_ON_A_SCREEN) break;
+  }
   const duration = Math.min(MS_PER_ROW, LONGEST_MS / length);
   const place = Math.min(row.index - source.index, length - 1);
   return { delay: (backwards ? length - 1 - place : place) * duration, duration };

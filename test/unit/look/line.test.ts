@@ -41,10 +41,8 @@ test('past the last column, rows are strung on one unbroken line', () => {
 
 test('the ink takes 400 ms at most, and Undo draws it back from the far end', () => {
   const rows = rowsOf(`P\n${numbered(200).replace(/^/gm, '  ')}`);
-  const ends = rows
-    .map((row) => inkTiming(rows, row, 'P', false))
-    .map(({ delay, duration }) => delay + duration);
+  const ends = rows.map((row) => inkTiming(row, 'P', false)).map(({ delay, duration }) => delay + duration);
   expect(Math.max(...ends)).toBe(400);
   const short = rowsOf('P\n  A\n  B');
-  expect(short.map((row) => inkTiming(short, row, 'P', true).delay)).toEqual([90, 45, 0]);
+  expect(short.map((row) => inkTiming(row, 'P', true).delay)).toEqual([90, 45, 0]);
 });

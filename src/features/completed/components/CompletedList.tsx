@@ -4,6 +4,7 @@ import {
   Icon,
   Path,
   ROW_HEIGHT,
+  ROW_HOLDER,
   rowLook,
   trailOf,
   TreeRow,
@@ -18,7 +19,7 @@ import { useList, useTaskState, useTaskStore, useToday } from '@/state';
 import { GUTTER, space, useTheme } from '@/theme';
 import type { Row, Task } from '@/tree';
 import { memo } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Completed, CompletedItem } from '../listCompleted';
 
 const Caption = ({ day, today, trail }: { day: Day; today: Day; trail: string }) => (
@@ -43,8 +44,7 @@ const FinishedRow = memo(function FinishedRow({ row, comesBack, setting }: RowPr
   if (!list) return null;
   return (
     <Box style={comesBack && styles.besideIcon}>
-      {/* A row may only state its level inside a list. Phones are told the level in words. */}
-      <Box role={Platform.OS === 'web' ? 'list' : undefined}>
+      <Box role={ROW_HOLDER}>
         <TreeRow look={look} setting={{ ...setting, color: shade(list.color) }} />
       </Box>
       {comesBack && (

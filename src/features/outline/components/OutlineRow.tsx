@@ -32,7 +32,7 @@ export function OutlineRow({ row }: { row: Row }) {
   const timing = () => {
     const { last } = store.getState();
     if (reducedMotion || (last?.change.kind !== 'complete' && last?.change.kind !== 'reopen')) return null;
-    return inkTiming(view.state.getState().rows, row, last.change.subjectId, last.by === 'undo');
+    return inkTiming(row, last.change.subjectId, last.by === 'undo');
   };
 
   const look = useSubscription<InkingLook & { lit: boolean }>(subscribe, (last) => {

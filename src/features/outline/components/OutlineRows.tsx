@@ -1,7 +1,7 @@
 import { isPastTitle, ROW_HEIGHT, VirtualList } from '@/components';
 import type { Row } from '@/tree';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, type ReactElement, type RefObject } from 'react';
+import { useRef, type ReactElement, type RefObject } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { boxNear } from '../reshape/rowBoxes';
 import { useReflow } from '../useReflow';
@@ -44,8 +44,6 @@ export function OutlineRows({ list, header, onLoad, onScroll }: Props) {
   const reportParentSoon = () => {
     if (naming.current === undefined) naming.current = setTimeout(reportParent, READABLE_MS);
   };
-  const followRows = useEffectEvent(reportParentSoon);
-  useEffect(() => followRows(), [rows]);
 
   return (
     <VirtualList
@@ -59,6 +57,7 @@ export function OutlineRows({ list, header, onLoad, onScroll }: Props) {
       ListFooterComponent={<ListFoot view={view} color={setting.color} />}
       ListFooterComponentStyle={styles.foot}
       onLoad={onLoad}
+      onCommitLayoutEffect={reportParentSoon}
       onOffset={(offset) => {
         view.lingerOn();
         onScroll({ pastTitle: isPastTitle(offset) });

@@ -1,4 +1,4 @@
-import { Box, type BoxProps } from '@/components';
+import { Box, ROW_HOLDER, type BoxProps } from '@/components';
 import { motion } from '@/theme';
 import type { Row, TaskNode } from '@/tree';
 import type { FlashListRef } from '@shopify/flash-list';
@@ -20,8 +20,7 @@ export function GlidingView({ ref, index, top: _top, onLayout, ...props }: Props
     observer.observe(ref.current);
     return () => observer.disconnect();
   }, [ref]);
-  // A row may only state its level inside a list. Phones are told the level in words.
-  return <Box ref={ref} role="list" {...{ dataSet: { index } }} {...props} />;
+  return <Box ref={ref} role={ROW_HOLDER} {...{ dataSet: { index } }} {...props} />;
 }
 
 /** Each mounted row's element and place. Read from the list's layout, since measuring would force one. */

@@ -1,15 +1,21 @@
-import { Box, Hint, rowLook, SectionLabel, TreeRow, useTreeMetrics, VirtualList } from '@/components';
+import {
+  Box,
+  Hint,
+  ROW_HOLDER,
+  rowLook,
+  SectionLabel,
+  TreeRow,
+  useTreeMetrics,
+  VirtualList,
+} from '@/components';
 import { t } from '@/i18n';
 import { useToday } from '@/state';
 import { GUTTER, useTheme } from '@/theme';
 import type { TaskList } from '@/tree';
 import type { ReactNode } from 'react';
-import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { previewRows } from '../previewRows';
 import type { Outline } from '../reading';
-
-// A browser wants each row inside a list, and nothing else there, such as the chips.
-const ROW_HOLDER = Platform.OS === 'web' ? 'list' : undefined;
 
 interface Props {
   list: TaskList;
